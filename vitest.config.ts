@@ -1,0 +1,11 @@
+import { defineConfig } from "vitest/config";
+
+export default defineConfig({
+  test: {
+    include: ["packages/*/src/**/*.test.ts", "apps/server/src/**/*.test.ts"],
+    setupFiles: ["scripts/seedPropertyTests.ts"],
+    maxWorkers: process.env.CI ? "100%" : 2,
+    testTimeout: 60_000,
+    hookTimeout: 120_000,
+  },
+});
