@@ -1,0 +1,123 @@
+// What `companion publish` sends: a content folder that has been read and checked, with its defaults filled in.
+import { z } from "zod";
+import { limits } from "../limits";
+import { authoredQuestion } from "../quizzes/authoredQuestion";
+import { quizSettings } from "../quizzes/quizSettings";
+import { instantInput } from "./common";
+
+/** Names a course, lesson, path, session or certificate for good, whatever its title becomes. */
+export const contentKey = z.string().min(1).max(100);
+
+export const sha256 = z.string().regex(/^[0-9a-f]{64}$/, "Expected a SHA-256 in lower-case hex");
+
+const title = z.string().min(1).max(300);
+const count = z.int32().positive();
+/** In lower case. Each must belong to an instructor of the tenant. */
+const instructors = z.array(z.string());
+
+/** A file is known by its bytes, which are uploaded apart. */
+export const publishedFile = z.object({
+  sha256,
+  name: z.string().min(1).max(255),
+  size: z.int().nonnegative().max(limits.publishedFileBytes),
+  mime: z.string().max(200),
+});
+export type PublishedFile = z.infer<typeof publishedFile>;
+
+export const publishedQuiz = z.object({
+  settings: quizSettings,
+  /** A question's `image` is the SHA-256 of one of `pictures`, and its `review` a lesson key of the same course. */
+  questions: z.array(authoredQuestion).min(1),
+  pictures: z.array(publishedFile),
+});
+export type PublishedQuiz = z.infer<typeof publishedQuiz>;
+
+export const publishedAssignment = z.object({
+  brief: z.string().min(1),
+  dueAt: instantInput.nullable(),
+  maxFiles: count,
+  maxScore: z.number().positive(),
+  allowLate: z.boolean(),
+});
+export type PublishedAssignment = z.infer<typeof publishedAssignment>;
+
+const lessonBase = z.object({
+  key: contentKey,
+  title,
+  /** The key of the prerequisite lesson. */
+  after: contentKey.nullable(),
+  durationSec: count.nullable(),
+});
+
+export const publishedLesson = z.discriminatedUnion("type", [
+  lessonBase.extend({ type: z.literal("video"), file: publishedFile }),
+  lessonBase.extend({ type: z.enum(["pdf", "document"]), file: publishedFile, pageCount: count }),
+  lessonBase.extend({ type: z.literal("interactive"), file: publishedFile.nullable(), url: z.url().nullable() }),
+  lessonBase.extend({ type: z.enum(["scorm12", "scorm2004"]), file: publishedFile }),
+  lessonBase.extend({ type: z.literal("quiz"), quiz: publishedQuiz }),
+  lessonBase.extend({ type: z.literal("assignment"), assignment: publishedAssignment }),
+]);
+export type PublishedLesson = z.infer<typeof publishedLesson>;
+
+export const publishedCourse = z.object({
+  key: contentKey,
+  title,
+  summary: z.string(),
+  cover: publishedFile.nullable(),
+  selfEnroll: z.boolean(),
+  /** Null leaves it to the sum of the lessons' lengths. */
+  estimatedMinutes: count.nullable(),
+  /** The key of a certificate template. */
+  certificate: contentKey.nullable(),
+  instructors,
+  modules: z.array(z.object({ title, lessons: z.array(publishedLesson) })),
+});
+export type PublishedCourse = z.infer<typeof publishedCourse>;
+
+export const publishedPath = z.object({
+  key: contentKey,
+  title,
+  summary: z.string(),
+  /** Course keys, in order. */
+  courses: z.array(contentKey).min(1),
+});
+export type PublishedPath = z.infer<typeof publishedPath>;
+
+export const publishedSession = z.object({
+  key: contentKey,
+  title,
+  /** A course key; null opens the session to the whole tenant. */
+  course: contentKey.nullable(),
+  mode: z.enum(["in_person", "virtual"]),
+  startAt: instantInput,
+  endAt: instantInput,
+  venueName: z.string().nullable(),
+  venueAddress: z.string().nullable(),
+  meetingUrl: z.url().nullable(),
+  capacity: count,
+  instructors,
+});
+export type PublishedSession = z.infer<typeof publishedSession>;
+
+export const publishedTemplate = z.object({
+  key: contentKey,
+  /** The certificate's heading, such as "Certificate of completion". */
+  title,
+  /** Null stands for the tenant's name. */
+  issuer: z.string().nullable(),
+  signer: z.string().nullable(),
+  signerTitle: z.string().nullable(),
+});
+export type PublishedTemplate = z.infer<typeof publishedTemplate>;
+
+export const publication = z.object({
+  courses: z.array(publishedCourse),
+  paths: z.array(publishedPath),
+  sessions: z.array(publishedSession),
+  certificates: z.array(publishedTemplate),
+});
+export type Publication = z.infer<typeof publication>;
+
+/** What publishing did to one course, path, session or template. */
+export const publishOutcome = z.enum(["added", "updated", "unchanged"]);
+export type PublishOutcome = z.infer<typeof publishOutcome>;
