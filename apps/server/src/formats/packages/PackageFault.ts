@@ -1,0 +1,2 @@
+/** Why a package cannot be used, as a sentence for the person who is publishing it. */
+export class PackageFault extends Error {}
