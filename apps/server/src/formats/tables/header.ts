@@ -1,0 +1,36 @@
+export interface TableLayout<Column extends string> {
+  /** Each column's other headings. Its own name always counts; case, spaces and punctuation never matter. */
+  columns: Record<Column, readonly string[]>;
+  /** The header is the first row that has all of these. */
+  required: readonly NoInfer<Column>[];
+  maxRows: number;
+}
+
+/** A row as the file holds it. In a workbook, `line` is the row's number. */
+export interface RawRow {
+  line: number;
+  cells: string[];
+  /** Why the row cannot be trusted, when it cannot. */
+  fault?: string;
+}
+
+/** How many filled rows may stand above the header. */
+export const TITLE_ROWS = 50;
+
+const folded = (heading: string): string => heading.toLowerCase().replace(/[^\p{L}\p{N}]/gu, "");
+
+export function columnsOf<Column extends string>(row: RawRow, layout: TableLayout<Column>): (Column | undefined)[] {
+  const byHeading = new Map<string, Column>();
+  for (const column of Object.keys(layout.columns) as Column[]) {
+    for (const heading of [column, ...layout.columns[column]]) byHeading.set(folded(heading), column);
+  }
+  return row.cells.map((cell) => byHeading.get(folded(cell)));
+}
+
+/** The header's place among the rows, or -1. */
+export function findHeader<Column extends string>(rows: RawRow[], layout: TableLayout<Column>): number {
+  return rows.slice(0, TITLE_ROWS + 1).findIndex((row) => {
+    const columns = columnsOf(row, layout);
+    return layout.required.every((column) => columns.includes(column));
+  });
+}
