@@ -1,0 +1,65 @@
+import "tsx/cjs";
+import { APP_SCHEME } from "@companion/core/contracts/accounts";
+import type { ExpoConfig } from "expo/config";
+import { palettes } from "./src/theme/palettes";
+
+const isDevelopmentBuild = process.env.APP_VARIANT === "development";
+const appId = process.env.APP_ID ?? "com.example.learningcompanion";
+
+export default {
+  name: "Learning Companion",
+  slug: "learning-companion",
+  version: "0.1.0",
+  scheme: APP_SCHEME,
+  icon: "./assets/icon.png",
+  userInterfaceStyle: "automatic",
+  experiments: { reactCompiler: true, baseUrl: process.env.WEB_BASE_URL },
+  web: { output: "single", lang: "en", favicon: "./assets/favicon.png" },
+  ios: {
+    bundleIdentifier: appId,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      NSAppTransportSecurity: {
+        NSAllowsArbitraryLoads: isDevelopmentBuild,
+        NSAllowsLocalNetworking: isDevelopmentBuild,
+      },
+    },
+  },
+  android: {
+    package: appId,
+    // A restored copy would share this installation's id and replay its Outbox.
+    allowBackup: false,
+    adaptiveIcon: { foregroundImage: "./assets/icon-foreground.png", backgroundColor: palettes.light["primary-fill"] },
+  },
+  plugins: [
+    [
+      "expo-build-properties",
+      {
+        android: { usesCleartextTraffic: isDevelopmentBuild, packagingOptions: { pickFirst: ["**/libc++_shared.so"] } },
+      },
+    ],
+    [
+      "expo-splash-screen",
+      {
+        image: "./assets/splash.png",
+        imageWidth: 120,
+        backgroundColor: palettes.light.page,
+        dark: { backgroundColor: palettes.dark.page },
+      },
+    ],
+    ["expo-secure-store", { faceIDPermission: false, configureAndroidBackup: false }],
+    [
+      "expo-image-picker",
+      {
+        photosPermission: "Choose photos to attach to an assignment or to show on your profile.",
+        cameraPermission: false,
+        microphonePermission: false,
+      },
+    ],
+    [
+      "expo-calendar",
+      { calendarPermission: "Add the sessions you enroll in to your calendar.", remindersPermission: false },
+    ],
+  ],
+} satisfies ExpoConfig;

@@ -1,0 +1,54 @@
+import * as SplashScreen from "expo-splash-screen";
+import { useEffect, type ReactElement, type ReactNode } from "react";
+import { Provider } from "react-redux";
+import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
+import { ConfirmHost } from "@/components/common/ConfirmHost";
+import { ErrorBoundary } from "@/components/common/ErrorBoundary";
+import { ToastHost } from "@/components/common/ToastHost";
+import { useOpenStore } from "@/hooks/useOpenStore";
+import { useThemeChoice } from "@/hooks/useThemeChoice";
+import { SignedInNavigator } from "@/navigation/SignedInNavigator";
+import { useWaitingLinks } from "@/navigation/useWaitingLinks";
+import { SignInScreen } from "@/screens/auth/SignInScreen";
+import { Theme } from "@/theme/Theme";
+import { ThemeScope } from "@/theme/ThemeScope";
+
+void SplashScreen.preventAutoHideAsync();
+
+function Frame({ children }: { children: ReactNode }): ReactElement {
+  const [choice] = useThemeChoice();
+  useEffect(() => SplashScreen.hide(), []);
+  return (
+    <Theme choice={choice}>
+      <ConfirmHost>{children}</ConfirmHost>
+      <ToastHost />
+    </Theme>
+  );
+}
+
+function Session(): ReactElement | null {
+  const store = useOpenStore();
+  const isSignedIn = Boolean(store?.getState().account.user);
+  const { magicToken, destination } = useWaitingLinks(isSignedIn);
+  if (!store) return null;
+
+  return (
+    <Provider store={store} key={String(isSignedIn)}>
+      <Frame>
+        {isSignedIn ? <SignedInNavigator startingLink={destination} /> : <SignInScreen magicToken={magicToken} />}
+      </Frame>
+    </Provider>
+  );
+}
+
+export function App(): ReactElement {
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <ThemeScope className="flex-1">
+        <ErrorBoundary>
+          <Session />
+        </ErrorBoundary>
+      </ThemeScope>
+    </SafeAreaProvider>
+  );
+}

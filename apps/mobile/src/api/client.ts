@@ -1,0 +1,28 @@
+import { errorReply } from "@companion/core/contracts/common";
+import { create, type AxiosError, type AxiosInstance } from "axios";
+import { serverAddress } from "@/device/serverAddress";
+import { unexpected, unreachable, type RequestError } from "./requestError";
+
+const TIMEOUT_MS = 20_000;
+
+function describe({ response }: AxiosError): RequestError {
+  if (!response) return unreachable;
+  const reply = errorReply.safeParse(response.data);
+  return reply.success ? { status: response.status, ...reply.data } : unexpected(response.status);
+}
+
+/** A client bound to one token for life, so a late 401 can only ever speak of that token. It throws `RequestError`. */
+export function createClient(token: string | null, onTokenRefused: () => void): AxiosInstance {
+  const client = create({
+    baseURL: serverAddress(),
+    timeout: TIMEOUT_MS,
+    headers: token ? { Authorization: `Bearer ${token}` } : {},
+    validateStatus: (status) => status < 300 || status === 304,
+  });
+  client.interceptors.response.use(null, (failure: AxiosError) => {
+    const error = describe(failure);
+    if (token && error.status === 401 && error.code !== "invalid_credentials") onTokenRefused();
+    return Promise.reject(error);
+  });
+  return client;
+}

@@ -1,0 +1,27 @@
+/** Every failed request, in one shape. A `status` of 0 means that the server never answered. */
+export interface RequestError {
+  status: number;
+  code: string;
+  message: string;
+}
+
+export const unreachable: RequestError = {
+  status: 0,
+  code: "unreachable",
+  message: "Can’t reach the server. Check your connection and try again.",
+};
+
+export function unexpected(status: number): RequestError {
+  return { status, code: "unexpected", message: "Something went wrong. Try again in a moment." };
+}
+
+/** Whatever a request threw or a query holds as its `error`. */
+export function asRequestError(error: unknown): RequestError {
+  const isOurs = typeof error === "object" && error !== null && "status" in error && "code" in error;
+  return isOurs ? (error as RequestError) : unexpected(500);
+}
+
+/** The same request may well succeed later. */
+export function isPassing({ status }: RequestError): boolean {
+  return status === 0 || status === 408 || status === 429 || status >= 500;
+}

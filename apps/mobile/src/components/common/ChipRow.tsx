@@ -1,0 +1,60 @@
+import type { ReactElement } from "react";
+import { ScrollView, View } from "react-native";
+import { formatNumber } from "@/format/quantities";
+import { Tappable } from "./Tappable";
+import { Text } from "./Text";
+
+export interface Chip<Value> {
+  value: Value;
+  label: string;
+  count?: number;
+}
+
+interface ChipRowProps<Value> {
+  /** What is being chosen, for a screen reader. */
+  label: string;
+  chips: readonly Chip<Value>[];
+  chosen: Value;
+  onChoose(value: Value): void;
+  /** Wraps onto more lines, as in a form. The default scrolls sideways, out to the edges of a 16 gutter. */
+  wrap?: boolean;
+}
+
+export function ChipRow<Value>({ label, chips, chosen, onChoose, wrap }: ChipRowProps<Value>): ReactElement {
+  const group = (
+    <View role="radiogroup" aria-label={label} className={`flex-row gap-2 ${wrap ? "flex-wrap" : "px-4"}`}>
+      {chips.map(({ value, label: text, count }) => {
+        const isChosen = value === chosen;
+        const look = isChosen ? "border-primary-fill bg-primary-fill" : "border-border";
+        return (
+          <Tappable
+            key={String(value)}
+            role="radio"
+            aria-checked={isChosen}
+            aria-label={count === undefined ? text : `${text}, ${count}`}
+            onPress={() => onChoose(value)}
+            className={`min-h-11 min-w-11 flex-row items-center justify-center gap-1.5 rounded-2xl border px-3.5 ${look}`}
+          >
+            <Text variant="secondaryStrong" tone={isChosen ? "on-fill" : "ink"}>
+              {text}
+            </Text>
+            {count !== undefined && (
+              <Text variant="secondaryStrong" tone={isChosen ? "on-fill" : "muted"}>
+                {formatNumber(count)}
+              </Text>
+            )}
+          </Tappable>
+        );
+      })}
+    </View>
+  );
+  if (wrap) return group;
+
+  return (
+    <View className="-mx-4">
+      <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled">
+        {group}
+      </ScrollView>
+    </View>
+  );
+}

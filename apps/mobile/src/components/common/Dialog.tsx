@@ -1,0 +1,30 @@
+import type { ReactElement, ReactNode } from "react";
+import { ScrollView, View } from "react-native";
+import { Overlay } from "./Overlay";
+import { Text } from "./Text";
+
+interface DialogProps {
+  open: boolean;
+  title: string;
+  onClose(): void;
+  children?: ReactNode;
+  /** Medium buttons, the main one last. */
+  actions: ReactNode;
+}
+
+export function Dialog({ open, title, onClose, children, actions }: DialogProps): ReactElement | null {
+  if (!open) return null;
+  return (
+    <Overlay label={title} onClose={onClose} className="justify-center px-5 pb-12">
+      <View className="w-full max-w-[340px] shrink gap-5 rounded-2xl border border-border bg-page p-6 shadow-lg">
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-2">
+          <Text variant="title" heading={2}>
+            {title}
+          </Text>
+          {children}
+        </ScrollView>
+        <View className="flex-row flex-wrap justify-end gap-3">{actions}</View>
+      </View>
+    </Overlay>
+  );
+}

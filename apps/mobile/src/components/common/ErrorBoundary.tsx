@@ -1,0 +1,27 @@
+import { Component, type ReactNode } from "react";
+import { EmptyState } from "./EmptyState";
+import { Screen } from "./Screen";
+
+/** Keeps a fault in one screen from closing the app. */
+export class ErrorBoundary extends Component<{ children: ReactNode }, { hasFailed: boolean }> {
+  override state = { hasFailed: false };
+
+  static getDerivedStateFromError(): { hasFailed: boolean } {
+    return { hasFailed: true };
+  }
+
+  override render(): ReactNode {
+    if (!this.state.hasFailed) return this.props.children;
+    return (
+      <Screen>
+        <EmptyState
+          icon="alert-circle"
+          tone="danger"
+          title="Something went wrong"
+          message="This screen couldn’t be shown. What you have saved is safe."
+          action={{ label: "Try again", onPress: () => this.setState({ hasFailed: false }) }}
+        />
+      </Screen>
+    );
+  }
+}

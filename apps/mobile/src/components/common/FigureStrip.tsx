@@ -1,0 +1,25 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { Text } from "./Text";
+
+export interface Figure {
+  value: string;
+  label: string;
+}
+
+export function FigureStrip({ figures }: { figures: readonly Figure[] }): ReactElement {
+  return (
+    <View className="flex-row rounded-2xl bg-surface py-3">
+      {figures.map(({ value, label }, index) => (
+        <View key={label} accessible className={`flex-1 px-1 ${index > 0 ? "border-l border-border" : ""}`}>
+          <Text variant="title" className="text-center">
+            {value}
+          </Text>
+          <Text variant="caption" tone="muted" className="text-center">
+            {label}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,34 @@
+import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
+import type { ReactElement, Ref } from "react";
+import { View } from "react-native";
+import { usePullToRefresh } from "./usePullToRefresh";
+
+interface ListProps<Item> extends Omit<FlashListProps<Item>, "onRefresh" | "refreshing"> {
+  onRefresh?(): unknown;
+  ref?: Ref<FlashListRef<Item>>;
+}
+
+const gutter = { paddingHorizontal: 16, paddingBottom: 24 };
+
+// FlashList would hold the visible row in place, which is wrong once a filter has changed.
+const followTheData = { disabled: true };
+
+function Gap(): ReactElement {
+  return <View className="h-3" />;
+}
+
+/** A FlashList with the gutter, the gap between cards and pull to refresh. Rows are recycled, with their state. */
+export function List<Item>({ onRefresh, ...list }: ListProps<Item>): ReactElement {
+  return (
+    <FlashList
+      tabIndex={0}
+      contentContainerStyle={gutter}
+      ItemSeparatorComponent={Gap}
+      maintainVisibleContentPosition={followTheData}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      refreshControl={usePullToRefresh(onRefresh)}
+      {...list}
+    />
+  );
+}

@@ -1,0 +1,61 @@
+import { useId, useState, type ReactElement, type ReactNode, type Ref } from "react";
+import { TextInput, View, type TextInputProps } from "react-native";
+import { useColors } from "@/theme/useColors";
+import { Text } from "./Text";
+
+interface TextFieldProps extends TextInputProps {
+  label: string;
+  /** Keeps the label for screen readers alone, where the text above already asks the question. */
+  labelHidden?: boolean;
+  error?: string | null;
+  /** Shown under the field while there is no error. */
+  hint?: string;
+  /** A control inside the field's frame, at its end. */
+  action?: ReactNode;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField(props: TextFieldProps): ReactElement {
+  const { label, labelHidden, error, hint, action, className = "", onFocus, onBlur, ...input } = props;
+  const [isFocused, setFocused] = useState(false);
+  const noteId = useId();
+  const note = error || hint;
+  const restingBorder = error ? "border-danger" : "border-input-border";
+  const described = note ? { "aria-describedby": noteId, "aria-invalid": Boolean(error), accessibilityHint: note } : {};
+
+  return (
+    <View className={`gap-2 ${className}`}>
+      {!labelHidden && (
+        <Text variant="secondaryStrong" aria-hidden>
+          {label}
+        </Text>
+      )}
+      <View
+        className={`flex-row items-center rounded-xl border bg-card pr-1 ${isFocused ? "border-primary" : restingBorder}`}
+      >
+        <TextInput
+          aria-label={label}
+          placeholderTextColor={useColors().muted}
+          textAlignVertical={input.multiline ? "top" : "center"}
+          {...described}
+          {...input}
+          onFocus={(event) => {
+            setFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setFocused(false);
+            onBlur?.(event);
+          }}
+          className={`min-w-0 flex-1 px-4 py-3 text-[16px] text-ink ${input.multiline ? "max-h-60 min-h-32" : "min-h-14"}`}
+        />
+        {action}
+      </View>
+      {note ? (
+        <Text id={noteId} role={error ? "alert" : undefined} variant="secondary" tone={error ? "danger" : "muted"}>
+          {note}
+        </Text>
+      ) : null}
+    </View>
+  );
+}

@@ -1,0 +1,10 @@
+import type { Area } from "../area";
+
+export type OfflineRoutes = {
+  Downloads: undefined;
+  Outbox: undefined;
+};
+
+export const offline: Area<OfflineRoutes> = {
+  screens: {},
+};

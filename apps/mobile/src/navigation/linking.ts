@@ -1,0 +1,27 @@
+import { APP_SCHEME } from "@companion/core/contracts/accounts";
+import { getPathFromState, getStateFromPath, type LinkingOptions } from "@react-navigation/native";
+import { magicTokenIn } from "./magicLink";
+import type { StackRoutes } from "./routes";
+import { stackScreens, tabScreens } from "./screens";
+
+/** The web build lives under a path of the server. On phones this is empty. */
+const base = process.env.EXPO_BASE_URL ?? "";
+
+const pathsOf = (screens: { name: string; path: string }[]): Record<string, string> =>
+  Object.fromEntries(screens.map(({ name, path }) => [name, path]));
+
+/** `startingLink` opens first, over the tabs, so that Back from it leads Home. */
+export function linkingFrom(startingLink: string | null): LinkingOptions<StackRoutes> {
+  return {
+    prefixes: [`${APP_SCHEME}://`],
+    config: {
+      initialRouteName: "Tabs",
+      screens: { Tabs: { screens: pathsOf(tabScreens) }, ...pathsOf(stackScreens), NotFound: "*" },
+    },
+    getInitialURL: () => startingLink,
+    filter: (link) => !link.includes("://expo-development-client"),
+    getStateFromPath: (path, config) =>
+      magicTokenIn(path) ? undefined : getStateFromPath(path.startsWith(base) ? path.slice(base.length) : path, config),
+    getPathFromState: (state, config) => base + getPathFromState(state, config),
+  };
+}

@@ -1,0 +1,3 @@
+import type { Keep } from "../keep";
+
+export const lessonSlices = (_keep: Keep) => ({}) as const;

@@ -1,0 +1,3 @@
+import type { Keep } from "../keep";
+
+export const quizSlices = (_keep: Keep) => ({}) as const;

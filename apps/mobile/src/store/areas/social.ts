@@ -1,0 +1,3 @@
+import type { Keep } from "../keep";
+
+export const socialSlices = (_keep: Keep) => ({}) as const;

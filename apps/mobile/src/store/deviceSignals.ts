@@ -1,0 +1,30 @@
+import { AppState } from "react-native";
+import { watchConnection } from "@/device/connection";
+import { api } from "@/services/api";
+import type { AppThunk, RootState } from "./types";
+
+export const {
+  onOnline: wentOnline,
+  onOffline: wentOffline,
+  onFocus: cameToForeground,
+  onFocusLost: wentToBackground,
+} = api.internalActions;
+
+export const selectIsOnline = (state: RootState): boolean => state.api.config.online;
+
+/** Tells the store when the network or the foreground comes and goes, until the store closes. */
+export const followDevice =
+  (): AppThunk =>
+  (dispatch, getState, { closed, saveNow }) => {
+    const stopWatching = watchConnection((online) => {
+      if (online !== selectIsOnline(getState())) dispatch(online ? wentOnline() : wentOffline());
+    });
+    const foreground = AppState.addEventListener("change", (state) => {
+      dispatch(state === "active" ? cameToForeground() : wentToBackground());
+      if (state !== "active") void saveNow();
+    });
+    closed.addEventListener("abort", () => {
+      stopWatching();
+      foreground.remove();
+    });
+  };

@@ -1,0 +1,72 @@
+import type { SignedIn } from "@companion/core/contracts/accounts";
+import { configureStore, createListenerMiddleware } from "@reduxjs/toolkit";
+import { persistStore, type Persistor } from "redux-persist";
+import { createClient } from "@/api/client";
+import { api } from "@/services/api";
+import { followDevice } from "./deviceSignals";
+import { keepUnder, type Keep } from "./keep";
+import { recordsOf } from "./records";
+import { createRootReducer } from "./rootReducer";
+import type { AppStore, StoreContext } from "./types";
+
+export interface OpenStore {
+  store: AppStore;
+  close(): Promise<void>;
+}
+
+export interface StoreOptions extends Pick<StoreContext, "signIn" | "signOut" | "expireSession"> {
+  signedIn: SignedIn | null;
+  sessionExpired: boolean;
+  onWriteFailed(): void;
+}
+
+const keepNothing: Keep = (_name, reducer) => reducer;
+
+/**
+ * Every sign-in gets a store of its own, read from that user's own keys. A late reply or a timer
+ * can then only reach the store that it came from, never the next person's.
+ */
+export async function openStore(options: StoreOptions): Promise<OpenStore> {
+  const { signedIn, sessionExpired, onWriteFailed, ...signInActions } = options;
+  const owner = `users/${signedIn?.user.id}`;
+  const token = signedIn?.token ?? null;
+  const life = new AbortController();
+  const context: StoreContext = {
+    ...signInActions,
+    token,
+    client: createClient(token, options.expireSession),
+    records: recordsOf(owner),
+    closed: life.signal,
+    saveNow: async () => void (await persistor.flush()),
+  };
+  const listeners = createListenerMiddleware({ extra: context });
+
+  const store: AppStore = configureStore({
+    reducer: createRootReducer(
+      signedIn ? keepUnder(owner, onWriteFailed) : keepNothing,
+      keepUnder("device", onWriteFailed),
+    ),
+    preloadedState: { account: { user: signedIn?.user ?? null, sessionExpired } },
+    middleware: (defaults) =>
+      // The development checks walk the whole state on every action, which a thousand courses make slow.
+      defaults({ thunk: { extraArgument: context }, serializableCheck: false, immutableCheck: false })
+        .prepend(listeners.middleware)
+        .concat(api.middleware),
+  });
+
+  const persistor = await new Promise<Persistor>((resolve) => {
+    const reading: Persistor = persistStore(store, null, () => resolve(reading));
+  });
+  store.dispatch(followDevice());
+
+  return {
+    store,
+    async close() {
+      life.abort();
+      listeners.clearListeners();
+      await persistor.flush();
+      persistor.pause();
+      store.dispatch(api.util.resetApiState());
+    },
+  };
+}

@@ -1,0 +1,24 @@
+import { combineReducers } from "@reduxjs/toolkit";
+import { api } from "@/services/api";
+import { accountSlice } from "./account";
+import { courseSlices } from "./areas/courses";
+import { lessonSlices } from "./areas/lessons";
+import { quizSlices } from "./areas/quizzes";
+import { socialSlices } from "./areas/social";
+import { installationSlice } from "./installation";
+import type { Keep } from "./keep";
+import { preferencesSlice } from "./preferences";
+
+// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- RootState is inferred from it
+export function createRootReducer(keepForUser: Keep, keepForDevice: Keep) {
+  return combineReducers({
+    api: api.reducer,
+    account: accountSlice.reducer,
+    preferences: keepForDevice("preferences", preferencesSlice.reducer),
+    installation: keepForUser("installation", installationSlice.reducer),
+    ...courseSlices(keepForUser),
+    ...quizSlices(keepForUser),
+    ...lessonSlices(keepForUser),
+    ...socialSlices(keepForUser),
+  });
+}
