@@ -19,6 +19,10 @@ export type ErrorReply = z.infer<typeof errorReply>;
 export const okReply = z.object({ ok: z.literal(true) });
 export type OkReply = z.infer<typeof okReply>;
 
+export function ok(): OkReply {
+  return { ok: true };
+}
+
 export interface List<Item> {
   items: Item[];
 }

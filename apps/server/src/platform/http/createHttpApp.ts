@@ -1,0 +1,68 @@
+import { limits } from "@companion/core/limits";
+import helmet from "@fastify/helmet";
+import rateLimit from "@fastify/rate-limit";
+import swagger from "@fastify/swagger";
+import fastify, { LogController, type FastifyBaseLogger } from "fastify";
+import { jsonSchemaTransform, serializerCompiler, type ZodTypeProvider } from "fastify-type-provider-zod";
+import { ApiError, notFound } from "../errors";
+import type { App } from "../feature";
+import type { Platform } from "../platform";
+import { version } from "../version";
+import { replyWithError } from "./errorReplies";
+import { validateRequest } from "./validation";
+
+/** Fastify with what every route shares: validation, errors, headers, logs and the OpenAPI document. */
+export async function createHttpApp({ settings, log }: Platform): Promise<App> {
+  const app = fastify({
+    loggerInstance: log as FastifyBaseLogger,
+    logController: new LogController({ disableRequestLogging: true }),
+    bodyLimit: limits.requestBytes,
+    trustProxy: settings.trustProxy ?? false,
+    routerOptions: { maxParamLength: 1024 },
+    frameworkErrors: replyWithError,
+    // Requests that arrive during a shutdown are served, as Fastify's own refusal lacks our error shape.
+    return503OnClosing: false,
+  }).withTypeProvider<ZodTypeProvider>();
+
+  app.setValidatorCompiler(validateRequest);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(replyWithError);
+  app.setNotFoundHandler(() => {
+    throw notFound("address");
+  });
+  app.decorateRequest("caller");
+  app.decorateRequest("admin");
+
+  app.addHook("onResponse", ({ method, routeOptions, caller, ip }, { statusCode: status, elapsedTime }, done) => {
+    log.info({ method, route: routeOptions.url, status, ms: Math.round(elapsedTime), user: caller?.id, ip }, "Request");
+    done();
+  });
+
+  await app.register(helmet, {
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: { defaultSrc: "'none'", styleSrc: "'unsafe-inline'", imgSrc: "data:", frameAncestors: "'none'" },
+    },
+    strictTransportSecurity: settings.publicUrl.startsWith("https:") && { includeSubDomains: false },
+  });
+  await app.register(rateLimit, {
+    global: false,
+    max: settings.rateLimit,
+    timeWindow: "1 minute",
+    cache: 50_000,
+    keyGenerator: (request) => request.caller?.id ?? request.ip,
+    errorResponseBuilder: (_request, { max }) =>
+      new ApiError(429, "rate_limited", `Too many requests: the limit is ${max} a minute. Try again shortly.`),
+  });
+  await app.register(swagger, {
+    openapi: {
+      openapi: "3.1.0",
+      info: { title: "Learning Companion", version },
+      components: {
+        securitySchemes: { token: { type: "http", scheme: "bearer" }, adminKey: { type: "http", scheme: "bearer" } },
+      },
+    },
+    transform: jsonSchemaTransform,
+  });
+  return app;
+}
