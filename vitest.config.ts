@@ -3,6 +3,7 @@ import { defineConfig } from "vitest/config";
 export default defineConfig({
   test: {
     include: ["packages/*/src/**/*.test.ts", "apps/server/src/**/*.test.ts"],
+    globalSetup: ["apps/server/src/testing/globalSetup.ts"],
     setupFiles: ["scripts/seedPropertyTests.ts"],
     maxWorkers: process.env.CI ? "100%" : 2,
     testTimeout: 60_000,

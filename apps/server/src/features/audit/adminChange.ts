@@ -1,0 +1,48 @@
+import { sql } from "drizzle-orm";
+import type { Tx } from "../../platform/database/database";
+import { UPKEEP_SWEEP } from "../../platform/database/embeddedUpkeep";
+import type { Admin } from "../../platform/feature";
+import type { Platform } from "../../platform/platform";
+import { recordAudit, type AuditEntry } from "./recordAudit";
+
+class DryRunEnded<Result> extends Error {
+  constructor(readonly result: Result) {
+    super("A dry run ended.");
+  }
+}
+
+/** A dry run does the real work and rolls it back, so its preview cannot differ from the real thing. */
+export async function commitUnlessDryRun<Result>(
+  dryRun: boolean,
+  platform: Platform,
+  work: (tx: Tx) => Promise<Result>,
+): Promise<Result> {
+  try {
+    return await platform.transaction(async (tx) => {
+      const result = await work(tx);
+      if (dryRun) throw new DryRunEnded(result);
+      return result;
+    });
+  } catch (error) {
+    if (error instanceof DryRunEnded) return error.result as Result;
+    throw error;
+  }
+}
+
+/** One back-office change: all or nothing, one at a time in a tenant, and audited with its outcome if it changed anything. */
+export function adminChange<Outcome extends { changed: boolean }>(
+  { tenantId, dryRun }: Admin,
+  { action, details }: Pick<AuditEntry, "action" | "details">,
+  platform: Platform,
+  work: (tx: Tx) => Promise<Outcome>,
+): Promise<Outcome> {
+  return commitUnlessDryRun(dryRun, platform, async (tx) => {
+    await tx.execute(sql`select pg_advisory_xact_lock(hashtextextended(${tenantId}, 0))`);
+    const outcome = await work(tx);
+    if (outcome.changed) {
+      await recordAudit(tx, { tenantId, actorId: null, action, details: { ...details, outcome } });
+      tx.wake(UPKEEP_SWEEP);
+    }
+    return outcome;
+  });
+}

@@ -1,0 +1,5 @@
+import type { Feature } from "../platform/feature";
+import { accountsFeature } from "./accounts/feature";
+import { peopleFeature } from "./people/feature";
+
+export const features: readonly Feature[] = [accountsFeature, peopleFeature];
