@@ -3,7 +3,8 @@
  * under 8 kB, so it carries ids and never text: whoever holds the person's socket reads the rest.
  */
 export type Signal =
-  | { type: "notified" }
+  | { type: "notified"; cause: string }
+  | { type: "inbox_changed" }
   | { type: "session_promoted"; sessionId: string }
   | { type: "courses_changed" }
   | { type: "signed_out" };

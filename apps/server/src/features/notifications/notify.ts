@@ -1,0 +1,47 @@
+import { randomUUID } from "node:crypto";
+import type { Notification } from "@companion/core/contracts/notifications";
+import { eq, sql } from "drizzle-orm";
+import { rowsOf, type Tx } from "../../platform/database/database";
+import { notifications } from "./tables";
+
+export interface Message extends Pick<Notification, "kind" | "title" | "body" | "deepLink"> {
+  /** Names what happened, for a message that may be sent again or withdrawn. */
+  cause?: string;
+}
+
+const PREVIEW_CHARACTERS = 200;
+
+/** The start of a long text, for a notification's body. */
+export function preview(text: string): string {
+  const characters = [...text.trim().replace(/\s+/g, " ")];
+  return characters.slice(0, PREVIEW_CHARACTERS).join("") + (characters.length > PREVIEW_CHARACTERS ? "…" : "");
+}
+
+/** Tells any number of people, in one statement. Their open apps hear of it after the commit. */
+export async function notify(tx: Tx, userIds: readonly string[], message: Message): Promise<void> {
+  if (userIds.length === 0) return;
+  const { kind, title, body, deepLink, cause = randomUUID() } = message;
+  const told = await rowsOf<{ user_id: string }>(
+    tx,
+    sql`insert into ${notifications} (user_id, cause, kind, title, body, deep_link)
+        select user_id, ${cause}, ${kind}, ${title}, ${body}, ${deepLink}
+        from unnest(${sql.param(userIds)}::uuid[]) as user_id
+        on conflict do nothing
+        returning user_id`,
+  );
+  tx.emit({ userIds: told.map((row) => row.user_id), signal: { type: "notified", cause } });
+}
+
+/** Takes a message out of everyone's list. */
+export async function withdrawNotifications(tx: Tx, cause: string): Promise<void> {
+  const told = await tx
+    .delete(notifications)
+    .where(eq(notifications.cause, cause))
+    .returning({ userId: notifications.userId });
+  tx.emit({ userIds: told.map(({ userId }) => userId), signal: { type: "inbox_changed" } });
+}
+
+/** Keeps a message that quotes someone in step with their edit. */
+export async function rewordNotifications(tx: Tx, cause: string, body: string): Promise<void> {
+  await tx.update(notifications).set({ body }).where(eq(notifications.cause, cause));
+}
