@@ -19,18 +19,24 @@ export const TITLE_ROWS = 50;
 
 const folded = (heading: string): string => heading.toLowerCase().replace(/[^\p{L}\p{N}]/gu, "");
 
-export function columnsOf<Column extends string>(row: RawRow, layout: TableLayout<Column>): (Column | undefined)[] {
+function columnReader<Column extends string>(layout: TableLayout<Column>): (row: RawRow) => (Column | undefined)[] {
   const byHeading = new Map<string, Column>();
   for (const column of Object.keys(layout.columns) as Column[]) {
     for (const heading of [column, ...layout.columns[column]]) byHeading.set(folded(heading), column);
   }
-  return row.cells.map((cell) => byHeading.get(folded(cell)));
+  return (row) => row.cells.map((cell) => byHeading.get(folded(cell)));
 }
 
-/** The header's place among the rows, or -1. */
+export function columnsOf<Column extends string>(row: RawRow, layout: TableLayout<Column>): (Column | undefined)[] {
+  return columnReader(layout)(row);
+}
+
+/** The header's place among the rows, or -1. A lone cell that happens to name a column is a title, if a wider header follows. */
 export function findHeader<Column extends string>(rows: RawRow[], layout: TableLayout<Column>): number {
-  return rows.slice(0, TITLE_ROWS + 1).findIndex((row) => {
-    const columns = columnsOf(row, layout);
-    return layout.required.every((column) => columns.includes(column));
-  });
+  const candidates = rows
+    .slice(0, TITLE_ROWS + 1)
+    .map(columnReader(layout))
+    .map((columns, at) => ({ at, known: columns.filter(Boolean) }))
+    .filter(({ known }) => layout.required.every((column) => known.includes(column)));
+  return (candidates.find(({ known }) => known.length > 1) ?? candidates[0])?.at ?? -1;
 }

@@ -1,0 +1,67 @@
+import { Parser } from "htmlparser2";
+import { lineCounter } from "../../text";
+import { UnreadableFile } from "../../unreadableFile";
+
+export interface XmlElement {
+  name: string;
+  attributes: Record<string, string>;
+  children: XmlElement[];
+  text: string;
+}
+
+export interface XmlQuestion {
+  line: number;
+  element: XmlElement;
+  /** False when its end tag is missing, as in a file that was cut short. */
+  whole: boolean;
+}
+
+const DEEPEST = 200;
+const CHUNK = 1 << 16;
+
+/** Each <question> as a small tree, a few at a time, so that a large bank is never one large tree. */
+export function* xmlQuestions(xml: string): Generator<XmlQuestion> {
+  const lineAt = lineCounter(xml);
+  const open: { element: XmlElement; line: number; contentStart: number }[] = [];
+  const ready: XmlQuestion[] = [];
+  const parser: Parser = new Parser(
+    {
+      onopentag(name, attributes) {
+        const line = lineAt(parser.startIndex);
+        if (open.length >= DEEPEST) throw new UnreadableFile(`Tags nest deeper than the limit of ${DEEPEST}.`, line);
+        const element = { name, attributes, children: [], text: "" };
+        const parent = open.at(-1)?.element;
+        if (name !== "question") parent?.children.push(element);
+        open.push({ element, line, contentStart: parser.endIndex + 1 });
+      },
+      ontext(text) {
+        const element = open.at(-1)?.element;
+        if (element && element.name !== "quiz") element.text += text;
+      },
+      onclosetag(name, implied) {
+        const closed = open.pop();
+        if (!closed) return;
+        const { element, line, contentStart } = closed;
+        // HTML written straight into <text>, without CDATA, is that text.
+        if (name === "text" && element.children.length > 0) element.text = xml.slice(contentStart, parser.startIndex);
+        if (name === "question") ready.push({ line, element, whole: !implied });
+      },
+    },
+    { xmlMode: true },
+  );
+  for (let at = 0; at < xml.length; at += CHUNK) {
+    parser.write(xml.slice(at, at + CHUNK));
+    yield* ready.splice(0);
+  }
+  parser.end();
+  yield* ready;
+}
+
+export const childrenNamed = (parent: XmlElement, name: string): XmlElement[] =>
+  parent.children.filter((each) => each.name === name);
+
+export const child = (parent: XmlElement, name: string): XmlElement | undefined =>
+  parent.children.find((each) => each.name === name);
+
+/** Moodle wraps most values in <text>; converters do not always. */
+export const valueOf = (element?: XmlElement): string => (element && (child(element, "text") ?? element).text.trim()) ?? "";
