@@ -56,4 +56,5 @@ function keep(source: string, { files }: Content, reading: Reading): string | un
 }
 
 const fileName = (source: string): string => unescape(source.slice(source.lastIndexOf("/") + 1).split("?")[0] ?? "");
-const pictureName = (source: string): string => (DATA_ADDRESS.test(source) ? "an embedded one" : quoted(fileName(source)));
+const pictureName = (source: string): string =>
+  DATA_ADDRESS.test(source) ? "an embedded one" : quoted(fileName(source));

@@ -45,7 +45,8 @@ function escapeLookalikes(source: string, declared: boolean): { html: string; ta
     if (isPaired(name)) return declared || FORMATTING.has(name);
     if (!EMPTY_ELEMENTS.has(name)) return declared && startsWithTag && END_TAG_OPTIONAL.has(name);
     if (name === "img") return /\ssrc\s*=/i.test(tag);
-    const standsAsAWord = source[at - 1] === " " && /^( \p{Ll}|[?.,])/u.test(source.slice(at + tag.length, at + tag.length + 2));
+    const standsAsAWord =
+      source[at - 1] === " " && /^( \p{Ll}|[?.,])/u.test(source.slice(at + tag.length, at + tag.length + 2));
     return declared || ((name === "br" || name === "hr") && !standsAsAWord);
   }
 

@@ -78,7 +78,8 @@ function question({ prompt, options, answer, feedback }: Draft, reading: Reading
     if (text === undefined) throw new Skipped(`Its answer, ${quoted(answer)}, is not the letter of an option`);
     return text;
   });
-  if (prompt.some((line) => line.startsWith("\n"))) reading.note("The paragraphs above its options are read as one prompt");
+  if (prompt.some((line) => line.startsWith("\n")))
+    reading.note("The paragraphs above its options are read as one prompt");
   const type = correct.length > 1 ? "multiple" : "single";
   return { type, prompt: prompt.join("\n"), points: 1, options: [...byLetter.values()], correct, feedback };
 }

@@ -29,7 +29,9 @@ export interface QuestionBank {
 
 export function refuseLargeBank(size: number): void {
   if (size <= limits.questionBankBytes) return;
-  throw new UnreadableFile(`The file is over the limit of ${limits.questionBankBytes / 1024 / 1024} MB for a question bank.`);
+  throw new UnreadableFile(
+    `The file is over the limit of ${limits.questionBankBytes / 1024 / 1024} MB for a question bank.`,
+  );
 }
 
 /** Reads GIFT, Aiken, Moodle XML, CSV or XLSX. Many banks end in .txt, so the content tells which. */
@@ -42,7 +44,9 @@ export async function readQuestionBank(bytes: Uint8Array, fileName: string): Pro
 }
 
 function isTable(text: string, fileName: string): boolean {
-  return /\.(csv|tsv|xlsx)$/i.test(fileName) || hasHeader(text, { ...questionColumns, required: ["question", "correct"] });
+  return (
+    /\.(csv|tsv|xlsx)$/i.test(fileName) || hasHeader(text, { ...questionColumns, required: ["question", "correct"] })
+  );
 }
 
 function readerFor(text: string, fileName: string): (text: string) => Iterable<BankEntry> {

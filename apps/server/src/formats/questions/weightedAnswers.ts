@@ -30,7 +30,8 @@ export function choiceAnswers(answers: WeightedAnswer[], pickOne: boolean, readi
   if (options.some((option) => Math.abs(option.weight - (right.includes(option) ? gain : loss)) > 0.5)) {
     reading.note(`Its own weights give way to: ${single ? "all or nothing" : "a wrong pick cancels a right one"}`);
   }
-  if (single && right.length > 1) reading.note("Several options are marked right: learners pick one, and any of them scores");
+  if (single && right.length > 1)
+    reading.note("Several options are marked right: learners pick one, and any of them scores");
   return {
     type: single ? "single" : "multiple",
     options: options.map(({ text }) => text),
@@ -59,12 +60,23 @@ export function shortAnswers(answers: WeightedAnswer[], reading: Reading): Answe
     if (/(?<!\\)\*/.test(text)) reading.note(`The * in ${quoted(text)} is matched as typed, not as a wildcard`);
     accepted.push([text.replaceAll("\\*", "*"), answer.feedback]);
   }
-  return { type: "short_answer", correct: [...new Set(accepted.map(([text]) => text))], optionFeedback: byText(accepted) };
+  return {
+    type: "short_answer",
+    correct: [...new Set(accepted.map(([text]) => text))],
+    optionFeedback: byText(accepted),
+  };
 }
 
 export function trueFalseAnswers(correct: boolean, ifRight: string, ifWrong: string): Answers {
   const [onTrue, onFalse] = correct ? [ifRight, ifWrong] : [ifWrong, ifRight];
-  return { type: "true_false", correct, optionFeedback: byText([["True", onTrue], ["False", onFalse]]) };
+  return {
+    type: "true_false",
+    correct,
+    optionFeedback: byText([
+      ["True", onTrue],
+      ["False", onFalse],
+    ]),
+  };
 }
 
 /** A row with nothing on its left offers a distractor. */
@@ -78,7 +90,11 @@ export function matchingAnswers(rows: { left: Content; right: string }[], readin
     if (pair.left || readable(row.left).pictures.length > 0) pairs.set(key, pair);
     else if (pair.right) distractors.add(pair.right);
   }
-  return { type: "matching", pairs: [...pairs.values()], distractors: distractors.size > 0 ? [...distractors] : undefined };
+  return {
+    type: "matching",
+    pairs: [...pairs.values()],
+    distractors: distractors.size > 0 ? [...distractors] : undefined,
+  };
 }
 
 export function byText(entries: [text: string, value: string | undefined][]): Record<string, string> | undefined {

@@ -12,7 +12,8 @@ export function csvRows<Column extends string>(text: string, layout: TableLayout
   return separator ? split(text, separator, TITLE_ROWS + 2 + layout.maxRows) : [];
 }
 
-export const hasHeader = (text: string, layout: TableLayout<string>): boolean => separatorOf(text, layout) !== undefined;
+export const hasHeader = (text: string, layout: TableLayout<string>): boolean =>
+  separatorOf(text, layout) !== undefined;
 
 function separatorOf<Column extends string>(text: string, layout: TableLayout<Column>): string | undefined {
   const widths = SEPARATORS.map((separator) => {

@@ -35,11 +35,14 @@ export function giftAnswers(block: GiftText, format: TextFormat, reading: Readin
   const marked = splitAtMarks(block, reading);
   const allRight = marked.every(({ right }) => right);
   if (allRight && marked.length > 1 && marked.some(({ body }) => body.syntax.includes("->"))) {
-    return matchingAnswers(marked.map(({ body }) => {
-      const [left, right] = body.cut(/->/);
-      if (!right) throw new Skipped(`The pair ${quoted(body.text)} has no -> between its sides`);
-      return { left: left.markup(format), right: right.text };
-    }), reading);
+    return matchingAnswers(
+      marked.map(({ body }) => {
+        const [left, right] = body.cut(/->/);
+        if (!right) throw new Skipped(`The pair ${quoted(body.text)} has no -> between its sides`);
+        return { left: left.markup(format), right: right.text };
+      }),
+      reading,
+    );
   }
 
   const answers = marked.map(({ right, body }): WeightedAnswer => {
@@ -49,7 +52,11 @@ export function giftAnswers(block: GiftText, format: TextFormat, reading: Readin
     return { content: answer.markup(format), weight, feedback: feedbackText(feedback) };
   });
   if (allRight) return shortAnswers(answers, reading);
-  return choiceAnswers(answers, marked.some(({ right }) => right), reading);
+  return choiceAnswers(
+    answers,
+    marked.some(({ right }) => right),
+    reading,
+  );
 }
 
 /** Each = or ~ starts an answer. Authors forget to escape the = of "x = 5" and of HTML attributes, so those stay text. */
@@ -63,13 +70,15 @@ function splitAtMarks(block: GiftText, reading: Reading): Marked[] {
   const lineStarts = syntax.slice(first).match(/^[=~]%?/gm) ?? [];
   const onePerLine = lineStarts.length > 1 && lineStarts.some((mark) => mark !== "~");
 
-  const starts = [...syntax.matchAll(/[=~]/g)].map(({ index }) => index).filter((at) => {
-    const [before, after] = [syntax.charAt(at - 1), syntax.charAt(at + 1)];
-    if (at === first || before === "\n" || syntax[at] === "~") return true;
-    if (/\w/.test(before) && /["']/.test(after)) return false;
-    const isText = onePerLine && !(/\s/.test(before) && /[^\s=]/.test(after));
-    if (isText) reading.note("An = in the middle of a line is read as text, not as the start of a right answer");
-    return !isText;
-  });
+  const starts = [...syntax.matchAll(/[=~]/g)]
+    .map(({ index }) => index)
+    .filter((at) => {
+      const [before, after] = [syntax.charAt(at - 1), syntax.charAt(at + 1)];
+      if (at === first || before === "\n" || syntax[at] === "~") return true;
+      if (/\w/.test(before) && /["']/.test(after)) return false;
+      const isText = onePerLine && !(/\s/.test(before) && /[^\s=]/.test(after));
+      if (isText) reading.note("An = in the middle of a line is read as text, not as the start of a right answer");
+      return !isText;
+    });
   return starts.map((at, index) => ({ right: syntax[at] === "=", body: block.slice(at + 1, starts[index + 1]) }));
 }

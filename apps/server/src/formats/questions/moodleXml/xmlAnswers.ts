@@ -17,19 +17,19 @@ const STOCK_FEEDBACK = /^Your answer is (correct|partially correct|incorrect)\.?
 const OUTCOME_FEEDBACK = ["correctfeedback", "partiallycorrectfeedback", "incorrectfeedback"];
 
 export function xmlAnswers(question: XmlElement, format: TextFormat, reading: Reading): Answers {
-  const text = (parent: XmlElement, name: string): string => textAlone(xmlContent(child(parent, name), format), reading);
+  const text = (parent: XmlElement, name: string): string =>
+    textAlone(xmlContent(child(parent, name), format), reading);
   const setting = (name: string): string => valueOf(child(question, name)).toLowerCase();
   const isOff = (name: string): boolean => ["false", "0"].includes(setting(name));
-  const answers = childrenNamed(question, "answer").map(
-    (answer): WeightedAnswer => ({
-      content: xmlContent(answer, format),
-      weight: Number(answer.attributes.fraction?.replace(",", ".")) || 0,
-      feedback: text(answer, "feedback"),
-    }),
-  );
+  const answers = childrenNamed(question, "answer").map((answer): WeightedAnswer => ({
+    content: xmlContent(answer, format),
+    weight: Number(answer.attributes.fraction?.replace(",", ".")) || 0,
+    feedback: text(answer, "feedback"),
+  }));
   const outcomeFeedback = OUTCOME_FEEDBACK.map((name) => text(question, name).replace(STOCK_FEEDBACK, ""));
   const noteOutcomeFeedback = (): void => {
-    if (outcomeFeedback.some(Boolean)) reading.note("Its feedback for a right, partly right or wrong answer is left out");
+    if (outcomeFeedback.some(Boolean))
+      reading.note("Its feedback for a right, partly right or wrong answer is left out");
   };
 
   switch (question.attributes.type) {
@@ -37,7 +37,12 @@ export function xmlAnswers(question: XmlElement, format: TextFormat, reading: Re
       const gaining = answers.filter(({ weight }) => weight > 0);
       const pickOne = setting("single") ? !isOff("single") : gaining.length < 2;
       if (isOff("shuffleanswers")) reading.note("Its options are shuffled unless the quiz has shuffle: false");
-      if (pickOne) return choiceAnswers(answers.map((answer) => withOutcome(answer, outcomeFeedback)), true, reading);
+      if (pickOne)
+        return choiceAnswers(
+          answers.map((answer) => withOutcome(answer, outcomeFeedback)),
+          true,
+          reading,
+        );
       noteOutcomeFeedback();
       return choiceAnswers(answers, false, reading);
     }
@@ -50,7 +55,10 @@ export function xmlAnswers(question: XmlElement, format: TextFormat, reading: Re
     case "matching": {
       noteOutcomeFeedback();
       const rows = childrenNamed(question, "subquestion");
-      return matchingAnswers(rows.map((row) => ({ left: xmlContent(row, format), right: valueOf(child(row, "answer")) })), reading);
+      return matchingAnswers(
+        rows.map((row) => ({ left: xmlContent(row, format), right: valueOf(child(row, "answer")) })),
+        reading,
+      );
     }
     case "essay":
       if (text(question, "graderinfo")) reading.note("Its information for graders is left out");

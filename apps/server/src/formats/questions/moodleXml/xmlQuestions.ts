@@ -64,4 +64,5 @@ export const child = (parent: XmlElement, name: string): XmlElement | undefined 
   parent.children.find((each) => each.name === name);
 
 /** Moodle wraps most values in <text>; converters do not always. */
-export const valueOf = (element?: XmlElement): string => (element && (child(element, "text") ?? element).text.trim()) ?? "";
+export const valueOf = (element?: XmlElement): string =>
+  (element && (child(element, "text") ?? element).text.trim()) ?? "";

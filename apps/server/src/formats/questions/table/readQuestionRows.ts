@@ -21,7 +21,11 @@ const TYPE_NAMES: [AuthoredQuestion["type"] | "choice", RegExp][] = [
 const TRUE = /^(true|t|yes|y|1)$/i;
 const FALSE = /^(false|f|no|n|0)$/i;
 
-const listed = (cell = ""): string[] => cell.split(/[|\n]/).map((item) => item.trim()).filter(Boolean);
+const listed = (cell = ""): string[] =>
+  cell
+    .split(/[|\n]/)
+    .map((item) => item.trim())
+    .filter(Boolean);
 
 export function* readQuestionRows(rows: TableRow<string>[]): Generator<BankEntry> {
   for (const { line, cells, fault } of rows) {
@@ -64,16 +68,24 @@ function answers(cells: Cells, reading: Reading): Answers {
   if (optionFeedback) reading.note("Its feedback for single options is left out");
   if (type === "matching") {
     if (key) reading.note("Its pairs are the key, so the correct cell is not read");
-    return matchingAnswers(options.map(({ text }) => pair(text)).map(({ left, right }) => ({ left: { source: left, format: "plain" }, right })), reading);
+    return matchingAnswers(
+      options
+        .map(({ text }) => pair(text))
+        .map(({ left, right }) => ({ left: { source: left, format: "plain" }, right })),
+      reading,
+    );
   }
   if (options.length > 0) reading.note("This type has no options, so they are left out");
   if (type === "essay" && key) reading.note("An essay has no key, so the correct cell is not read");
-  if (type === "short_answer" && key.includes(";")) reading.note("The ; is part of the answer. Put | between accepted answers");
+  if (type === "short_answer" && key.includes(";"))
+    reading.note("The ; is part of the answer. Put | between accepted answers");
   return type === "essay" ? { type } : { type, correct: listed(key) };
 }
 
 function optionsOf(cells: Cells): Option[] {
-  const inColumns = OPTION_LABELS.map((label) => ({ label, text: cells[`option ${label}`] ?? "" })).filter(({ text }) => text);
+  const inColumns = OPTION_LABELS.map((label) => ({ label, text: cells[`option ${label}`] ?? "" })).filter(
+    ({ text }) => text,
+  );
   const inOneCell = listed(cells.options).map((text, index) => ({ label: LETTERS[index] ?? "", text }));
   if (inColumns.length > 0 && inOneCell.length > 0) throw new Skipped("It has options both in one cell and in columns");
   return [...inColumns, ...inOneCell].map((option) => ({ ...option, feedback: cells[`feedback ${option.label}`] }));
