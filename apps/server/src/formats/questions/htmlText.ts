@@ -59,7 +59,8 @@ const convert = compile({
     ...formatted("script", ["sup", "sub"]),
     ...formatted("cell", ["td", "th"]),
     ...formatted("skip", ["style", "head", "xml"]),
-    ...formatted("block", ["tr", "dt", "dd", "hr", "blockquote", "h1", "h2", "h3", "h4", "h5", "h6"]),
+    ...formatted("block", ["hr", "blockquote", "h1", "h2", "h3", "h4", "h5", "h6"]),
+    ...formatted("block", ["tr", "dt", "dd"], { leadingLineBreaks: 1, trailingLineBreaks: 1 }),
     ...formatted("unorderedList", ["ul"], { itemPrefix: "• " }),
   ],
 });

@@ -32,12 +32,13 @@ export function choiceAnswers(answers: WeightedAnswer[], pickOne: boolean, readi
   }
   if (single && right.length > 1)
     reading.note("Several options are marked right: learners pick one, and any of them scores");
+  const optionImages = byText(options.map(({ text, image }) => [text, image]));
   return {
     type: single ? "single" : "multiple",
     options: options.map(({ text }) => text),
     correct: right.map(({ text }) => text),
     optionFeedback: byText(options.map(({ text, feedback }) => [text, feedback])),
-    optionImages: byText(options.map(({ text, image }) => [text, image])),
+    ...(optionImages && { optionImages }),
   };
 }
 

@@ -70,7 +70,7 @@ test.each([
   ["A {=x ~y} and {=z ~w}", "several sets"],
   ["Q {=A ~B", "never closed"],
   ["Q {~A ~B}", "No right answer"],
-  ["Q {=A ~A}", "identical"],
+  ["Q {=A ~A}", "twice"],
 ])("%j is skipped by line and cause, and the next question is still read", async (text, cause) => {
   expect(await read(`First{T}\n\n${text}\n\nLast{F}`)).toMatchObject({
     questions: [{ prompt: "First" }, { prompt: "Last" }],

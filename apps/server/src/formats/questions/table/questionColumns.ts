@@ -9,6 +9,13 @@ export const OPTION_LABELS = [...LETTERS, ...NUMBERS];
 
 export const questionColumns: TableLayout<string> = {
   columns: {
+    // First, so that "Options" below is not taken for Option S.
+    ...Object.fromEntries(
+      OPTION_LABELS.flatMap((label) => [
+        [`option ${label}`, [label, `choice ${label}`, `answer ${label}`]],
+        [`feedback ${label}`, [`option ${label} feedback`]],
+      ]),
+    ),
     question: ["prompt", "question text"],
     type: ["question type"],
     options: ["choices"],
@@ -18,12 +25,6 @@ export const questionColumns: TableLayout<string> = {
     review: [],
     image: ["picture"],
     name: ["title", "question name"],
-    ...Object.fromEntries(
-      OPTION_LABELS.flatMap((label) => [
-        [`option ${label}`, [label, `choice ${label}`, `answer ${label}`]],
-        [`feedback ${label}`, [`option ${label} feedback`]],
-      ]),
-    ),
   },
   required: ["question"],
   maxRows: 1_000_000,
