@@ -1,7 +1,6 @@
 import type { PackageItem, ScormVersion } from "@companion/core/contracts/files";
-import chardet from "chardet";
 import { DomUtils, parseDocument } from "htmlparser2";
-import iconv from "iconv-lite";
+import { readText } from "../text";
 import { PackageFault } from "./PackageFault";
 
 type Element = ReturnType<typeof DomUtils.findAll>[number];
@@ -17,7 +16,7 @@ export interface Manifest {
 
 /** Reads imsmanifest.xml: the items of its default organization, in order and without their nesting. */
 export function readManifest(bytes: Buffer): Manifest {
-  const document = parseDocument(iconv.decode(bytes, chardet.detect(bytes) ?? "utf-8"), { xmlMode: true });
+  const document = parseDocument(manifestText(bytes), { xmlMode: true });
   const manifest = DomUtils.findOne((element) => localName(element.name) === "manifest", document.children, false);
   if (!manifest) throw new PackageFault("imsmanifest.xml is not a manifest: it has no <manifest> element.");
 
@@ -36,6 +35,14 @@ export function readManifest(bytes: Buffer): Manifest {
     items: withUniqueIds(items),
     listedFiles: descendants(manifest, "file").map(addressOf),
   };
+}
+
+function manifestText(bytes: Buffer): string {
+  try {
+    return readText(bytes);
+  } catch {
+    throw new PackageFault("imsmanifest.xml is not a text file.");
+  }
 }
 
 /** By namespace first: `schemaversion` is often missing, or says "CAM 1.3". */
