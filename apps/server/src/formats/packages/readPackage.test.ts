@@ -117,19 +117,22 @@ describe("any zip is refused", () => {
   });
 
   test("for holding more than 50,000 files", async () => {
-    const zip = new ZipFile();
-    for (let n = 0; n <= 50_000; n++) zip.addBuffer(Buffer.alloc(0), `${n}.html`, { compress: false });
-    zip.end();
-    await expect(read(buffer(zip.outputStream), "interactive")).rejects.toThrow("the limit of 50,000 files");
+    const one = await zipOf({ "index.html": "" });
+    const [start, end] = [one.indexOf("PK\x01\x02"), one.indexOf("PK\x05\x06")];
+    const directory = Buffer.concat(Array(50_001).fill(one.subarray(start, end)));
+    one.writeUInt16LE(50_001, end + 10);
+    const zip = Buffer.concat([one.subarray(0, start), directory, one.subarray(end)]);
+    await expect(read(zip, "interactive")).rejects.toThrow("the limit of 50,000 files");
   });
 });
 
 describe("damage gives a package or a named fault, never a crash", () => {
-  const settles = (zip: Buffer | Promise<Buffer>) =>
-    read(zip).then(
+  async function settles(zip: Buffer | Promise<Buffer>) {
+    await read(zip).then(
       ({ contents }) => expect(contents.items).not.toEqual([]),
       (error) => expect(error).toBeInstanceOf(PackageFault),
     );
+  }
 
   test("in the zip", async () => {
     const whole = await sampleScorm("1.2", 2);
