@@ -1,5 +1,6 @@
 import type { Feature } from "../platform/feature";
 import { accountsFeature } from "./accounts/feature";
+import { filesFeature } from "./files/feature";
 import { peopleFeature } from "./people/feature";
 
-export const features: readonly Feature[] = [accountsFeature, peopleFeature];
+export const features: readonly Feature[] = [accountsFeature, filesFeature, peopleFeature];

@@ -27,14 +27,17 @@ export type PackageContents = z.infer<typeof packageContents>;
 
 export const fileKeyParams = z.object({ key: z.string().max(100) });
 
+/** How long a link works, beyond the length of the video that it leads to. */
+export const FILE_LINK_MINUTES = 15;
+
 export const fileLink = z.object({
   url: z.string(),
   expiresAt: instant,
   name: z.string(),
   size: z.number(),
   mime: z.string(),
-  /** Where a package is served unpacked: `baseUrl` followed by an item's `href`. */
-  package: packageContents.extend({ baseUrl: z.string() }).nullable(),
+  /** Where a package is served unpacked: `baseUrl` followed by an item's `href`. Null without `CONTENT_URL`. */
+  package: packageContents.extend({ baseUrl: z.string().nullable() }).nullable(),
 });
 export type FileLink = z.infer<typeof fileLink>;
 

@@ -4,7 +4,7 @@ import { unescape } from "node:querystring";
 import { buffer } from "node:stream/consumers";
 import { PackageFault } from "./PackageFault";
 import { readManifest } from "./readManifest";
-import { unreadable, withZipFiles, type ZipFiles } from "./zipFiles";
+import { withZipFiles, type ZipFiles } from "./zipFiles";
 
 export type PackageKind = "scorm12" | "scorm2004" | "interactive";
 
@@ -42,7 +42,7 @@ async function describeScorm(files: ZipFiles, version: ScormVersion): Promise<Pa
   if (file.size > MANIFEST_MB * 2 ** 20)
     throw new PackageFault(`imsmanifest.xml is over the limit of ${MANIFEST_MB} MB.`);
 
-  const manifest = readManifest(await file.open().then(buffer).catch(unreadable));
+  const manifest = readManifest(await buffer(file.open()));
   if (manifest.version && manifest.version !== version) {
     const type = `scorm${manifest.version.replace(".", "")}`;
     throw new PackageFault(

@@ -1,7 +1,7 @@
 import { limits } from "@companion/core/limits";
 import { isUtf8 } from "node:buffer";
 import { constants } from "node:fs";
-import type { Readable } from "node:stream";
+import { Readable } from "node:stream";
 import yauzl from "yauzl";
 import { PackageFault } from "./PackageFault";
 
@@ -10,7 +10,7 @@ export type ZipFiles = ReadonlyMap<string, ZippedFile>;
 
 export interface ZippedFile {
   size: number;
-  open(): Promise<Readable>;
+  open(): Readable;
 }
 
 const UTF8_FLAG = 0x800;
@@ -27,7 +27,7 @@ export async function withZipFiles<Result>(path: string, use: (files: ZipFiles) 
 }
 
 /** Turns what yauzl and zlib throw at a broken zip into a fault, and lets the file system's errors through. */
-export function unreadable(error: Error): never {
+function unreadable(error: Error): never {
   if (error instanceof PackageFault || "syscall" in error) throw error;
   throw new PackageFault(`The file is damaged or is not a zip (${error.message}).`);
 }
@@ -46,9 +46,20 @@ async function listFiles(zip: yauzl.ZipFile): Promise<ZipFiles> {
       throw new PackageFault(`The zip unpacks to more than the limit of ${limits.unpackedPackageBytes / 2 ** 30} GB.`);
     }
     if (FINDER_LITTER.test(path)) continue;
-    files.set(path, { size: entry.uncompressedSize, open: () => zip.openReadStreamPromise(entry) });
+    files.set(path, {
+      size: entry.uncompressedSize,
+      open: () => Readable.from(inflate(zip, entry), { objectMode: false }),
+    });
   }
   return files;
+}
+
+async function* inflate(zip: yauzl.ZipFile, entry: yauzl.Entry): AsyncIterable<Buffer> {
+  try {
+    yield* await zip.openReadStreamPromise(entry);
+  } catch (error) {
+    unreadable(error as Error);
+  }
 }
 
 function checkedPath(entry: yauzl.Entry): string {
