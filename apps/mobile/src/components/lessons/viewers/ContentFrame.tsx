@@ -1,0 +1,47 @@
+import { useImperativeHandle, useRef, type ReactElement } from "react";
+import { Linking } from "react-native";
+import { WebView } from "react-native-webview";
+import type { ShouldStartLoadRequest } from "react-native-webview/lib/WebViewTypes";
+import { judgeLink } from "./linkRules";
+import type { ContentFrameProps } from "./viewerProps";
+
+/** The library hands anything outside this list to the system unseen, so all of it goes to our own rule. */
+const everyOrigin = ["*"];
+
+export function ContentFrame({ uri, baseUri, title, onMessage, onFail, ref }: ContentFrameProps): ReactElement {
+  const view = useRef<WebView>(null);
+  const folder = baseUri?.startsWith("file:") ? baseUri : undefined;
+
+  useImperativeHandle(ref, () => ({
+    send: (command) => view.current?.injectJavaScript(`window.companionHost?.(${JSON.stringify(command)}); true;`),
+  }));
+
+  // Android asks about the top frame alone, and does not say so.
+  function mayLoad({ url, isTopFrame = true }: ShouldStartLoadRequest): boolean {
+    const verdict = judgeLink(url, baseUri, isTopFrame);
+    if (verdict === "open_outside") void Linking.openURL(url).catch(() => undefined);
+    return verdict === "load";
+  }
+
+  return (
+    <WebView
+      ref={view}
+      source={{ uri }}
+      accessibilityLabel={title}
+      originWhitelist={everyOrigin}
+      onShouldStartLoadWithRequest={mayLoad}
+      allowFileAccess={folder !== undefined}
+      allowFileAccessFromFileURLs={folder !== undefined}
+      allowingReadAccessToURL={folder}
+      allowsFullscreenVideo
+      allowsInlineMediaPlayback
+      mediaPlaybackRequiresUserAction={false}
+      startInLoadingState
+      onMessage={onMessage && ((event) => onMessage(event.nativeEvent.data))}
+      onError={onFail}
+      onHttpError={({ nativeEvent }) => nativeEvent.url === uri && onFail()}
+      onRenderProcessGone={onFail}
+      onContentProcessDidTerminate={onFail}
+    />
+  );
+}

@@ -1,0 +1,72 @@
+import { FILE_LINK_MINUTES } from "@companion/core/contracts/files";
+import { useVideoPlayer, VideoView } from "expo-video";
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from "react";
+import { AppState, Platform } from "react-native";
+import { followPlayback, type PlaybackListener, type Playhead } from "./followPlayback";
+
+interface VideoViewerProps extends Pick<PlaybackListener, "onMove" | "onPause"> {
+  uri: string;
+  title: string;
+  startSec: number;
+  /** False while another screen covers this one. */
+  isShown: boolean;
+  /** Gives a fresh address for the same video. Absent for a download, whose address cannot expire. */
+  renewUri?(): Promise<string>;
+  onFail(): void;
+}
+
+const fill = { width: "100%", height: "100%" } as const;
+const fullscreen = { enable: true };
+
+export function VideoViewer(props: VideoViewerProps): ReactElement {
+  const { title, startSec, isShown, renewUri, onFail } = props;
+  const [uri, setUri] = useState(props.uri);
+  const player = useVideoPlayer(uri);
+  const playhead = useRef<Playhead>({ positionSec: startSec, isPlaying: true, rate: 1 });
+  /** Where the last renewal was made. Failing again at the same place means that the link was not the trouble. */
+  const renewedAtSec = useRef<number>(null);
+
+  const onMove = useEffectEvent(props.onMove);
+  const onPause = useEffectEvent(props.onPause);
+  const renew = useEffectEvent(() => {
+    const { positionSec } = playhead.current;
+    if (!renewUri || Math.abs(positionSec - (renewedAtSec.current ?? Infinity)) < 1) return onFail();
+    renewedAtSec.current = positionSec;
+    renewUri().then(setUri, onFail);
+  });
+
+  useEffect(() => {
+    const mayExpireAt = uri.startsWith("http") ? Date.now() + FILE_LINK_MINUTES * 60_000 : Infinity;
+    let isGivenUp = false;
+    function giveUp(): void {
+      if (!isGivenUp) renew();
+      isGivenUp = true;
+    }
+    return followPlayback(player, playhead.current, {
+      onMove: (positionSec, played) => onMove(positionSec, played),
+      onPause: () => onPause(),
+      onError: giveUp,
+      // iOS answers a refused range by waiting, not by failing.
+      onStall: () => Date.now() > mayExpireAt && giveUp(),
+    });
+  }, [player, uri]);
+
+  useEffect(() => {
+    if (!isShown) player.pause();
+    // Phones pause by themselves, and Android calls its full screen "background".
+    if (Platform.OS !== "web") return;
+    const subscription = AppState.addEventListener("change", (state) => state !== "active" && player.pause());
+    return () => subscription.remove();
+  }, [player, isShown]);
+
+  return (
+    <VideoView
+      player={player}
+      accessibilityLabel={title}
+      style={fill}
+      contentFit="contain"
+      fullscreenOptions={fullscreen}
+      playsInline
+    />
+  );
+}
