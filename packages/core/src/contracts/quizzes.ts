@@ -5,7 +5,7 @@ import { instant } from "./common";
 export const questionTypes = ["single", "multiple", "true_false", "matching", "short_answer", "essay"] as const;
 export type QuestionType = (typeof questionTypes)[number];
 
-const choice = z.object({ id: z.string(), text: z.string() });
+const choice = z.object({ id: z.string(), text: z.string(), imageUrl: z.string().optional() });
 export type Choice = z.infer<typeof choice>;
 
 const asked = { id: z.string(), prompt: z.string(), points: z.number(), imageUrl: z.string().nullable() };
@@ -84,6 +84,7 @@ const answerLine = z.object({
   label: z.string().nullable(),
   /** "" for a pair that was left blank. */
   text: z.string(),
+  imageUrl: z.string().optional(),
   /** Null until right answers may show. */
   mark: z.enum(["right", "wrong"]).nullable(),
   /** The author's feedback for picking this. */
@@ -91,7 +92,7 @@ const answerLine = z.object({
 });
 export type AnswerLine = z.infer<typeof answerLine>;
 
-const keyLine = answerLine.pick({ label: true, text: true });
+const keyLine = answerLine.pick({ label: true, text: true, imageUrl: true });
 export type KeyLine = z.infer<typeof keyLine>;
 
 export const markedQuestion = z.object({

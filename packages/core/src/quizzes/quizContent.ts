@@ -1,5 +1,6 @@
 import type { MarkedQuestion } from "../contracts/quizzes";
 import { kindOf, type AuthoredQuestion } from "./authoredQuestion";
+import { optionPictures } from "./pictures";
 import type { QuizSettings } from "./quizSettings";
 import type { Identified } from "./types/questionKind";
 
@@ -26,12 +27,14 @@ export function identifyQuestions(
   const timesSeen = new Map<string, number>();
   return questions.map((question) => {
     const kind = kindOf(question);
-    const offered = kind.offered?.(question) ?? [];
+    const pictures = new Map(optionPictures(question));
+    const offered = (kind.offered?.(question) ?? []).map((text) => ({ text, imageUrl: pictures.get(text) }));
     const { type, prompt, image, review = "" } = question;
-    const look = JSON.stringify([type, prompt, image, kind.rows?.(question), [...offered].sort()]);
+    const inAnyOrder = offered.map((choice) => JSON.stringify(choice)).sort();
+    const look = JSON.stringify([type, prompt, image, kind.rows?.(question), inAnyOrder]);
     timesSeen.set(look, (timesSeen.get(look) ?? 0) + 1);
     const id = digest(`${timesSeen.get(look)} ${look}`);
-    const choices = offered.map((text) => ({ id: digest(`${id} ${text}`), text }));
+    const choices = offered.map((choice) => ({ id: digest(`${id} ${choice.text}`), ...choice }));
     return { ...question, id, choices, reviewLink: reviewLinks.get(review) ?? null };
   });
 }

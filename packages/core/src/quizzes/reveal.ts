@@ -1,4 +1,4 @@
-import type { MarkedQuestion } from "../contracts/quizzes";
+import type { KeyLine, MarkedQuestion } from "../contracts/quizzes";
 import { kindOf } from "./authoredQuestion";
 import type { Mark } from "./scoring";
 
@@ -8,6 +8,10 @@ import type { Mark } from "./scoring";
  */
 export function reveal(mark: Mark, rightAnswersShow: boolean): MarkedQuestion {
   const { question, outcome, earned, lines, working = null, grade } = mark;
+  const pictured = <Line extends KeyLine>(line: Line): Line => ({
+    ...line,
+    imageUrl: question.choices.find((choice) => choice.text === line.text)?.imageUrl,
+  });
   return {
     id: question.id,
     type: question.type,
@@ -17,8 +21,8 @@ export function reveal(mark: Mark, rightAnswersShow: boolean): MarkedQuestion {
     outcome,
     earned: earned.valueOf(),
     feedback: question.feedback || null,
-    answer: rightAnswersShow ? lines : lines.map((line) => ({ ...line, mark: null })),
-    rightAnswer: rightAnswersShow ? (kindOf(question).key?.(question) ?? null) : null,
+    answer: lines.map((line) => pictured(rightAnswersShow ? line : { ...line, mark: null })),
+    rightAnswer: rightAnswersShow ? (kindOf(question).key?.(question).map(pictured) ?? null) : null,
     working: rightAnswersShow ? working : null,
     review: question.reviewLink,
     grader: grade ? { name: grade.graderName, comment: grade.comment } : null,

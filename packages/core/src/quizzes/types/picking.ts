@@ -12,6 +12,8 @@ export const optionFields = {
   options: authoredTexts,
   correct: authoredTexts.default([]),
   optionFeedback,
+  /** Maps an option's text to a picture shown with it. */
+  optionImages: z.record(authoredText, authoredText).optional(),
 };
 
 interface WithFeedback {
@@ -21,6 +23,7 @@ interface WithFeedback {
 interface WithOptions extends WithFeedback {
   options: string[];
   correct: string[];
+  optionImages?: Record<string, string>;
 }
 
 // Such options make sense only where the author put them.
@@ -46,10 +49,14 @@ export function feedbackFor({ optionFeedback = {} }: WithFeedback, text: string)
   return Object.entries(optionFeedback).find(([option]) => option === text)?.[1] || null;
 }
 
-export function strayFeedbackFaults({ optionFeedback = {} }: WithFeedback, options: string[]): string[] {
-  return Object.keys(optionFeedback)
+function strayFaults(field: string, byOption: object | undefined, options: string[]): string[] {
+  return Object.keys(byOption ?? {})
     .filter((text) => !options.includes(text))
-    .map((text) => `optionFeedback names ${quoted(text)}, which is not one of the question's answers`);
+    .map((text) => `${field} names ${quoted(text)}, which is not one of the question's answers`);
+}
+
+export function strayFeedbackFaults(question: WithFeedback, options: string[]): string[] {
+  return strayFaults("optionFeedback", question.optionFeedback, options);
 }
 
 export function answerLine(text: string, right: boolean, feedback: string | null = null): AnswerLine {
@@ -86,6 +93,7 @@ function optionFaults(question: WithOptions): string[] {
       .filter((text) => !options.includes(text))
       .map((text) => `The right answer ${quoted(text)} is not among the options`),
     ...strayFeedbackFaults(question, options),
+    ...strayFaults("optionImages", question.optionImages, options),
   ];
 }
 
