@@ -1,12 +1,12 @@
 import type { Reducer } from "@reduxjs/toolkit";
 import { createMigrate, persistReducer, type MigrationManifest } from "redux-persist";
 import { fileStorage } from "@/device/fileStorage";
-import { keyValueStorage } from "@/device/keyValueStorage";
+import { spillingStorage } from "@/device/spillingStorage";
 
 interface KeepOptions<State> {
   /** Only these fields are stored. The default is all of them. */
   only?: (keyof State & string)[];
-  /** Stores the slice in a file, for state that may grow past a few hundred kB. */
+  /** Stores the slice in a file, for state that is usually past a few hundred kB. */
   large?: boolean;
   /** When the stored shape changes, add the step to it under the next number, starting from 2. */
   migrations?: MigrationManifest;
@@ -25,7 +25,7 @@ export function keepUnder(owner: string, onWriteFailed: () => void): Keep {
     const config = {
       keyPrefix: "",
       key: `${owner}/${name}`,
-      storage: large ? fileStorage : keyValueStorage,
+      storage: large ? fileStorage : spillingStorage(),
       whitelist: only,
       version: Math.max(1, ...Object.keys(migrations).map(Number)),
       migrate: createMigrate(migrations),

@@ -5,6 +5,7 @@ import { createClient } from "@/api/client";
 import { api } from "@/services/api";
 import { followDevice } from "./deviceSignals";
 import { keepUnder, type Keep } from "./keep";
+import { OutboxSender } from "./outbox/OutboxSender";
 import { recordsOf } from "./records";
 import { createRootReducer } from "./rootReducer";
 import type { AppStore, StoreContext } from "./types";
@@ -38,6 +39,7 @@ export async function openStore(options: StoreOptions): Promise<OpenStore> {
     records: recordsOf(owner),
     closed: life.signal,
     saveNow: async () => void (await persistor.flush()),
+    sendOutbox: () => outbox.send(),
   };
   const listeners = createListenerMiddleware({ extra: context });
 
@@ -54,10 +56,13 @@ export async function openStore(options: StoreOptions): Promise<OpenStore> {
         .concat(api.middleware),
   });
 
+  const outbox = new OutboxSender(store, context);
+
   const persistor = await new Promise<Persistor>((resolve) => {
     const reading: Persistor = persistStore(store, null, () => resolve(reading));
   });
   store.dispatch(followDevice());
+  outbox.start();
 
   return {
     store,

@@ -7,6 +7,7 @@ import { quizSlices } from "./areas/quizzes";
 import { socialSlices } from "./areas/social";
 import { installationSlice } from "./installation";
 import type { Keep } from "./keep";
+import { outboxSlice } from "./outbox/slice";
 import { preferencesSlice } from "./preferences";
 
 // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- RootState is inferred from it
@@ -16,6 +17,7 @@ export function createRootReducer(keepForUser: Keep, keepForDevice: Keep) {
     account: accountSlice.reducer,
     preferences: keepForDevice("preferences", preferencesSlice.reducer),
     installation: keepForUser("installation", installationSlice.reducer),
+    outbox: keepForUser("outbox", outboxSlice.reducer),
     ...courseSlices(keepForUser),
     ...quizSlices(keepForUser),
     ...lessonSlices(keepForUser),

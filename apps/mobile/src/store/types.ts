@@ -14,6 +14,7 @@ export interface StoreContext {
   closed: AbortSignal;
   /** Resolves once every kept slice is written. */
   saveNow(): Promise<void>;
+  sendOutbox(): Promise<void>;
   signIn(signedIn: SignedIn): Promise<void>;
   signOut(): Promise<void>;
   /** What a 401 does, for requests that do not go through the client. */

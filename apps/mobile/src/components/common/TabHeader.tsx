@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
+import { SyncMark } from "../offline/SyncMark";
 import { Text } from "./Text";
 
 interface TabHeaderProps {
@@ -23,6 +24,7 @@ export function TabHeader({ leadIn, title, leading, children }: TabHeaderProps):
           {title}
         </Text>
       </View>
+      <SyncMark />
       {children}
     </View>
   );

@@ -1,3 +1,4 @@
+import { OutboxScreen } from "@/screens/learner/offline/OutboxScreen";
 import type { Area } from "../area";
 
 export type OfflineRoutes = {
@@ -6,5 +7,7 @@ export type OfflineRoutes = {
 };
 
 export const offline: Area<OfflineRoutes> = {
-  screens: {},
+  screens: {
+    Outbox: { component: OutboxScreen, path: "outbox", title: "Outbox" },
+  },
 };
