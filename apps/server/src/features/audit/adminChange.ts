@@ -12,13 +12,13 @@ class DryRunEnded<Result> extends Error {
 }
 
 /** A dry run does the real work and rolls it back, so its preview cannot differ from the real thing. */
-export async function commitUnlessDryRun<Result>(
+export async function commitUnlessDryRun<Handle, Result>(
   dryRun: boolean,
-  platform: Platform,
-  work: (tx: Tx) => Promise<Result>,
+  database: { transaction(work: (tx: Handle) => Promise<Result>): Promise<Result> },
+  work: (tx: Handle) => Promise<Result>,
 ): Promise<Result> {
   try {
-    return await platform.transaction(async (tx) => {
+    return await database.transaction(async (tx) => {
       const result = await work(tx);
       if (dryRun) throw new DryRunEnded(result);
       return result;

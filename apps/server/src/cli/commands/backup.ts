@@ -1,0 +1,29 @@
+import { randomUUID } from "node:crypto";
+import { rename, rm, stat, writeFile } from "node:fs/promises";
+import { connect } from "../adminClient";
+import { serverCommand, type AddCommand, type ServerOptions } from "../command";
+import { printResult, whileWaiting } from "../output";
+
+/** A backup that is cut short must never pass for a whole one, nor replace the last. */
+async function download(file: string, options: ServerOptions): Promise<void> {
+  const partial = `${file}.${randomUUID()}.partial`;
+  try {
+    await writeFile(partial, await connect(options).open("GET", "/backup"), { mode: 0o600, flush: true });
+    await rename(partial, file);
+  } finally {
+    await rm(partial, { force: true });
+  }
+}
+
+export const backupCommand: AddCommand = (program) => {
+  serverCommand(program, {
+    usage: "backup <file>",
+    summary: "Save every tenant's records and files from a running server into one zip",
+    example: "backup companion-2027-01-31.zip",
+    changesData: false,
+  }).action(async (file: string, options: ServerOptions) => {
+    await whileWaiting(download(file, options));
+    const { size } = await stat(file);
+    printResult(options, { file, bytes: size }, `Saved ${file} (${(size / 1024 / 1024).toFixed(1)} MB).`);
+  });
+};

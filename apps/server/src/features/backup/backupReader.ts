@@ -1,0 +1,53 @@
+import { Readable } from "node:stream";
+import { text } from "node:stream/consumers";
+import { crc32 } from "node:zlib";
+import { openPromise, type Entry } from "yauzl";
+import { UsageError } from "../../platform/errors";
+import { manifest, MANIFEST_ENTRY, type Manifest } from "./archive";
+
+export interface BackupReader {
+  manifest: Manifest;
+  /** Each entry's size, by its name. */
+  sizes: ReadonlyMap<string, number>;
+  /** Fails at its end if the bytes are not those that were written. */
+  read(name: string): Readable;
+  close(): void;
+}
+
+export async function openBackup(file: string): Promise<BackupReader> {
+  function refuse(cause: Error): never {
+    throw new UsageError(`${file} is not a whole Learning Companion backup: ${cause.message}`);
+  }
+  const zip = await openPromise(file, { autoClose: false }).catch(refuse);
+  const entries = new Map<string, Entry>();
+
+  async function* checkedBytes(name: string): AsyncGenerator<Buffer> {
+    try {
+      const entry = entries.get(name);
+      if (!entry) throw new Error("it is missing");
+      let checksum = 0;
+      for await (const chunk of (await zip.openReadStreamPromise(entry)) as AsyncIterable<Buffer>) {
+        checksum = crc32(chunk, checksum);
+        yield chunk;
+      }
+      if (checksum !== entry.crc32) throw new Error("its checksum is wrong");
+    } catch (error) {
+      throw new UsageError(`${file} is damaged at ${name}: ${(error as Error).message}`);
+    }
+  }
+  const read = (name: string): Readable => Readable.from(checkedBytes(name), { objectMode: false });
+
+  try {
+    for await (const entry of zip.eachEntry()) entries.set(entry.fileName, entry);
+    if (!entries.has(MANIFEST_ENTRY)) throw new Error(`it has no ${MANIFEST_ENTRY}`);
+    return {
+      manifest: manifest.parse(JSON.parse(await text(read(MANIFEST_ENTRY)))),
+      sizes: new Map([...entries].map(([name, entry]) => [name, entry.uncompressedSize])),
+      read,
+      close: () => zip.close(),
+    };
+  } catch (error) {
+    zip.close();
+    return refuse(error as Error);
+  }
+}

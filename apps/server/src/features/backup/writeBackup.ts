@@ -1,0 +1,60 @@
+import { appendFile, mkdtemp, rm, writeFile } from "node:fs/promises";
+import path from "node:path";
+import type { Readable } from "node:stream";
+import { sql } from "drizzle-orm";
+import { ZipFile } from "yazl";
+import { rowsOf, type Db } from "../../platform/database/database";
+import { schemaVersion } from "../../platform/database/migrate";
+import type { Platform } from "../../platform/platform";
+import { FILES_FOLDER, MANIFEST_ENTRY, tableEntry, tableNames, type Manifest } from "./archive";
+
+async function dumpTable(tx: Db, table: string, file: string): Promise<number> {
+  await writeFile(file, "");
+  await tx.execute(sql`declare dump cursor for select whole_row::text as text from ${sql.identifier(table)} whole_row`);
+  let count = 0;
+  for (;;) {
+    const rows = await rowsOf<{ text: string }>(tx, sql`fetch 2000 from dump`);
+    if (rows.length === 0) break;
+    await appendFile(file, rows.map((row) => `${JSON.stringify(row.text)}\n`).join(""));
+    count += rows.length;
+  }
+  await tx.execute(sql`close dump`);
+  return count;
+}
+
+/** The tables go to disk first, so that a slow download never holds their snapshot open. */
+function dumpTables(folder: string, platform: Platform): Promise<Manifest> {
+  return platform.transaction(async (tx) => {
+    await tx.execute(sql`set transaction isolation level repeatable read, read only`);
+    const rows: Manifest["rows"] = {};
+    for (const table of await tableNames(tx)) rows[table] = await dumpTable(tx, table, path.join(folder, table));
+    return { createdAt: platform.now().toISOString(), schemaVersion: await schemaVersion(tx), rows };
+  });
+}
+
+/** A file is stored before the row that names it, so listing files after the snapshot misses none. */
+export async function writeBackup(platform: Platform): Promise<Readable> {
+  const { storage, scratchDir } = platform;
+  const folder = await mkdtemp(path.join(scratchDir, "backup-"));
+  const zip = new ZipFile();
+  const output = zip.outputStream as Readable;
+  const fail = (error: Error): void => void output.destroy(error);
+  zip.on("error", fail);
+  output.once("close", () => void rm(folder, { recursive: true, force: true }));
+
+  try {
+    const manifest = await dumpTables(folder, platform);
+    zip.addBuffer(Buffer.from(JSON.stringify(manifest, null, 2)), MANIFEST_ENTRY);
+    for (const table of Object.keys(manifest.rows)) zip.addFile(path.join(folder, table), tableEntry(table));
+    for await (const key of storage.list("")) {
+      zip.addReadStreamLazy(FILES_FOLDER + key, { compress: false }, (give) =>
+        storage.read(key).then((file) => give(null, file.on("error", fail)), fail),
+      );
+    }
+  } catch (error) {
+    output.destroy();
+    throw error;
+  }
+  zip.end();
+  return output;
+}
