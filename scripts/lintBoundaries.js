@@ -12,7 +12,7 @@ const featureLayers = [
   ["accounts", "certificates", "achievements"],
   ["progress"],
   ["enrollments"],
-  ["courses", "paths", "quizzes", "scorm", "assignments", "sessions", "community"],
+  ["courses", "paths", "quizzes", "scorm", "assignments", "sessions", "community", "realtime"],
   ["grading", "people", "reports"],
   ["publishing", "backup"],
 ];

@@ -1,5 +1,7 @@
 import type { AddCommand } from "./command";
+import { backupCommand } from "./commands/backup";
+import { restoreCommand } from "./commands/restore";
 import { serveCommand } from "./commands/serve";
 import { tenantCommand } from "./commands/tenant";
 
-export const commands: readonly AddCommand[] = [serveCommand, tenantCommand];
+export const commands: readonly AddCommand[] = [backupCommand, restoreCommand, serveCommand, tenantCommand];

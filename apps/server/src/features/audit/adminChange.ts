@@ -14,7 +14,7 @@ class DryRunEnded<Result> extends Error {
 /** A dry run does the real work and rolls it back, so its preview cannot differ from the real thing. */
 export async function commitUnlessDryRun<Handle, Result>(
   dryRun: boolean,
-  database: { transaction(work: (tx: Handle) => Promise<Result>): Promise<Result> },
+  database: { transaction<Any>(work: (tx: Handle) => Promise<Any>): Promise<Any> },
   work: (tx: Handle) => Promise<Result>,
 ): Promise<Result> {
   try {
