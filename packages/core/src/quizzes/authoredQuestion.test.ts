@@ -28,6 +28,7 @@ test.each([
   [{ ...single, correct: ["C"] }, "The right answer “C” is not among the options"],
   [{ ...single, options: ["A", "é", "e\u0301"] }, "The option “é” is there twice"],
   [{ ...single, options: ["A", " "] }, "An option is empty"],
+  [{ ...single, options: ["A"] }, "It needs at least two options"],
   [{ ...single, points: 0 }, "Points must be more than 0"],
   [{ ...single, points: "-1" }, "Points must be more than 0"],
   [{ ...single, prompt: " " }, "The prompt is empty"],

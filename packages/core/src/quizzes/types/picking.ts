@@ -86,6 +86,7 @@ function optionFaults(question: WithOptions): string[] {
     return [`It has ${options.length} options, and the limit is ${limits.optionsInQuestion}`];
   }
   return [
+    ...(options.length < 2 ? ["It needs at least two options"] : []),
     ...(options.includes("") ? ["An option is empty"] : []),
     ...repeatsIn(options).map((text) => `The option ${quoted(text)} is there twice`),
     ...(correct.length === 0 ? ["No right answer is given"] : []),
