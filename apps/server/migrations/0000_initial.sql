@@ -65,6 +65,123 @@ CREATE TABLE "audit_log" (
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "certificates" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"course_id" uuid NOT NULL,
+	"verify_code" text NOT NULL,
+	"issued_at" timestamp (3) with time zone NOT NULL,
+	"revoked" boolean DEFAULT false NOT NULL,
+	"heading" text NOT NULL,
+	"issuer" text NOT NULL,
+	"learner_name" text NOT NULL,
+	"course_title" text NOT NULL,
+	"timezone" text NOT NULL,
+	"signer" text,
+	"signer_title" text,
+	"pdf_key" text,
+	"sha256" text,
+	"pdf_failures" integer DEFAULT 0 NOT NULL,
+	"pdf_due_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "certificates_verifyCode_unique" UNIQUE("verify_code"),
+	CONSTRAINT "certificates_userId_courseId_unique" UNIQUE("user_id","course_id")
+);
+--> statement-breakpoint
+CREATE TABLE "certificate_templates" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"tenant_id" uuid NOT NULL,
+	"key" text NOT NULL,
+	"title" text NOT NULL,
+	"issuer" text,
+	"signer" text,
+	"signer_title" text,
+	CONSTRAINT "certificate_templates_tenantId_key_unique" UNIQUE("tenant_id","key")
+);
+--> statement-breakpoint
+CREATE TABLE "course_instructors" (
+	"course_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	CONSTRAINT "course_instructors_course_id_user_id_pk" PRIMARY KEY("course_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "courses" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"tenant_id" uuid NOT NULL,
+	"key" text NOT NULL,
+	"title" text NOT NULL,
+	"summary" text DEFAULT '' NOT NULL,
+	"cover_url" text,
+	"self_enroll" boolean DEFAULT false NOT NULL,
+	"certificate_template_id" uuid,
+	"estimated_minutes" integer,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"outline" json DEFAULT '{"modules":[],"lessons":[]}'::json NOT NULL,
+	"total_lessons" integer DEFAULT 0 NOT NULL,
+	"total_minutes" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "courses_tenantId_key_unique" UNIQUE("tenant_id","key")
+);
+--> statement-breakpoint
+CREATE TABLE "lessons" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"course_id" uuid NOT NULL,
+	"module_id" uuid NOT NULL,
+	"key" text NOT NULL,
+	"title" text NOT NULL,
+	"type" text NOT NULL,
+	"order" integer NOT NULL,
+	"prerequisite_lesson_id" uuid,
+	"duration_sec" integer,
+	"page_count" integer,
+	"content_key" text,
+	"content_bytes" bigint,
+	"launch_path" text,
+	"content_url" text,
+	"parts" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"archived" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "lessons_courseId_key_unique" UNIQUE("course_id","key")
+);
+--> statement-breakpoint
+CREATE TABLE "modules" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"course_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"order" integer NOT NULL,
+	CONSTRAINT "modules_courseId_order_unique" UNIQUE("course_id","order")
+);
+--> statement-breakpoint
+CREATE TABLE "enrollments" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"course_id" uuid NOT NULL,
+	"source" text NOT NULL,
+	"starred" boolean DEFAULT false NOT NULL,
+	"enrolled_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"due_at" timestamp (3) with time zone,
+	"due_rule" text,
+	"completed_at" timestamp (3) with time zone,
+	"last_lesson_id" uuid,
+	"last_opened_at" timestamp (3) with time zone,
+	"revision" integer DEFAULT 0 NOT NULL,
+	"status" text DEFAULT 'not_started' NOT NULL,
+	"percent" integer DEFAULT 0 NOT NULL,
+	"completed_lessons" integer DEFAULT 0 NOT NULL,
+	"total_lessons" integer DEFAULT 0 NOT NULL,
+	"minutes_left" integer DEFAULT 0 NOT NULL,
+	"standing" text,
+	"has_new_content" boolean DEFAULT false NOT NULL,
+	"next_lesson" json,
+	CONSTRAINT "enrollments_userId_courseId_unique" UNIQUE("user_id","course_id")
+);
+--> statement-breakpoint
+CREATE TABLE "group_assignments" (
+	"group_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"target_id" uuid NOT NULL,
+	"due_rule" text,
+	"due_in_days" integer,
+	CONSTRAINT "group_assignments_group_id_target_id_pk" PRIMARY KEY("group_id","target_id")
+);
+--> statement-breakpoint
 CREATE TABLE "files" (
 	"key" text PRIMARY KEY NOT NULL,
 	"tenant_id" uuid NOT NULL,
@@ -98,6 +215,60 @@ CREATE TABLE "notifications" (
 	CONSTRAINT "notifications_cause_userId_unique" UNIQUE("cause","user_id")
 );
 --> statement-breakpoint
+CREATE TABLE "path_enrollments" (
+	"user_id" uuid NOT NULL,
+	"path_id" uuid NOT NULL,
+	"enrolled_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"due_at" timestamp (3) with time zone,
+	"due_rule" text,
+	CONSTRAINT "path_enrollments_user_id_path_id_pk" PRIMARY KEY("user_id","path_id")
+);
+--> statement-breakpoint
+CREATE TABLE "path_steps" (
+	"path_id" uuid NOT NULL,
+	"course_id" uuid NOT NULL,
+	"order" integer NOT NULL,
+	"previous_course_id" uuid,
+	CONSTRAINT "path_steps_path_id_course_id_pk" PRIMARY KEY("path_id","course_id")
+);
+--> statement-breakpoint
+CREATE TABLE "paths" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"tenant_id" uuid NOT NULL,
+	"key" text NOT NULL,
+	"title" text NOT NULL,
+	"summary" text DEFAULT '' NOT NULL,
+	CONSTRAINT "paths_tenantId_key_unique" UNIQUE("tenant_id","key")
+);
+--> statement-breakpoint
+CREATE TABLE "lesson_days" (
+	"user_id" uuid NOT NULL,
+	"day" date NOT NULL,
+	"lesson_id" uuid NOT NULL,
+	"seconds" integer NOT NULL,
+	"devices" json NOT NULL,
+	CONSTRAINT "lesson_days_user_id_day_lesson_id_pk" PRIMARY KEY("user_id","day","lesson_id")
+);
+--> statement-breakpoint
+CREATE TABLE "lesson_progress" (
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"enrollment_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"lesson_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"completed_at" timestamp (3) with time zone,
+	"furthest_position_sec" integer DEFAULT 0 NOT NULL,
+	"furthest_page" integer DEFAULT 0 NOT NULL,
+	"watched" json DEFAULT '[]'::json NOT NULL,
+	"resume_points" json DEFAULT '[]'::json NOT NULL,
+	"best_percent" integer,
+	"standing" text,
+	"time_spent_sec" integer DEFAULT 0 NOT NULL,
+	"client_seq" bigint DEFAULT 0 NOT NULL,
+	"updated_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "lesson_progress_lesson_id_user_id_pk" PRIMARY KEY("lesson_id","user_id")
+);
+--> statement-breakpoint
 CREATE TABLE "secrets" (
 	"name" text PRIMARY KEY NOT NULL,
 	"value" text NOT NULL
@@ -110,14 +281,44 @@ ALTER TABLE "sign_ins" ADD CONSTRAINT "sign_ins_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "users" ADD CONSTRAINT "users_tenant_id_tenants_id_fk" FOREIGN KEY ("tenant_id") REFERENCES "public"."tenants"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_log" ADD CONSTRAINT "audit_log_tenant_id_tenants_id_fk" FOREIGN KEY ("tenant_id") REFERENCES "public"."tenants"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_log" ADD CONSTRAINT "audit_log_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "certificates" ADD CONSTRAINT "certificates_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "certificates" ADD CONSTRAINT "certificates_course_id_courses_id_fk" FOREIGN KEY ("course_id") REFERENCES "public"."courses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "certificate_templates" ADD CONSTRAINT "certificate_templates_tenant_id_tenants_id_fk" FOREIGN KEY ("tenant_id") REFERENCES "public"."tenants"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "course_instructors" ADD CONSTRAINT "course_instructors_course_id_courses_id_fk" FOREIGN KEY ("course_id") REFERENCES "public"."courses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "course_instructors" ADD CONSTRAINT "course_instructors_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "courses" ADD CONSTRAINT "courses_tenant_id_tenants_id_fk" FOREIGN KEY ("tenant_id") REFERENCES "public"."tenants"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "courses" ADD CONSTRAINT "courses_certificate_template_id_certificate_templates_id_fk" FOREIGN KEY ("certificate_template_id") REFERENCES "public"."certificate_templates"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "lessons" ADD CONSTRAINT "lessons_course_id_courses_id_fk" FOREIGN KEY ("course_id") REFERENCES "public"."courses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "lessons" ADD CONSTRAINT "lessons_module_id_modules_id_fk" FOREIGN KEY ("module_id") REFERENCES "public"."modules"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "modules" ADD CONSTRAINT "modules_course_id_courses_id_fk" FOREIGN KEY ("course_id") REFERENCES "public"."courses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "enrollments" ADD CONSTRAINT "enrollments_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "enrollments" ADD CONSTRAINT "enrollments_course_id_courses_id_fk" FOREIGN KEY ("course_id") REFERENCES "public"."courses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "group_assignments" ADD CONSTRAINT "group_assignments_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_tenant_id_tenants_id_fk" FOREIGN KEY ("tenant_id") REFERENCES "public"."tenants"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "muted_kinds" ADD CONSTRAINT "muted_kinds_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "path_enrollments" ADD CONSTRAINT "path_enrollments_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "path_enrollments" ADD CONSTRAINT "path_enrollments_path_id_paths_id_fk" FOREIGN KEY ("path_id") REFERENCES "public"."paths"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "path_steps" ADD CONSTRAINT "path_steps_path_id_paths_id_fk" FOREIGN KEY ("path_id") REFERENCES "public"."paths"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "path_steps" ADD CONSTRAINT "path_steps_course_id_courses_id_fk" FOREIGN KEY ("course_id") REFERENCES "public"."courses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "path_steps" ADD CONSTRAINT "path_steps_previous_course_id_courses_id_fk" FOREIGN KEY ("previous_course_id") REFERENCES "public"."courses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "paths" ADD CONSTRAINT "paths_tenant_id_tenants_id_fk" FOREIGN KEY ("tenant_id") REFERENCES "public"."tenants"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "lesson_days" ADD CONSTRAINT "lesson_days_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "lesson_days" ADD CONSTRAINT "lesson_days_lesson_id_lessons_id_fk" FOREIGN KEY ("lesson_id") REFERENCES "public"."lessons"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "lesson_progress" ADD CONSTRAINT "lesson_progress_enrollment_id_enrollments_id_fk" FOREIGN KEY ("enrollment_id") REFERENCES "public"."enrollments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "lesson_progress" ADD CONSTRAINT "lesson_progress_lesson_id_lessons_id_fk" FOREIGN KEY ("lesson_id") REFERENCES "public"."lessons"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "group_members_user_id_index" ON "group_members" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sign_ins_user_id_index" ON "sign_ins" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "users_tenant_id_index" ON "users" USING btree ("tenant_id");--> statement-breakpoint
 CREATE INDEX "audit_log_tenant_id_id_index" ON "audit_log" USING btree ("tenant_id","id");--> statement-breakpoint
+CREATE INDEX "certificates_awaiting_pdf" ON "certificates" USING btree ("pdf_due_at") WHERE pdf_key is null;--> statement-breakpoint
+CREATE INDEX "course_instructors_user_id_index" ON "course_instructors" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "lessons_content_key_index" ON "lessons" USING btree ("content_key");--> statement-breakpoint
+CREATE INDEX "enrollments_course_id_id_index" ON "enrollments" USING btree ("course_id","id");--> statement-breakpoint
+CREATE INDEX "enrollments_due_at_index" ON "enrollments" USING btree ("due_at") WHERE due_at is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "files_tenant_id_purpose_sha256_index" ON "files" USING btree ("tenant_id","purpose","sha256") WHERE purpose in ('lesson', 'picture');--> statement-breakpoint
 CREATE INDEX "notifications_user_id_sequence_index" ON "notifications" USING btree ("user_id","sequence");--> statement-breakpoint
-CREATE INDEX "notifications_unread" ON "notifications" USING btree ("user_id") WHERE not "notifications"."read";
+CREATE INDEX "notifications_unread" ON "notifications" USING btree ("user_id") WHERE not "notifications"."read";--> statement-breakpoint
+CREATE INDEX "path_enrollments_path_id_index" ON "path_enrollments" USING btree ("path_id");--> statement-breakpoint
+CREATE INDEX "lesson_progress_enrollment_id_index" ON "lesson_progress" USING btree ("enrollment_id");
