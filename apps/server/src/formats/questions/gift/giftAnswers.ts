@@ -13,6 +13,8 @@ import type { GiftText } from "./giftText";
 
 /** Not the # of an entity such as &#39; or of a colour in a style. */
 const FEEDBACK = /(?<!&)#(?![0-9a-f]{6}[;"'])/i;
+/** An answer is never empty, so a # at its start, as in #ff0000 or #include, is text. */
+const ANSWER_FEEDBACK = new RegExp(`(?!^)${FEEDBACK.source}`, "i");
 const WEIGHT = /^\s*%\s?(-?\d{1,3}(?:[.,]\d+)?)\s?%/;
 export const TRUE_FALSE = /^\s*(T|TRUE|F|FALSE)\s*(#|$)/i;
 
@@ -47,7 +49,7 @@ export function giftAnswers(block: GiftText, format: TextFormat, reading: Readin
 
   const answers = marked.map(({ right, body }): WeightedAnswer => {
     const [prefix = "", percent] = WEIGHT.exec(body.syntax) ?? [];
-    const [answer, feedback] = body.slice(prefix.length).cut(FEEDBACK);
+    const [answer, feedback] = body.slice(prefix.length).trimStart().cut(ANSWER_FEEDBACK);
     const weight = percent === undefined ? (right ? 100 : 0) : Number(percent.replace(",", "."));
     return { content: answer.markup(format), weight, feedback: feedbackText(feedback) };
   });
@@ -74,7 +76,12 @@ function splitAtMarks(block: GiftText, reading: Reading): Marked[] {
     .map(({ index }) => index)
     .filter((at) => {
       const [before, after] = [syntax.charAt(at - 1), syntax.charAt(at + 1)];
-      if (at === first || before === "\n" || syntax[at] === "~") return true;
+      if (at === first || before === "\n") return true;
+      if (syntax[at] === "~") {
+        if (onePerLine && before === " ")
+          reading.note("A ~ in the middle of a line starts another option. For text, write \\~");
+        return true;
+      }
       if (/\w/.test(before) && /["']/.test(after)) return false;
       const isText = onePerLine && !(/\s/.test(before) && /[^\s=]/.test(after));
       if (isText) reading.note("An = in the middle of a line is read as text, not as the start of a right answer");

@@ -26,6 +26,7 @@ export function* giftBlocks(text: string): Generator<{ line: number; source: Gif
       yield finished(block);
       block = undefined;
     }
+    if (afterBlank && block?.openBraces === 0) block.lines.push("");
     block ??= { line: index + 1, lines: [], openBraces: 0, hasBraces: false };
     // Indentation means something in a prompt's code, and nothing among the answers.
     block.lines.push(block.openBraces > 0 && /^[=~#]/.test(line) ? line : raw.trimEnd());

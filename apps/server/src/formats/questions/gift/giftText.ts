@@ -14,6 +14,10 @@ export class GiftText {
     return new GiftText(this.raw.slice(start, end), this.syntax.slice(start, end));
   }
 
+  trimStart(): GiftText {
+    return this.slice(this.raw.length - this.raw.trimStart().length);
+  }
+
   /** The parts before and after the first `mark`. */
   cut(mark: RegExp): [GiftText, GiftText | undefined] {
     const found = mark.exec(this.syntax);

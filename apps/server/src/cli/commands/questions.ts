@@ -1,0 +1,44 @@
+import { readFile, stat } from "node:fs/promises";
+import type { QuestionBank, Remark } from "../../formats/questions/readQuestionBank";
+import { UnreadableFile } from "../../formats/unreadableFile";
+import { UsageError } from "../../platform/errors";
+import { commandGroup, localCommand, type AddCommand, type OutputOptions } from "../command";
+import { printResult } from "../output";
+
+export const questionsCommand: AddCommand = (program) => {
+  localCommand(commandGroup(program, "questions"), {
+    usage: "check <file>",
+    summary: "Show what a question bank holds, and what publishing it would skip or change",
+    example: "questions check bank.gift --json",
+  }).action(async (file: string, options: OutputOptions) => {
+    const bank = await read(file);
+    const { questions, skipped, notes } = bank;
+    printResult(options, { questions, skipped, notes }, options.json ? "" : report(file, bank));
+  });
+};
+
+async function read(file: string): Promise<QuestionBank> {
+  const { readQuestionBank, refuseLargeBank } = await import("../../formats/questions/readQuestionBank");
+  try {
+    const found = await stat(file);
+    if (found.isDirectory()) throw new UnreadableFile("This is a folder. Name one bank file.");
+    refuseLargeBank(found.size);
+    return await readQuestionBank(await readFile(file), file);
+  } catch (error) {
+    if (!(error instanceof UnreadableFile)) throw error;
+    throw new UsageError(`${file}${error.line ? `:${error.line}` : ""}: ${error.message}`);
+  }
+}
+
+function report(file: string, { questions, skipped, notes }: QuestionBank): string {
+  const counts = new Map<string, number>();
+  for (const { type } of questions) counts.set(type, (counts.get(type) ?? 0) + 1);
+  const byType = [...counts].map(([type, count]) => `${count} ${type}`).join(", ");
+  const lines = (kind: string, remarks: Remark[]): string[] =>
+    remarks.map(({ line, reason }) => `${file}:${line}: ${kind}: ${reason}`);
+  return [
+    ...lines("note", notes),
+    ...lines("skipped", skipped),
+    `Questions: ${questions.length}${byType && ` (${byType})`}. Skipped: ${skipped.length}. Notes: ${notes.length}.`,
+  ].join("\n");
+}

@@ -1,0 +1,34 @@
+import { writeFileSync } from "node:fs";
+import path from "node:path";
+import { expect, test } from "vitest";
+import { runCli } from "../testing/cli";
+import { scratchFolder } from "../testing/scratch";
+
+function check(name: string, text: string, ...options: string[]) {
+  const file = path.join(scratchFolder(), name);
+  writeFileSync(file, text);
+  return runCli(["questions", "check", file, ...options]);
+}
+
+const BANK = "Hot? {T}\n\n::Year::When? {#1822}";
+
+test("a readable bank passes the check with no server, even when a question is skipped", async () => {
+  const { exitCode, stdout } = await check("bank.gift", BANK, "--json");
+  expect(exitCode).toBe(0);
+  expect(JSON.parse(stdout)).toEqual({
+    questions: [{ type: "true_false", prompt: "Hot?", points: 1, correct: true }],
+    skipped: [{ line: 3, reason: '"Year": The question type "numerical" is not supported.' }],
+    notes: [],
+  });
+});
+
+test("the report gives each remark's file and line, then the counts", async () => {
+  const { stdout } = await check("bank.gift", BANK);
+  expect(stdout).toMatch(/bank\.gift:3: skipped: .*\nQuestions: 1 \(1 true_false\)\. Skipped: 1\. Notes: 0\./);
+});
+
+test("an unreadable file fails with its name, line and cause", async () => {
+  const { exitCode, stderr } = await check("bank.csv", "who,what\na,b");
+  expect(exitCode).toBe(1);
+  expect(stderr).toMatch(/bank\.csv:1: No header row/);
+});
