@@ -2,11 +2,8 @@ import iconv from "iconv-lite";
 import { chardet } from "jschardet";
 import { UnreadableFile } from "./unreadableFile";
 
-/** What Notepad and Excel save, around the world. */
-const ENCODINGS = [
-  ...["utf-8", "utf-16-le", "utf-16-be", "cp1252", "cp1250", "cp1251", "cp1253", "cp1254", "cp1255", "cp1256"],
-  ...["cp874", "cp932", "cp949", "gb18030", "big5hkscs"],
-];
+/** Offered more code pages, the detector takes a list with a few accented names for Czech or Russian. */
+const ENCODINGS = ["utf-8", "utf-16-le", "utf-16-be", "cp1252"];
 
 /** A file's text, without a byte order mark and with `\n` at every line's end. */
 export function readText(bytes: Uint8Array): string {
