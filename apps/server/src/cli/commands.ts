@@ -1,7 +1,14 @@
 import type { AddCommand } from "./command";
 import { backupCommand } from "./commands/backup";
+import { questionsCommand } from "./commands/questions";
 import { restoreCommand } from "./commands/restore";
 import { serveCommand } from "./commands/serve";
 import { tenantCommand } from "./commands/tenant";
 
-export const commands: readonly AddCommand[] = [backupCommand, restoreCommand, serveCommand, tenantCommand];
+export const commands: readonly AddCommand[] = [
+  backupCommand,
+  questionsCommand,
+  restoreCommand,
+  serveCommand,
+  tenantCommand,
+];

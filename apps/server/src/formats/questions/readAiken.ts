@@ -69,7 +69,7 @@ function entry(draft: Draft): BankEntry {
 
 function question({ prompt, options, answer, feedback }: Draft, reading: Reading): AuthoredQuestion {
   if (prompt.length === 0) throw new Skipped("No question stands above this line");
-  if (options.length === 0) throw new Skipped('It has no options. Start each with a letter, as in "A) Paris"');
+  if (options.length < 2) throw new Skipped('It needs two options or more. Start each with a letter, as in "A) Paris"');
   if (answer === undefined) throw new Skipped('It has no line such as "ANSWER: A"');
   const byLetter = new Map(options.map(({ letter, text }) => [letter, text]));
   if (byLetter.size < options.length) throw new Skipped("Two options have the same letter");
