@@ -1,13 +1,10 @@
 import { randomUUID } from "node:crypto";
-import type { Notification } from "@companion/core/contracts/notifications";
 import { eq, sql } from "drizzle-orm";
 import { rowsOf, type Tx } from "../../platform/database/database";
-import { notifications } from "./tables";
+import { notifications, type Message } from "./tables";
 
-export interface Message extends Pick<Notification, "kind" | "title" | "body" | "deepLink"> {
-  /** Names what happened, for a message that may be sent again or withdrawn. */
-  cause?: string;
-}
+/** Few enough that telling them holds up no other request, even on the embedded database. */
+export const PEOPLE_PER_BATCH = 200;
 
 const PREVIEW_CHARACTERS = 200;
 

@@ -1,8 +1,14 @@
-import { notificationKinds } from "@companion/core/contracts/notifications";
+import { notificationKinds, type Notification } from "@companion/core/contracts/notifications";
 import { sql } from "drizzle-orm";
-import { bigserial, boolean, index, pgTable, primaryKey, text, unique, uuid } from "drizzle-orm/pg-core";
+import { bigserial, boolean, index, jsonb, pgTable, primaryKey, text, unique, uuid } from "drizzle-orm/pg-core";
 import { createdAt, primaryId } from "../../platform/database/columns";
 import { users } from "../accounts/tables";
+import { courses } from "../courses/tables";
+
+export interface Message extends Pick<Notification, "kind" | "title" | "body" | "deepLink"> {
+  /** Names what happened, for a message that may be sent again or withdrawn. */
+  cause?: string;
+}
 
 export const notifications = pgTable(
   "notifications",
@@ -42,3 +48,27 @@ export const mutedKinds = pgTable(
   },
   (table) => [primaryKey({ columns: [table.userId, table.kind] })],
 );
+
+/** A message on its way to everyone on a course. The row goes once the last of them has it. */
+export const broadcasts = pgTable("broadcasts", {
+  id: bigserial({ mode: "number" }).primaryKey(),
+  courseId: uuid()
+    .notNull()
+    .references(() => courses.id),
+  message: jsonb().$type<Required<Message>>().notNull(),
+  /** People are told in the order of their enrollments' ids. */
+  lastEnrollmentId: uuid().notNull(),
+});
+
+export const announcements = pgTable("announcements", {
+  id: primaryId(),
+  courseId: uuid()
+    .notNull()
+    .references(() => courses.id),
+  authorId: uuid()
+    .notNull()
+    .references(() => users.id),
+  title: text().notNull(),
+  body: text().notNull(),
+  createdAt: createdAt(),
+});

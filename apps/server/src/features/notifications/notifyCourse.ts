@@ -1,0 +1,53 @@
+import { randomUUID } from "node:crypto";
+import { setImmediate as letOthersRun } from "node:timers/promises";
+import { and, eq, gt, ne } from "drizzle-orm";
+import type { Tx } from "../../platform/database/database";
+import type { Sweep } from "../../platform/feature";
+import { enrollments } from "../enrollments/tables";
+import { notify, PEOPLE_PER_BATCH } from "./notify";
+import { broadcasts, type Message } from "./tables";
+
+/** Tells the next batch. Returns its last enrollment, or null when nobody is left. */
+async function tellBatch(tx: Tx, courseId: string, message: Message, afterId?: string): Promise<string | null> {
+  const batch = await tx
+    .select({ id: enrollments.id, userId: enrollments.userId })
+    .from(enrollments)
+    .where(
+      and(
+        eq(enrollments.courseId, courseId),
+        ne(enrollments.status, "withdrawn"),
+        afterId ? gt(enrollments.id, afterId) : undefined,
+      ),
+    )
+    .orderBy(enrollments.id)
+    .limit(PEOPLE_PER_BATCH);
+  const userIds = batch.map(({ userId }) => userId);
+  await notify(tx, userIds, message);
+  return batch[PEOPLE_PER_BATCH - 1]?.id ?? null;
+}
+
+/** Tells everyone on a course: the first batch in this transaction, and the rest soon after it. */
+export async function notifyCourse(tx: Tx, courseId: string, given: Message): Promise<void> {
+  const message = { ...given, cause: given.cause ?? randomUUID() };
+  const lastEnrollmentId = await tellBatch(tx, courseId, message);
+  if (!lastEnrollmentId) return;
+  await tx.insert(broadcasts).values({ courseId, message, lastEnrollmentId });
+  tx.wake(finishBroadcasts.name);
+}
+
+async function advanceOldest(tx: Tx): Promise<boolean> {
+  const [next] = await tx.select().from(broadcasts).orderBy(broadcasts.id).limit(1).for("update", { skipLocked: true });
+  if (!next) return false;
+  const lastEnrollmentId = await tellBatch(tx, next.courseId, next.message, next.lastEnrollmentId);
+  if (lastEnrollmentId) await tx.update(broadcasts).set({ lastEnrollmentId }).where(eq(broadcasts.id, next.id));
+  else await tx.delete(broadcasts).where(eq(broadcasts.id, next.id));
+  return true;
+}
+
+export const finishBroadcasts: Sweep = {
+  name: "broadcasts",
+  schedule: "*/20 * * * * *",
+  async run(platform) {
+    while (await platform.transaction(advanceOldest)) await letOthersRun();
+  },
+};

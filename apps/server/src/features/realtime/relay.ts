@@ -1,0 +1,59 @@
+import { notification } from "@companion/core/contracts/notifications";
+import { and, count, eq, gt, not, sql } from "drizzle-orm";
+import type { Db } from "../../platform/database/database";
+import type { Signal } from "../../platform/events";
+import type { Platform } from "../../platform/platform";
+import { signIns, users } from "../accounts/tables";
+import { notifications } from "../notifications/tables";
+import type { Switchboard } from "./Switchboard";
+
+const sentTo = (userIds: string[]): ReturnType<typeof sql> =>
+  sql`${notifications.userId} = any(${sql.param(userIds)}::uuid[])`;
+
+async function sendUnreadCounts(board: Switchboard, userIds: string[], db: Db): Promise<void> {
+  const rows = await db
+    .select({ userId: notifications.userId, unread: count() })
+    .from(notifications)
+    .where(and(sentTo(userIds), not(notifications.read)))
+    .groupBy(notifications.userId);
+  const counts = new Map(rows.map(({ userId, unread }) => [userId, unread]));
+  for (const userId of userIds) board.send(userId, { type: "unread_count", unreadCount: counts.get(userId) ?? 0 });
+}
+
+async function sendNotifications(board: Switchboard, userIds: string[], cause: string, db: Db): Promise<void> {
+  const rows = await db
+    .select()
+    .from(notifications)
+    .where(and(eq(notifications.cause, cause), sentTo(userIds)));
+  for (const row of rows) board.send(row.userId, { type: "notification", notification: notification.parse(row) });
+  await sendUnreadCounts(board, userIds, db);
+}
+
+async function stillValid(tokenHashes: string[], { db, now }: Platform): Promise<string[]> {
+  const rows = await db
+    .select({ tokenHash: signIns.tokenHash })
+    .from(signIns)
+    .innerJoin(users, eq(users.id, signIns.userId))
+    .where(
+      and(
+        sql`${signIns.tokenHash} = any(${sql.param(tokenHashes)}::text[])`,
+        gt(signIns.expiresAt, now().toISOString()),
+        eq(users.standing, "active"),
+      ),
+    );
+  return rows.map(({ tokenHash }) => tokenHash);
+}
+
+/** Turns a signal into events for people connected here, in a few statements however many they are. */
+export async function relay(board: Switchboard, userIds: string[], signal: Signal, platform: Platform): Promise<void> {
+  switch (signal.type) {
+    case "notified":
+      return sendNotifications(board, userIds, signal.cause, platform.db);
+    case "inbox_changed":
+      return sendUnreadCounts(board, userIds, platform.db);
+    case "signed_out":
+      return board.dropSignedOut(userIds, (tokenHashes) => stillValid(tokenHashes, platform));
+    default:
+      for (const userId of userIds) board.send(userId, signal);
+  }
+}
