@@ -1,5 +1,6 @@
 import type { AddCommand } from "./command";
 import { backupCommand } from "./commands/backup";
+import { moderateCommand } from "./commands/moderate";
 import { questionsCommand } from "./commands/questions";
 import { restoreCommand } from "./commands/restore";
 import { serveCommand } from "./commands/serve";
@@ -7,6 +8,7 @@ import { tenantCommand } from "./commands/tenant";
 
 export const commands: readonly AddCommand[] = [
   backupCommand,
+  moderateCommand,
   questionsCommand,
   restoreCommand,
   serveCommand,

@@ -84,3 +84,9 @@ export const reportedItem = z.object({
   reports: z.array(z.object({ reporterEmail: z.string(), reason: z.string(), createdAt: instant })),
 });
 export type ReportedItem = z.infer<typeof reportedItem>;
+
+export const moderation = z.object({ verdict: z.enum(["remove", "dismiss"]) });
+export type Moderation = z.infer<typeof moderation>;
+
+export const moderated = z.object({ kind: reportedItem.shape.kind, changed: z.boolean() });
+export type Moderated = z.infer<typeof moderated>;

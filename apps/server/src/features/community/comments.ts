@@ -1,0 +1,82 @@
+import { randomUUID } from "node:crypto";
+import { MAX_COMMENTS, placeReply } from "@companion/core/community/threads";
+import { DELETED_TEXT, type Comment, type CommentText, type NewComment } from "@companion/core/contracts/community";
+import { and, eq, sql } from "drizzle-orm";
+import type { Tx } from "../../platform/database/database";
+import { ApiError, notFound } from "../../platform/errors";
+import type { Caller } from "../../platform/feature";
+import type { Platform } from "../../platform/platform";
+import { notify, preview, rewordNotifications, withdrawNotifications } from "../notifications/notify";
+import { lockComment, lockPost, ownedBy, type CommentRow } from "./locking";
+import { isGone, readComment } from "./reading";
+import { comments, posts, reports } from "./tables";
+
+const causeOf = (commentId: string): string => `comment:${commentId.toLowerCase()}`;
+
+async function recount(tx: Tx, postId: string, change: 1 | -1): Promise<void> {
+  await tx
+    .update(posts)
+    .set({ commentCount: sql`${posts.commentCount} + ${change}` })
+    .where(eq(posts.id, postId));
+}
+
+async function commentIn(tx: Tx, postId: string, id: string): Promise<CommentRow> {
+  const [comment] = await tx
+    .select()
+    .from(comments)
+    .where(and(eq(comments.id, id), eq(comments.postId, postId)));
+  if (!comment) throw notFound("comment");
+  return comment;
+}
+
+export function addComment(caller: Caller, postId: string, given: NewComment, platform: Platform): Promise<Comment> {
+  const { id = randomUUID(), parentId, body } = given;
+  return platform.transaction(async (tx) => {
+    const post = await lockPost(tx, caller.tenantId, postId);
+    const answered = parentId ? await commentIn(tx, postId, parentId) : undefined;
+    const added = await tx
+      .insert(comments)
+      .values({ id, postId, body, authorId: caller.id, ...placeReply(answered) })
+      .onConflictDoNothing()
+      .returning({ id: comments.id });
+    const isReplay = added.length === 0;
+    if (isReplay) return readComment(tx, ownedBy(caller, await commentIn(tx, postId, id)).id);
+
+    if (isGone(post)) throw notFound("post");
+    if (post.commentCount >= MAX_COMMENTS) {
+      throw new ApiError(409, "thread_full", `A post holds at most ${MAX_COMMENTS} comments. Start a new one.`);
+    }
+    await recount(tx, postId, 1);
+
+    // One cause, so that someone who wrote both the comment and the post hears once.
+    const message = { kind: "reply", body: preview(body), deepLink: `/posts/${post.id}`, cause: causeOf(id) } as const;
+    for (const [what, original] of Object.entries({ comment: answered, post })) {
+      if (!original || original.deleted || original.authorId === caller.id) continue;
+      await notify(tx, [original.authorId], { ...message, title: `${caller.displayName} replied to your ${what}` });
+    }
+    return readComment(tx, id);
+  });
+}
+
+export function editComment(caller: Caller, id: string, { body }: CommentText, platform: Platform): Promise<Comment> {
+  return platform.transaction(async (tx) => {
+    if (ownedBy(caller, await lockComment(tx, caller.tenantId, id)).deleted) throw notFound("comment");
+    await tx.update(comments).set({ body, editedAt: platform.now().toISOString() }).where(eq(comments.id, id));
+    await rewordNotifications(tx, causeOf(id), preview(body));
+    return readComment(tx, id);
+  });
+}
+
+export async function eraseComment(tx: Tx, { id, postId, deleted }: CommentRow): Promise<void> {
+  if (deleted) return;
+  await tx.update(comments).set({ deleted: true, body: DELETED_TEXT, editedAt: null }).where(eq(comments.id, id));
+  await tx.delete(reports).where(eq(reports.targetId, id));
+  await recount(tx, postId, -1);
+  await withdrawNotifications(tx, causeOf(id));
+}
+
+export function deleteComment(caller: Caller, id: string, platform: Platform): Promise<void> {
+  return platform.transaction(async (tx) =>
+    eraseComment(tx, ownedBy(caller, await lockComment(tx, caller.tenantId, id))),
+  );
+}

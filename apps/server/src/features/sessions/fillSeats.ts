@@ -1,0 +1,45 @@
+import { hasEnded } from "@companion/core/sessions/schedule";
+import { seatsLeft } from "@companion/core/sessions/seats";
+import { and, eq, inArray, sql } from "drizzle-orm";
+import type { Tx } from "../../platform/database/database";
+import { users } from "../accounts/tables";
+import { notify } from "../notifications/notify";
+import { sessionEnrollments, sessions } from "./tables";
+
+export type SessionRow = typeof sessions.$inferSelect;
+
+export async function countSeats(tx: Tx, session: SessionRow, change: number): Promise<SessionRow> {
+  await tx
+    .update(sessions)
+    .set({ enrolledCount: sql`${sessions.enrolledCount} + ${change}` })
+    .where(eq(sessions.id, session.id));
+  return { ...session, enrolledCount: session.enrolledCount + change };
+}
+
+/** Gives each free seat to whoever has waited longest and can still sign in. The session's row must be locked. */
+export async function fillSeats(tx: Tx, session: SessionRow, now: Date): Promise<void> {
+  if (seatsLeft(session) === 0 || hasEnded(session, now)) return;
+  const nextInLine = tx
+    .select({ id: sessionEnrollments.id })
+    .from(sessionEnrollments)
+    .innerJoin(users, and(eq(users.id, sessionEnrollments.userId), eq(users.standing, "active")))
+    .where(and(eq(sessionEnrollments.sessionId, session.id), eq(sessionEnrollments.status, "waitlisted")))
+    .orderBy(sessionEnrollments.turn)
+    .limit(seatsLeft(session));
+  const promoted = await tx
+    .update(sessionEnrollments)
+    .set({ status: "enrolled" })
+    .where(inArray(sessionEnrollments.id, nextInLine))
+    .returning({ userId: sessionEnrollments.userId });
+  if (promoted.length === 0) return;
+
+  await countSeats(tx, session, promoted.length);
+  const userIds = promoted.map(({ userId }) => userId);
+  tx.emit({ userIds, signal: { type: "session_promoted", sessionId: session.id } });
+  await notify(tx, userIds, {
+    kind: "announcement",
+    title: `You have a seat in ${session.title}`,
+    body: `A seat came free, so you moved off the waitlist and are now enrolled in ${session.title}.`,
+    deepLink: `/sessions/${session.id}`,
+  });
+}
