@@ -1,5 +1,6 @@
 import type { Feature } from "../platform/feature";
 import { accountsFeature } from "./accounts/feature";
+import { achievementsFeature } from "./achievements/feature";
 import { backupFeature } from "./backup/feature";
 import { communityFeature } from "./community/feature";
 import { filesFeature } from "./files/feature";
@@ -10,6 +11,7 @@ import { sessionsFeature } from "./sessions/feature";
 
 export const features: readonly Feature[] = [
   accountsFeature,
+  achievementsFeature,
   backupFeature,
   communityFeature,
   filesFeature,
