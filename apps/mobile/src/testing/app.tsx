@@ -1,0 +1,55 @@
+import { APP_SCHEME } from "@companion/core/contracts/accounts";
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { AppState, type AppStateStatus } from "react-native";
+import { App } from "@/App";
+import { saveCredentials } from "@/device/credentials";
+import { cutWire, network, soundWire } from "./network";
+import { phone } from "./phone";
+import type { Person } from "./server";
+
+const linkTo = (path: string) => `${APP_SCHEME}:/${path}`;
+
+/** A cold start of the whole app, perhaps by a deep link such as `/courses/<id>`. */
+export async function startApp(path?: string) {
+  phone.startingLink = path ? linkTo(path) : null;
+  render(<App />);
+  await screen.findAllByRole(/^head(er|ing)$/);
+}
+
+/** Starts the app as someone who signed in earlier. */
+export async function startAppAs({ token, user }: Person, path?: string) {
+  await saveCredentials({ token: token!, user });
+  await startApp(path);
+}
+
+/** Closes the app and starts it again, with only what it had stored. */
+export async function restartApp(path?: string) {
+  screen.unmount();
+  await act(() => new Promise((resolve) => setTimeout(resolve, 20)));
+  await startApp(path);
+}
+
+export function openLink(path: string) {
+  act(() => phone.links.emit({ url: linkTo(path) }));
+}
+
+/** Airplane mode, off or on. */
+export function setOnline(isConnected: boolean) {
+  phone.isConnected = isConnected;
+  network.wire = isConnected ? soundWire : cutWire;
+  act(() => phone.connection.emit({ isConnected }));
+}
+
+export function setAppState(state: AppStateStatus) {
+  AppState.currentState = state;
+  act(() => phone.appState.emit(state));
+}
+
+/** Waits for a control, then presses it. */
+export async function tap(name: string | RegExp, role = "button") {
+  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+}
+
+export async function typeInto(label: string | RegExp, text: string) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}

@@ -1,0 +1,23 @@
+import { expect, scene } from "../support/scene";
+
+scene("sign-in", async ({ app, learner, shoot }) => {
+  await app.open();
+  await expect(app.button("Sign in")).toBeVisible();
+  await shoot("empty");
+
+  await app.tap("Sign in");
+  await shoot("invalid");
+
+  app.expectErrors(/status of 401/);
+  await app.typeSignIn(learner.email, "not the password");
+  await expect(app.page.getByRole("alert")).toBeVisible();
+  await shoot("refused");
+
+  await app.tap("Email me a link");
+  await expect(app.text("Check your email")).toBeVisible();
+  await shoot("link-sent");
+
+  await app.signIn(learner, "/no/such/page");
+  await expect(app.text("This link leads nowhere")).toBeVisible();
+  await shoot("not-found");
+});

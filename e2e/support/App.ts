@@ -1,0 +1,102 @@
+import { expect, type Page } from "@playwright/test";
+import type { Person } from "../../apps/server/src/testing/company";
+import type { SpawnedServer } from "../../apps/server/src/testing/spawnServer";
+import { accessibilityFaults } from "./axe";
+
+const NO_ANSWER = /net::ERR_|WebSocket connection/;
+
+/** The web build on one device. Its test fails on any console error that it did not say it expects. */
+export class App {
+  private readonly errors: string[] = [];
+  private readonly expectedErrors: RegExp[] = [];
+  private isCutOff = false;
+
+  constructor(
+    readonly page: Page,
+    private readonly server: Pick<SpawnedServer, "url" | "stop" | "start">,
+  ) {
+    page.on("pageerror", (error) => this.errors.push(error.stack ?? error.message));
+    page.on("console", (message) => {
+      if (message.type() === "error") this.errors.push(`${message.text()} ${message.location().url}`);
+    });
+  }
+
+  /** Loads the app anew at a deep link, such as `/courses/<id>`. */
+  async open(path = "/") {
+    await this.page.goto(`${this.server.url}/app${path}`);
+  }
+
+  /** Starts the app as someone who signed in earlier. */
+  async signIn({ token, user }: Pick<Person, "token" | "user">, path = "/") {
+    await this.page.goto(`${this.server.url}/app/favicon.ico`);
+    await this.page.evaluate((text) => localStorage.setItem("signed-in", text), JSON.stringify({ token, user }));
+    await this.open(path);
+  }
+
+  /** Fills in the sign-in screen, which must be showing. */
+  async typeSignIn(email: string, password: string) {
+    await this.page.getByRole("textbox", { name: "Email" }).fill(email);
+    await this.page.getByLabel("Password").fill(password);
+    await this.tap("Sign in");
+  }
+
+  button(name: string | RegExp) {
+    return this.page.getByRole("button", { name, exact: true });
+  }
+
+  /** Screens under the open one stay in the page, so this looks only at what can be seen. */
+  text(text: string | RegExp) {
+    return this.page.getByText(text).filter({ visible: true });
+  }
+
+  async tap(name: string | RegExp) {
+    await this.button(name).click();
+  }
+
+  async openTab(name: "Home" | "My Courses" | "Sessions" | "Community") {
+    await this.page.getByRole("tab", { name }).click();
+  }
+
+  /** Airplane mode. The page itself cannot be reloaded in it: for a cold start, use `cutOffServer`. */
+  async goOffline() {
+    this.expectErrors(NO_ANSWER);
+    await this.page.context().setOffline(true);
+  }
+
+  /** Every request fails but those for the app's own files, which a phone has installed. */
+  async cutOffServer() {
+    this.expectErrors(NO_ANSWER);
+    this.isCutOff = true;
+    await this.page.route(
+      ({ pathname, protocol }) => protocol.startsWith("http") && !/^\/app(\/|$)/.test(pathname),
+      (route) => (this.isCutOff ? route.abort("connectionrefused") : route.fallback()),
+    );
+  }
+
+  /** Undoes both, and the app sees the network come back. */
+  async goOnline() {
+    await this.goOffline();
+    await this.page.waitForFunction(() => !navigator.onLine);
+    this.isCutOff = false;
+    await this.page.context().setOffline(false);
+  }
+
+  async restartServer() {
+    this.expectErrors(NO_ANSWER);
+    await this.server.stop();
+    await this.server.start();
+  }
+
+  /** The browser logs every refused request, so a test of a refusal expects, say, `/status of 409/`. */
+  expectErrors(pattern: RegExp) {
+    this.expectedErrors.push(pattern);
+  }
+
+  unexpectedErrors() {
+    return this.errors.filter((error) => !this.expectedErrors.some((pattern) => pattern.test(error)));
+  }
+
+  async expectAccessible() {
+    expect(await accessibilityFaults(this.page)).toEqual([]);
+  }
+}
