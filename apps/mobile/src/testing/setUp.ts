@@ -8,7 +8,7 @@ import { host } from "./host";
 import { network, soundWire, testAdapter } from "./network";
 import { phone } from "./phone";
 
-configure({ asyncUtilTimeout: 20_000 });
+configure({ asyncUtilTimeout: 10_000 });
 axios.defaults.adapter = testAdapter;
 Object.assign(globalThis, { fetch: host.fetch, WebSocket: host.WebSocket });
 
