@@ -28,7 +28,10 @@ export class App {
 
   /** Starts the app as someone who signed in earlier. */
   async signIn({ token, user }: Pick<Person, "token" | "user">, path = "/") {
-    await this.page.goto(`${this.server.url}/app/favicon.ico`);
+    const blankPage = { contentType: "text/html", body: '<link rel="icon" href="data:,">' };
+    await this.page.route("**/app/blank", (route) => route.fulfill(blankPage));
+    await this.open("/blank");
+    await this.page.unroute("**/app/blank");
     await this.page.evaluate((text) => localStorage.setItem("signed-in", text), JSON.stringify({ token, user }));
     await this.open(path);
   }

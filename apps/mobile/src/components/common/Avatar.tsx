@@ -25,7 +25,9 @@ export function Avatar({ name, url, size = "medium" }: AvatarProps): ReactElemen
       <Text variant={text} tone="primary" allowFontScaling={false}>
         {initialsOf(name)}
       </Text>
-      {url ? <Image source={serverUrl(url)} recyclingKey={url} alt="" style={StyleSheet.absoluteFill} /> : null}
+      {url ? (
+        <Image source={serverUrl(url)} recyclingKey={url} accessibilityLabel="" style={StyleSheet.absoluteFill} />
+      ) : null}
     </View>
   );
 }

@@ -49,7 +49,7 @@ test("empty fields are named, and nothing is sent", async () => {
 test("a wrong password is not an expired session", async () => {
   await startApp();
   await signInWith(ana.email, "not the password");
-  expect(await screen.findByText(/email or password/i)).toBeOnTheScreen();
+  expect(await screen.findByText(/email and password/i)).toBeOnTheScreen();
   expect(screen.queryByText("Session expired")).toBeNull();
 });
 

@@ -24,7 +24,7 @@ export function SignInScreen({ magicToken }: { magicToken: string | null }): Rea
     <Screen>
       <ScrollBody className="w-full max-w-md justify-center gap-5 self-center px-6 py-8">
         <View className="items-center gap-1 pb-2">
-          <Image source={logo} alt="" style={{ width: 72, height: 72 }} />
+          <Image source={logo} accessibilityLabel="" style={{ width: 72, height: 72 }} />
           <Text variant="hero" heading={1} className="mt-3 text-center">
             Learning Companion
           </Text>
