@@ -64,6 +64,27 @@ CREATE TABLE "achievements" (
 	CONSTRAINT "achievements_userId_code_unique" UNIQUE("user_id","code")
 );
 --> statement-breakpoint
+CREATE TABLE "assignments" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"lesson_id" uuid NOT NULL,
+	"brief" text NOT NULL,
+	"due_at" timestamp (3) with time zone,
+	"max_files" integer NOT NULL,
+	"max_score" double precision NOT NULL,
+	"allow_late" boolean NOT NULL,
+	CONSTRAINT "assignments_lessonId_unique" UNIQUE("lesson_id")
+);
+--> statement-breakpoint
+CREATE TABLE "submissions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"assignment_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"files" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"status" text DEFAULT 'draft' NOT NULL,
+	"submitted_at" timestamp (3) with time zone,
+	CONSTRAINT "submissions_userId_assignmentId_unique" UNIQUE("user_id","assignment_id")
+);
+--> statement-breakpoint
 CREATE TABLE "audit_log" (
 	"id" bigserial PRIMARY KEY NOT NULL,
 	"tenant_id" uuid NOT NULL,
@@ -248,6 +269,23 @@ CREATE TABLE "files" (
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "grading_items" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"tenant_id" uuid NOT NULL,
+	"lesson_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"attempt_id" uuid,
+	"question_id" text,
+	"submission_id" uuid,
+	"submitted_at" timestamp (3) with time zone NOT NULL,
+	"max_score" double precision NOT NULL,
+	"score" double precision,
+	"feedback" text,
+	"graded_by" uuid,
+	CONSTRAINT "grading_items_submissionId_unique" UNIQUE("submission_id"),
+	CONSTRAINT "grading_items_attemptId_questionId_unique" UNIQUE("attempt_id","question_id")
+);
+--> statement-breakpoint
 CREATE TABLE "announcements" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"course_id" uuid NOT NULL,
@@ -338,6 +376,51 @@ CREATE TABLE "lesson_progress" (
 	CONSTRAINT "lesson_progress_lesson_id_user_id_pk" PRIMARY KEY("lesson_id","user_id")
 );
 --> statement-breakpoint
+CREATE TABLE "quiz_allowances" (
+	"quiz_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"extra_attempts" integer DEFAULT 0 NOT NULL,
+	"extra_time_sec" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "quiz_allowances_quiz_id_user_id_pk" PRIMARY KEY("quiz_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "quiz_attempts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"quiz_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"number" integer NOT NULL,
+	"version_id" uuid NOT NULL,
+	"paper" json NOT NULL,
+	"sheet" json NOT NULL,
+	"status" text NOT NULL,
+	"counts" boolean NOT NULL,
+	"started_at" timestamp (3) with time zone NOT NULL,
+	"deadline_at" timestamp (3) with time zone,
+	"submitted_at" timestamp (3) with time zone,
+	"timed_out" boolean DEFAULT false NOT NULL,
+	"late_answers" boolean DEFAULT false NOT NULL,
+	"score" double precision,
+	"total" double precision,
+	"percent" integer,
+	"passed" boolean,
+	CONSTRAINT "quiz_attempts_quizId_userId_number_unique" UNIQUE("quiz_id","user_id","number")
+);
+--> statement-breakpoint
+CREATE TABLE "quiz_versions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"content" json NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "quizzes" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"lesson_id" uuid NOT NULL,
+	"version_id" uuid NOT NULL,
+	"question_count" integer NOT NULL,
+	"time_limit_sec" integer,
+	CONSTRAINT "quizzes_lessonId_unique" UNIQUE("lesson_id")
+);
+--> statement-breakpoint
 CREATE TABLE "session_enrollments" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"session_id" uuid NOT NULL,
@@ -377,6 +460,9 @@ ALTER TABLE "groups" ADD CONSTRAINT "groups_tenant_id_tenants_id_fk" FOREIGN KEY
 ALTER TABLE "sign_ins" ADD CONSTRAINT "sign_ins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_tenant_id_tenants_id_fk" FOREIGN KEY ("tenant_id") REFERENCES "public"."tenants"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "achievements" ADD CONSTRAINT "achievements_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "assignments" ADD CONSTRAINT "assignments_lesson_id_lessons_id_fk" FOREIGN KEY ("lesson_id") REFERENCES "public"."lessons"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "submissions" ADD CONSTRAINT "submissions_assignment_id_assignments_id_fk" FOREIGN KEY ("assignment_id") REFERENCES "public"."assignments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "submissions" ADD CONSTRAINT "submissions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_log" ADD CONSTRAINT "audit_log_tenant_id_tenants_id_fk" FOREIGN KEY ("tenant_id") REFERENCES "public"."tenants"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_log" ADD CONSTRAINT "audit_log_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "certificates" ADD CONSTRAINT "certificates_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -401,6 +487,12 @@ ALTER TABLE "enrollments" ADD CONSTRAINT "enrollments_course_id_courses_id_fk" F
 ALTER TABLE "group_assignments" ADD CONSTRAINT "group_assignments_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_tenant_id_tenants_id_fk" FOREIGN KEY ("tenant_id") REFERENCES "public"."tenants"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "grading_items" ADD CONSTRAINT "grading_items_tenant_id_tenants_id_fk" FOREIGN KEY ("tenant_id") REFERENCES "public"."tenants"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "grading_items" ADD CONSTRAINT "grading_items_lesson_id_lessons_id_fk" FOREIGN KEY ("lesson_id") REFERENCES "public"."lessons"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "grading_items" ADD CONSTRAINT "grading_items_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "grading_items" ADD CONSTRAINT "grading_items_attempt_id_quiz_attempts_id_fk" FOREIGN KEY ("attempt_id") REFERENCES "public"."quiz_attempts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "grading_items" ADD CONSTRAINT "grading_items_submission_id_submissions_id_fk" FOREIGN KEY ("submission_id") REFERENCES "public"."submissions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "grading_items" ADD CONSTRAINT "grading_items_graded_by_users_id_fk" FOREIGN KEY ("graded_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "announcements" ADD CONSTRAINT "announcements_course_id_courses_id_fk" FOREIGN KEY ("course_id") REFERENCES "public"."courses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "announcements" ADD CONSTRAINT "announcements_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "broadcasts" ADD CONSTRAINT "broadcasts_course_id_courses_id_fk" FOREIGN KEY ("course_id") REFERENCES "public"."courses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -416,6 +508,13 @@ ALTER TABLE "lesson_days" ADD CONSTRAINT "lesson_days_user_id_users_id_fk" FOREI
 ALTER TABLE "lesson_days" ADD CONSTRAINT "lesson_days_lesson_id_lessons_id_fk" FOREIGN KEY ("lesson_id") REFERENCES "public"."lessons"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "lesson_progress" ADD CONSTRAINT "lesson_progress_enrollment_id_enrollments_id_fk" FOREIGN KEY ("enrollment_id") REFERENCES "public"."enrollments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "lesson_progress" ADD CONSTRAINT "lesson_progress_lesson_id_lessons_id_fk" FOREIGN KEY ("lesson_id") REFERENCES "public"."lessons"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "quiz_allowances" ADD CONSTRAINT "quiz_allowances_quiz_id_quizzes_id_fk" FOREIGN KEY ("quiz_id") REFERENCES "public"."quizzes"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "quiz_allowances" ADD CONSTRAINT "quiz_allowances_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "quiz_attempts" ADD CONSTRAINT "quiz_attempts_quiz_id_quizzes_id_fk" FOREIGN KEY ("quiz_id") REFERENCES "public"."quizzes"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "quiz_attempts" ADD CONSTRAINT "quiz_attempts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "quiz_attempts" ADD CONSTRAINT "quiz_attempts_version_id_quiz_versions_id_fk" FOREIGN KEY ("version_id") REFERENCES "public"."quiz_versions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "quizzes" ADD CONSTRAINT "quizzes_lesson_id_lessons_id_fk" FOREIGN KEY ("lesson_id") REFERENCES "public"."lessons"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "quizzes" ADD CONSTRAINT "quizzes_version_id_quiz_versions_id_fk" FOREIGN KEY ("version_id") REFERENCES "public"."quiz_versions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "session_enrollments" ADD CONSTRAINT "session_enrollments_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "session_enrollments" ADD CONSTRAINT "session_enrollments_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_tenant_id_tenants_id_fk" FOREIGN KEY ("tenant_id") REFERENCES "public"."tenants"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -423,6 +522,7 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_course_id_courses_id_fk" FOREIGN
 CREATE INDEX "group_members_user_id_index" ON "group_members" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sign_ins_user_id_index" ON "sign_ins" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "users_tenant_id_index" ON "users" USING btree ("tenant_id");--> statement-breakpoint
+CREATE INDEX "assignments_due_at_index" ON "assignments" USING btree ("due_at");--> statement-breakpoint
 CREATE INDEX "audit_log_tenant_id_id_index" ON "audit_log" USING btree ("tenant_id","id");--> statement-breakpoint
 CREATE INDEX "certificates_awaiting_pdf" ON "certificates" USING btree ("pdf_due_at") WHERE pdf_key is null;--> statement-breakpoint
 CREATE INDEX "comments_post_id_sequence_index" ON "comments" USING btree ("post_id","sequence");--> statement-breakpoint
@@ -433,9 +533,13 @@ CREATE INDEX "lessons_content_key_index" ON "lessons" USING btree ("content_key"
 CREATE INDEX "enrollments_course_id_id_index" ON "enrollments" USING btree ("course_id","id");--> statement-breakpoint
 CREATE INDEX "enrollments_due_at_index" ON "enrollments" USING btree ("due_at") WHERE due_at is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "files_tenant_id_purpose_sha256_index" ON "files" USING btree ("tenant_id","purpose","sha256") WHERE purpose in ('lesson', 'picture');--> statement-breakpoint
+CREATE INDEX "grading_items_waiting" ON "grading_items" USING btree ("tenant_id","submitted_at","id") WHERE score is null;--> statement-breakpoint
+CREATE INDEX "grading_items_graded" ON "grading_items" USING btree ("tenant_id","submitted_at","id") WHERE score is not null;--> statement-breakpoint
 CREATE INDEX "notifications_user_id_sequence_index" ON "notifications" USING btree ("user_id","sequence");--> statement-breakpoint
 CREATE INDEX "notifications_unread" ON "notifications" USING btree ("user_id") WHERE not "notifications"."read";--> statement-breakpoint
 CREATE INDEX "path_enrollments_path_id_index" ON "path_enrollments" USING btree ("path_id");--> statement-breakpoint
 CREATE INDEX "lesson_progress_enrollment_id_index" ON "lesson_progress" USING btree ("enrollment_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "one_open_attempt" ON "quiz_attempts" USING btree ("user_id","quiz_id") WHERE status = 'in_progress';--> statement-breakpoint
+CREATE INDEX "quiz_attempts_deadline_at_index" ON "quiz_attempts" USING btree ("deadline_at") WHERE status = 'in_progress' and deadline_at is not null;--> statement-breakpoint
 CREATE INDEX "session_enrollments_session_id_status_turn_index" ON "session_enrollments" USING btree ("session_id","status","turn");--> statement-breakpoint
 CREATE INDEX "sessions_tenant_id_end_at_index" ON "sessions" USING btree ("tenant_id","end_at");

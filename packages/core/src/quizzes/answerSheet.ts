@@ -18,7 +18,7 @@ export const EMPTY_SHEET: AnswerSheet = { answers: [], flagged: { questionIds: [
 
 const DEVICES_REMEMBERED = 20;
 
-function answerFault(question: KeyedQuestion, value: AnswerValue): string | null {
+export function answerFault(question: KeyedQuestion, value: AnswerValue): string | null {
   return value.length === 0 ? null : kindOf(question).answerFault(question, value);
 }
 

@@ -1,5 +1,6 @@
 import type { Question } from "../contracts/quizzes";
 import { kindOf } from "./authoredQuestion";
+import { exact, sum } from "./exact";
 import type { KeyedQuestion, QuizContent } from "./quizContent";
 
 /** A whole number from 0 up to, but not including, `bound`. */
@@ -34,6 +35,13 @@ export function dealPaper(quiz: QuizContent, randomInt: RandomInt): Paper {
     question.id,
     ...arrangeChoices(question, quiz.settings.shuffle, randomInt),
   ]);
+}
+
+/** Null when the total depends on which questions are drawn. */
+export function totalOfAnyPaper({ settings, questions }: QuizContent): number | null {
+  const points = questions.map((question) => question.points);
+  const drawn = points.slice(0, settings.draw ?? undefined);
+  return drawn.length < points.length && new Set(points).size > 1 ? null : sum(drawn.map(exact)).valueOf();
 }
 
 /** The paper's questions in its order, each with its choices in the order shown. */
