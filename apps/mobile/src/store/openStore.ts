@@ -3,6 +3,7 @@ import { configureStore, createListenerMiddleware } from "@reduxjs/toolkit";
 import { persistStore, type Persistor } from "redux-persist";
 import { createClient } from "@/api/client";
 import { api } from "@/services/api";
+import { keepOutlines } from "./courses/outlineFiles";
 import { followDevice } from "./deviceSignals";
 import { keepUnder, type Keep } from "./keep";
 import { OutboxSender } from "./outbox/OutboxSender";
@@ -62,6 +63,7 @@ export async function openStore(options: StoreOptions): Promise<OpenStore> {
     const reading: Persistor = persistStore(store, null, () => resolve(reading));
   });
   store.dispatch(followDevice());
+  await store.dispatch(keepOutlines());
   outbox.start();
 
   return {

@@ -1,9 +1,10 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
 import { addDays, endOfDay } from "../../time/zones";
-import { calendarAt, dueWords, urgencyOf } from "./due";
+import { dueWords, urgencyOf } from "./due";
+import { britishCalendar } from "./testing/calendars";
 
-const at = (now: string, zone = "Europe/London") => calendarAt(Date.parse(now), zone, "en-GB");
+const at = (now: string, zone = "Europe/London") => britishCalendar(Date.parse(now), zone);
 
 test.each([
   ["2027-01-04T23:59:59Z", "Overdue by 2 days", "overdue"],
@@ -41,7 +42,7 @@ test("due soon means today or the next seven calendar days, in any zone and seas
     .map((halfHours) => Date.UTC(2027, 0, 1) + halfHours * 1_800_000);
   fc.assert(
     fc.property(zones, moments, fc.integer({ min: -9, max: 9 }), (zone, now, days) => {
-      const calendar = calendarAt(now, zone, "en-GB");
+      const calendar = britishCalendar(now, zone);
       const due = endOfDay(addDays(calendar.today, days), zone).getTime();
       expect(urgencyOf(due, calendar)).toBe(days < 0 ? "overdue" : days <= 7 ? "soon" : "later");
       expect(dueWords(due, calendar)).toMatch(days < 0 ? `Overdue by ${-days} day` : /^Due /);

@@ -1,12 +1,11 @@
-import { expect, test } from "vitest";
-import type { Enrollment, Lesson } from "../../contracts/courses";
-import { untouchedLesson } from "../../progress/place";
+import type { Enrollment, Lesson } from "@companion/core/contracts/courses";
+import { untouchedLesson } from "@companion/core/progress/place";
 import { cardSentence, marksOf } from "./cardWords";
-import { calendarAt } from "./due";
+import { britishCalendar } from "@companion/core/courses/list/testing/calendars";
 import { lessonFacts, resumeWords } from "./lessonWords";
-import { enrollmentIn } from "./testing/enrollments";
+import { enrollmentIn } from "@companion/core/courses/list/testing/enrollments";
 
-const calendar = calendarAt(Date.parse("2027-01-06T12:00:00Z"), "UTC", "en-GB");
+const calendar = britishCalendar(Date.parse("2027-01-06T12:00:00Z"), "UTC");
 const longAgo = "2027-01-04T23:59:59Z";
 
 test.each<[Partial<Enrollment>, string]>([

@@ -1,8 +1,8 @@
-import type { Enrollment, Standing } from "../../contracts/courses";
-import type { ProgressStatus } from "../../contracts/progress";
-import { dateWords, dueWords, urgencyOf, type Calendar, type Urgency } from "./due";
-import { dueMoment } from "./entries";
-import { counted, minutesWords } from "./quantities";
+import type { Enrollment, Standing } from "@companion/core/contracts/courses";
+import type { ProgressStatus } from "@companion/core/contracts/progress";
+import { dateWords, dueWords, urgencyOf, type Calendar, type Urgency } from "@companion/core/courses/list/due";
+import { dueMoment } from "@companion/core/courses/list/entries";
+import { countOf, formatMinutes } from "../quantities";
 
 export type MarkKind =
   | Urgency
@@ -64,10 +64,10 @@ export function marksOf(enrollment: Enrollment, calendar: Calendar, isOffline = 
 
 /** "5 of 8 lessons" and "15 min left". */
 export function progressWords({ status, completedLessons, totalLessons, minutesLeft }: Enrollment): string[] {
-  const lessons = counted(totalLessons, "lesson");
-  if (status === "not_started") return [lessons, minutesWords(minutesLeft)];
+  const lessons = countOf(totalLessons, "lesson");
+  if (status === "not_started") return [lessons, formatMinutes(minutesLeft)];
   const done = `${completedLessons} of ${lessons}`;
-  return minutesLeft === 0 ? [done] : [done, `${minutesWords(minutesLeft)} left`];
+  return minutesLeft === 0 ? [done] : [done, `${formatMinutes(minutesLeft)} left`];
 }
 
 /** All that a card shows, for a screen reader to say in one breath. */

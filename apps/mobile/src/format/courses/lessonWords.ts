@@ -1,6 +1,6 @@
-import type { Enrollment, Lesson, LessonType, NextLesson } from "../../contracts/courses";
+import type { Enrollment, Lesson, LessonType, NextLesson } from "@companion/core/contracts/courses";
 import { actionWords, standingWords } from "./cardWords";
-import { counted, minutesWords, positionWords } from "./quantities";
+import { countOf, formatMinutes, formatClock } from "../quantities";
 
 export const lessonTypeWords: Record<LessonType, string> = {
   video: "Video",
@@ -15,13 +15,13 @@ export const lessonTypeWords: Record<LessonType, string> = {
 
 /** "2:30" or "page 4", unless the lesson would open at its start anyway. */
 function stoppingPoint({ lastPositionSec, lastPage }: Pick<Lesson, "lastPositionSec" | "lastPage">): string | null {
-  if (lastPositionSec) return positionWords(lastPositionSec);
+  if (lastPositionSec) return formatClock(lastPositionSec);
   return lastPage !== null && lastPage > 1 ? `page ${lastPage}` : null;
 }
 
 function lengthWords({ pageCount, questionCount, minutes }: Lesson): string {
-  if (pageCount) return counted(pageCount, "page");
-  return questionCount ? counted(questionCount, "question") : minutesWords(minutes);
+  if (pageCount) return countOf(pageCount, "page");
+  return questionCount ? countOf(questionCount, "question") : formatMinutes(minutes);
 }
 
 /** What stands under a lesson's title: its type and length, then where the learner stands in it. */

@@ -1,0 +1,47 @@
+import type { Enrollment } from "@companion/core/contracts/courses";
+import type { Entry } from "@companion/core/courses/list/entries";
+import { useScrollToTop } from "@react-navigation/native";
+import type { FlashListRef } from "@shopify/flash-list";
+import { useRef, type ReactElement } from "react";
+import { List } from "@/components/common/List";
+import { useCourseActions } from "@/hooks/courses/useCourseActions";
+import { useMyCourses } from "@/hooks/courses/useMyCourses";
+import { CourseCard } from "./CourseCard";
+import { CourseListControls } from "./CourseListControls";
+import { CourseRow } from "./CourseRow";
+import { NoMatches } from "./NoMatches";
+
+interface CourseListProps {
+  entries: readonly Entry[];
+  onRefresh(): unknown;
+}
+
+export function CourseList({ entries, onRefresh }: CourseListProps): ReactElement {
+  const list = useMyCourses(entries);
+  const { shown, calendar, offlineCourseIds } = list;
+  const actions = useCourseActions();
+  const scroller = useRef<FlashListRef<Enrollment>>(null);
+  useScrollToTop(scroller);
+  const isCompact = list.choices.layout === "rows";
+  const Course = isCompact ? CourseRow : CourseCard;
+
+  return (
+    <List
+      ref={scroller}
+      data={shown}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => (
+        <Course
+          enrollment={item}
+          calendar={calendar}
+          isOffline={offlineCourseIds.has(item.courseId)}
+          actions={actions}
+        />
+      )}
+      {...(isCompact && { ItemSeparatorComponent: null })}
+      ListHeaderComponent={<CourseListControls list={list} />}
+      ListEmptyComponent={<NoMatches list={list} />}
+      onRefresh={onRefresh}
+    />
+  );
+}

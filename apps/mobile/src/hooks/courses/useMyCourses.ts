@@ -1,0 +1,30 @@
+import { browse, type Browsed } from "@companion/core/courses/list/browse";
+import type { Entry } from "@companion/core/courses/list/entries";
+import type { FilterContext } from "@companion/core/courses/list/filters";
+import { sortEntries } from "@companion/core/courses/list/sorts";
+import { useMemo } from "react";
+import { choicesChanged, type CourseChoices } from "@/store/courses/choices";
+import { useAppDispatch, useAppSelector } from "@/store/hooks";
+import { useCalendar } from "./useCalendar";
+
+export type { Layout } from "@/store/courses/choices";
+
+export interface MyCourses extends Browsed, FilterContext {
+  choices: CourseChoices;
+  choose(changes: Partial<CourseChoices>): void;
+}
+
+const offlineCourseIds = new Set<string>();
+
+export function useMyCourses(entries: readonly Entry[]): MyCourses {
+  const dispatch = useAppDispatch();
+  const choices = useAppSelector((state) => state.courseChoices);
+  const calendar = useCalendar();
+  const { chip, query, filters, sort } = choices;
+
+  // Sorting comes first and apart, so a keystroke or a chip only has to filter.
+  const sorted = useMemo(() => sortEntries(entries, sort, calendar), [entries, sort, calendar]);
+  const browsed = browse(sorted, { chip, query, filters }, { calendar, offlineCourseIds });
+
+  return { ...browsed, calendar, offlineCourseIds, choices, choose: (changes) => dispatch(choicesChanged(changes)) };
+}

@@ -1,0 +1,37 @@
+import type { ReactElement } from "react";
+import { DetailHeader } from "@/components/common/DetailHeader";
+import { QueryView } from "@/components/common/QueryView";
+import { Screen } from "@/components/common/Screen";
+import { CourseActionBar } from "@/components/courses/CourseActionBar";
+import { CourseOutline } from "@/components/courses/CourseOutline";
+import { LeaveCourseButton } from "@/components/courses/LeaveCourseButton";
+import { StarButton } from "@/components/courses/StarButton";
+import { useCourse } from "@/hooks/courses/useCourse";
+import { useCourseActions } from "@/hooks/courses/useCourseActions";
+import type { ScreenProps } from "@/navigation/routes";
+
+export function CourseDetailScreen({ route }: ScreenProps<"CourseDetail">): ReactElement {
+  const query = useCourse(route.params.courseId);
+  const { toggleStar } = useCourseActions();
+  const enrollment = query.data?.enrollment;
+
+  return (
+    <Screen>
+      <DetailHeader title="Course">
+        {enrollment && <StarButton enrollment={enrollment} onToggle={toggleStar} />}
+      </DetailHeader>
+      <QueryView query={query}>
+        {(course) => (
+          <>
+            <CourseOutline
+              course={course}
+              footer={enrollment?.source === "self" ? <LeaveCourseButton enrollment={enrollment} /> : null}
+              onRefresh={query.refetch}
+            />
+            <CourseActionBar course={course} />
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,30 @@
+import type { ReactElement } from "react";
+import { Avatar } from "@/components/common/Avatar";
+import { QueryView } from "@/components/common/QueryView";
+import { Screen } from "@/components/common/Screen";
+import { TabHeader } from "@/components/common/TabHeader";
+import { Tappable } from "@/components/common/Tappable";
+import { CatalogButton } from "@/components/courses/CatalogButton";
+import { Dashboard } from "@/components/home/Dashboard";
+import { useEntries } from "@/hooks/courses/useEntries";
+import { useUser } from "@/hooks/useUser";
+import type { ScreenProps } from "@/navigation/routes";
+
+export function HomeScreen({ navigation }: ScreenProps<"Home">): ReactElement {
+  const { displayName, avatarUrl } = useUser();
+  const courses = useEntries();
+  const avatar = (
+    <Tappable aria-label="Profile" onPress={() => navigation.navigate("Profile")}>
+      <Avatar name={displayName} url={avatarUrl} />
+    </Tappable>
+  );
+
+  return (
+    <Screen>
+      <TabHeader leadIn="Hello," title={displayName} leading={avatar}>
+        <CatalogButton />
+      </TabHeader>
+      <QueryView query={courses}>{(entries) => <Dashboard entries={entries} onRefresh={courses.refetch} />}</QueryView>
+    </Screen>
+  );
+}
