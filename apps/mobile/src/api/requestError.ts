@@ -15,10 +15,13 @@ export function unexpected(status: number): RequestError {
   return { status, code: "unexpected", message: "Something went wrong. Try again in a moment." };
 }
 
+export function isRequestError(error: unknown): error is RequestError {
+  return typeof error === "object" && error !== null && !(error instanceof Error) && "status" in error;
+}
+
 /** Whatever a request threw or a query holds as its `error`. */
 export function asRequestError(error: unknown): RequestError {
-  const isOurs = typeof error === "object" && error !== null && "status" in error && "code" in error;
-  return isOurs ? (error as RequestError) : unexpected(500);
+  return isRequestError(error) ? error : unexpected(500);
 }
 
 /** The same request may well succeed later. */

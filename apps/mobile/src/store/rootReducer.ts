@@ -5,6 +5,7 @@ import { courseSlices } from "./areas/courses";
 import { lessonSlices } from "./areas/lessons";
 import { quizSlices } from "./areas/quizzes";
 import { socialSlices } from "./areas/social";
+import { downloadsSlice } from "./downloads/slice";
 import { installationSlice } from "./installation";
 import type { Keep } from "./keep";
 import { outboxSlice } from "./outbox/slice";
@@ -18,6 +19,7 @@ export function createRootReducer(keepForUser: Keep, keepForDevice: Keep) {
     preferences: keepForDevice("preferences", preferencesSlice.reducer),
     installation: keepForUser("installation", installationSlice.reducer),
     outbox: keepForUser("outbox", outboxSlice.reducer),
+    downloads: keepForUser("downloads", downloadsSlice.reducer, { only: ["lessons", "courses"] }),
     ...courseSlices(keepForUser),
     ...quizSlices(keepForUser),
     ...lessonSlices(keepForUser),
