@@ -22,6 +22,12 @@ jest.mock("expo-secure-store", () => ({
   deleteItemAsync: async (key: string) => void mockPhone.keychain.delete(key),
 }));
 
+jest.mock("expo-video", () => require("./viewers"));
+jest.mock("react-native-webview", () => require("./viewers"));
+jest.mock("react-native-pdf", () => require("./viewers").Pdf);
+jest.mock("react-native-blob-util", () => ({ fs: require("./nativeFiles").fs }));
+jest.mock("react-native-zip-archive", () => require("./nativeFiles"));
+
 jest.mock("expo-crypto", () => ({ randomUUID: require("node:crypto").randomUUID }));
 
 jest.mock("expo-linking", () => ({

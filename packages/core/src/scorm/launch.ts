@@ -13,7 +13,7 @@ const NOT_CARRIED_OVER =
 /** The data model that a SCO finds when it opens: what it last committed, under what the platform tells it. */
 export function launchCmi(version: ScormVersion, item: PackageItem, learner: Learner, saved: Cmi | undefined): Cmi {
   const carried = Object.entries(saved ?? {}).filter(([element]) => !NOT_CARRIED_OVER.test(element));
-  const told =
+  const told: Cmi =
     version === "1.2"
       ? {
           "cmi.core.student_id": learner.id,

@@ -1,3 +1,4 @@
 import type { Keep } from "../keep";
+import { lessonTimeSlice } from "../lessons/lessonTime";
 
-export const lessonSlices = (_keep: Keep) => ({}) as const;
+export const lessonSlices = (keep: Keep) => ({ lessonTime: keep("lessonTime", lessonTimeSlice.reducer) }) as const;
