@@ -3,9 +3,13 @@ import { accountsFeature } from "./accounts/feature";
 import { achievementsFeature } from "./achievements/feature";
 import { backupFeature } from "./backup/feature";
 import { communityFeature } from "./community/feature";
+import { coursesFeature } from "./courses/feature";
+import { enrollmentsFeature } from "./enrollments/feature";
 import { filesFeature } from "./files/feature";
 import { notificationsFeature } from "./notifications/feature";
+import { pathsFeature } from "./paths/feature";
 import { peopleFeature } from "./people/feature";
+import { progressFeature } from "./progress/feature";
 import { realtimeFeature } from "./realtime/feature";
 import { sessionsFeature } from "./sessions/feature";
 
@@ -14,9 +18,13 @@ export const features: readonly Feature[] = [
   achievementsFeature,
   backupFeature,
   communityFeature,
+  coursesFeature,
+  enrollmentsFeature,
   filesFeature,
   notificationsFeature,
+  pathsFeature,
   peopleFeature,
+  progressFeature,
   realtimeFeature,
   sessionsFeature,
 ];

@@ -148,3 +148,7 @@ export type EnrollRequest = z.infer<typeof enrollRequest>;
 
 export const starChange = z.object({ starred: z.boolean() });
 export type StarChange = z.infer<typeof starChange>;
+
+/** For a link that names only a lesson. */
+export const lessonHome = z.object({ courseId: z.string() });
+export type LessonHome = z.infer<typeof lessonHome>;

@@ -1,0 +1,45 @@
+import type { Assigned, DueDate } from "@companion/core/contracts/assigning";
+import { Option } from "commander";
+import { DateError, readDayOrMoment, readDays } from "../../formats/dates";
+import { UsageError } from "../../platform/errors";
+import { connect } from "../adminClient";
+import { assigneesOf, withAssigneeOptions, type AssigneeOptions } from "../assignees";
+import { tenantCommand, type AddCommand } from "../command";
+import { printResult } from "../output";
+
+type AssignOptions = AssigneeOptions & { due?: string; dueIn?: string };
+
+function dueDateOf({ due, dueIn }: AssignOptions): DueDate | undefined {
+  try {
+    if (dueIn !== undefined) return { inDays: readDays(dueIn) };
+    if (due === undefined) return undefined;
+    const when = readDayOrMoment(due);
+    return "day" in when ? when : { at: when.at.toISOString() };
+  } catch (error) {
+    throw error instanceof DateError
+      ? new UsageError(`${due === undefined ? "--due-in" : "--due"}: ${error.message}`)
+      : error;
+  }
+}
+
+export const assignCommand: AddCommand = (program) => {
+  const command = tenantCommand(program, {
+    usage: "assign",
+    summary: "Assign courses or learning paths to people or groups",
+    example: "assign --tenant acme --course fire-safety --group Warehouse --due 2027-03-31",
+    changesData: true,
+  });
+  withAssigneeOptions(command)
+    .option("--due <date>", "due at the end of this day, in each learner's time zone")
+    .addOption(new Option("--due-in <days>", "due this long from today, such as 30d or 2w").conflicts("due"))
+    .action(async (options: AssignOptions) => {
+      const request = { ...assigneesOf(options), due: dueDateOf(options) };
+      const result = await connect(options).request<Assigned>("POST", "/assign", request);
+      const figures = `People: ${result.people}. New enrollments: ${result.added}. Updated: ${result.updated}.`;
+      printResult(
+        options,
+        result,
+        `${result.changed ? "Assigned." : "Already assigned: nothing to change."} ${figures}`,
+      );
+    });
+};

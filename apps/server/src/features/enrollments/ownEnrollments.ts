@@ -1,0 +1,44 @@
+import type { Enrollment } from "@companion/core/contracts/courses";
+import { and, eq, type SQL } from "drizzle-orm";
+import { ApiError, notFound } from "../../platform/errors";
+import type { Caller } from "../../platform/feature";
+import type { Platform } from "../../platform/platform";
+import { courses } from "../courses/tables";
+import { cardsOfCourse } from "./cards";
+import { enroll } from "./enroll";
+import { enrollments } from "./tables";
+import { withdraw } from "./withdraw";
+
+function own(caller: Caller, id: string): SQL | undefined {
+  return and(eq(enrollments.id, id), eq(enrollments.userId, caller.id));
+}
+
+export function selfEnroll(caller: Caller, courseId: string, platform: Platform): Promise<Enrollment> {
+  return platform.transaction(async (tx) => {
+    const ofCaller = { userId: caller.id, courseId };
+    const inCatalog = and(eq(courses.id, courseId), eq(courses.tenantId, caller.tenantId), courses.selfEnroll);
+    if ((await tx.$count(courses, inCatalog)) > 0) {
+      await enroll(tx, courseId, [{ userId: caller.id, dueAt: null }], "self", { now: platform.now(), dueRule: null });
+    }
+    const [card] = await cardsOfCourse(tx, ofCaller);
+    if (!card) throw notFound("course");
+    return card;
+  });
+}
+
+export function leaveCourse(caller: Caller, id: string, platform: Platform): Promise<void> {
+  return platform.transaction(async (tx) => {
+    const [enrollment] = await tx.select().from(enrollments).where(own(caller, id)).for("no key update");
+    if (!enrollment) throw notFound("enrollment");
+    if (enrollment.status === "withdrawn") return;
+    if (enrollment.source !== "self") {
+      throw new ApiError(403, "assigned", "This course was assigned to you, so only an administrator can remove it.");
+    }
+    await withdraw(tx, enrollment.courseId, eq(enrollments.id, id));
+  });
+}
+
+export async function starCourse(caller: Caller, id: string, starred: boolean, { db }: Platform): Promise<void> {
+  const found = await db.update(enrollments).set({ starred }).where(own(caller, id)).returning({ id: enrollments.id });
+  if (found.length === 0) throw notFound("enrollment");
+}
