@@ -1,0 +1,68 @@
+import { createHash } from "node:crypto";
+import { createReadStream } from "node:fs";
+import { realpath, stat } from "node:fs/promises";
+import { basename, dirname, isAbsolute, relative, resolve, sep } from "node:path";
+import type { PublishedFile } from "@companion/core/contracts/publishing";
+import { limits } from "@companion/core/limits";
+import { FileFault } from "./findings";
+
+export interface FoundFile {
+  path: string;
+  /** Relative to the content folder, for messages. */
+  shownAs: string;
+  size: number;
+}
+
+/** A file to upload: a lesson's is streamed from its path, and a resized picture is held in memory. */
+export type LocalFile = PublishedFile & ({ purpose: "lesson"; path: string } | { purpose: "picture"; bytes: Buffer });
+
+/** The files that a content folder names. None may lie outside it, by `..` or by a link. */
+export class ContentFiles {
+  readonly byHash = new Map<string, LocalFile>();
+
+  constructor(
+    private readonly root: string,
+    private readonly onReading: (file: FoundFile) => void,
+  ) {}
+
+  /** Finds `name` as written in the file `namedIn`. */
+  async find(name: string, namedIn: string, maxBytes: number = limits.publishedFileBytes): Promise<FoundFile> {
+    if (/^https?:/i.test(name)) throw new FileFault("Web addresses are never fetched. Put the file in the folder.");
+    const written = resolve(this.root, dirname(namedIn), name.replaceAll("\\", "/"));
+    const path = await realpath(this.inside(written)).catch(() => null);
+    if (!path) throw new FileFault("There is no such file. Check its spelling and letter case.");
+
+    const details = await stat(this.inside(path));
+    if (!details.isFile()) throw new FileFault("This is not a file.");
+    if (details.size > maxBytes) throw new FileFault(`The file is larger than the limit of ${sizeInWords(maxBytes)}.`);
+    return { path, shownAs: relative(this.root, written).replaceAll(sep, "/"), size: details.size };
+  }
+
+  async addLessonFile(file: FoundFile): Promise<PublishedFile> {
+    this.onReading(file);
+    const hash = createHash("sha256");
+    for await (const chunk of createReadStream(file.path)) hash.update(chunk as Buffer);
+    const published = { sha256: hash.digest("hex"), name: basename(file.shownAs), size: file.size };
+    this.byHash.set(published.sha256, { ...published, purpose: "lesson", path: file.path });
+    return published;
+  }
+
+  addPicture(bytes: Buffer, name: string): PublishedFile {
+    const published = { sha256: createHash("sha256").update(bytes).digest("hex"), name, size: bytes.length };
+    this.byHash.set(published.sha256, { ...published, purpose: "picture", bytes });
+    return published;
+  }
+
+  private inside(path: string): string {
+    const fromRoot = relative(this.root, path);
+    if (fromRoot.split(sep)[0] === ".." || isAbsolute(fromRoot)) {
+      throw new FileFault("The file is outside the content folder. Move it inside.");
+    }
+    return path;
+  }
+}
+
+export function sizeInWords(bytes: number): string {
+  const power = Math.min(3, Math.floor(Math.log2(Math.max(1, bytes)) / 10));
+  return `${Number((bytes / 1024 ** power).toFixed(1))} ${["bytes", "kB", "MB", "GB"][power]}`;
+}

@@ -1,0 +1,58 @@
+// What the files themselves say: a video's length, a PDF's pages, a picture at the size that phones show.
+// The libraries load on first use, since most commands and every server start need none of them.
+import { readFile } from "node:fs/promises";
+import { fileTypeFromFile } from "file-type";
+import { FileFault } from "./findings";
+
+const pictureBounds = { cover: 800, question: 1_600 };
+export type PictureUse = keyof typeof pictureBounds;
+
+export interface VideoFacts {
+  durationSec: number;
+  playsOnEveryPhone: boolean;
+}
+
+export async function readVideo(path: string): Promise<VideoFacts> {
+  const { FilePathSource, Input, MP4, QTFF, WEBM } = await import("mediabunny");
+  const input = new Input({ source: new FilePathSource(path), formats: [MP4, QTFF, WEBM] });
+  try {
+    const track = await input.getPrimaryVideoTrack();
+    const seconds = await input.computeDuration();
+    if (!track || !(seconds > 0)) throw new Error("No picture");
+    // Rounded down, so that watching all of it always counts as all of it.
+    return { durationSec: Math.max(1, Math.floor(seconds)), playsOnEveryPhone: (await track.getCodec()) === "avc" };
+  } catch {
+    throw new FileFault("This cannot be read as a video. Export it as MP4 (H.264).");
+  } finally {
+    input.dispose();
+  }
+}
+
+export async function countPages(path: string): Promise<number> {
+  if ((await fileTypeFromFile(path))?.mime !== "application/pdf") {
+    throw new FileFault("Lessons of this type are shown as PDF. Export it as PDF.");
+  }
+  const { ParseSpeeds, PDFDocument } = await import("@cantoo/pdf-lib");
+  try {
+    // The empty password opens a PDF that only restricts editing.
+    const pdf = await PDFDocument.load(await readFile(path), { password: "", parseSpeed: ParseSpeeds.Fastest });
+    if (pdf.getPageCount() === 0) throw new Error("No pages");
+    return pdf.getPageCount();
+  } catch {
+    throw new FileFault("The PDF is damaged, or needs a password. Export it again without one.");
+  }
+}
+
+/** Upright, without its metadata, and as WebP: so a drawing in SVG can carry no script to a learner. */
+export async function resizePicture(picture: string | Uint8Array, use: PictureUse): Promise<Buffer> {
+  const { default: sharp } = await import("sharp");
+  try {
+    const longestSide = pictureBounds[use];
+    return await sharp(picture, { autoOrient: true, animated: use === "question" })
+      .resize(longestSide, longestSide, { fit: "inside", withoutEnlargement: true })
+      .webp({ quality: 85 })
+      .toBuffer();
+  } catch {
+    throw new FileFault("This cannot be read as a picture. Save it as JPEG, PNG, WebP or SVG.");
+  }
+}

@@ -1,0 +1,83 @@
+import type { PublishedFile, PublishedLesson } from "@companion/core/contracts/publishing";
+import { limits } from "@companion/core/limits";
+import { PackageFault } from "../packages/PackageFault";
+import { readPackage } from "../packages/readPackage";
+import type { Field } from "./Field";
+import { FileFault } from "./findings";
+import { countPages, readVideo } from "./media";
+import { deadlineOf, type Reading } from "./reading";
+import { readQuestions } from "./readQuestions";
+import { lessonFields } from "./schemas";
+
+interface CourseFacts {
+  lessonKeys: ReadonlySet<string>;
+  timeZone: string | null;
+}
+
+export async function readLesson(reading: Reading, course: CourseFacts, field: Field): Promise<PublishedLesson | null> {
+  const lesson = field.parse(lessonFields);
+  const isQuiz = field.at("type").text() === "quiz";
+  const questions = isQuiz ? await readQuestions(reading, field, course.lessonKeys) : null;
+  if (!lesson) return null;
+
+  const base = { key: lesson.key, title: lesson.title, after: lesson.after, durationSec: lesson.durationSec };
+  const fileField = field.at("file");
+
+  /** The lesson's file, with what `inspect` learns from it. */
+  function withFile<Facts>(inspect: (path: string) => Promise<Facts>): Promise<(Facts & { file: PublishedFile }) | null> {
+    return fileField.attempt(async () => {
+      const found = await reading.files.find(fileField.text() ?? "", field.file);
+      return { ...(await inspect(found.path)), file: await reading.files.addLessonFile(found) };
+    });
+  }
+
+  switch (lesson.type) {
+    case "video": {
+      const video = await withFile(readVideo);
+      if (!video) return null;
+      if (!video.playsOnEveryPhone) fileField.note(`${lesson.file} is not H.264, so some phones will not play it.`);
+      return { ...base, type: lesson.type, file: video.file, durationSec: video.durationSec };
+    }
+    case "pdf":
+    case "document": {
+      const pdf = await withFile(async (path) => ({ pageCount: await countPages(path) }));
+      return pdf && { ...base, type: lesson.type, ...pdf };
+    }
+    case "scorm12":
+    case "scorm2004": {
+      const { type } = lesson;
+      const zip = await withFile((path) => checkPackage(fileField, path, type));
+      return zip && { ...base, type, file: zip.file };
+    }
+    case "interactive": {
+      if (!lesson.file === !lesson.url) {
+        field.fault("An interactive lesson needs either a file (HTML or zip) or a url.");
+        return null;
+      }
+      const page = lesson.file ? await withFile((path) => checkPackage(fileField, path, "interactive")) : { file: null };
+      return page && { ...base, type: lesson.type, file: page.file, url: lesson.url };
+    }
+    case "quiz": {
+      const { key, title, after, durationSec, type, questions: asWritten, ...settings } = lesson;
+      return questions && { ...base, type, quiz: { settings, ...questions } };
+    }
+    case "assignment": {
+      const { brief, maxFiles, maxScore, allowLate } = lesson;
+      if (maxFiles > limits.filesInSubmission) {
+        field.at("maxFiles").note(`A submission holds at most ${limits.filesInSubmission} files.`);
+      }
+      const dueAt = lesson.dueAt && deadlineOf(field.at("dueAt"), course.timeZone);
+      return { ...base, type: lesson.type, assignment: { brief, dueAt, maxFiles, maxScore, allowLate } };
+    }
+  }
+}
+
+async function checkPackage(field: Field, path: string, kind: Parameters<typeof readPackage>[1]): Promise<object> {
+  if (kind === "interactive" && /\.html?$/i.test(path)) return {};
+  try {
+    for (const note of (await readPackage(path, kind)).notes) field.note(`${field.text()}: ${note}`);
+    return {};
+  } catch (error) {
+    throw error instanceof PackageFault ? new FileFault(error.message) : error;
+  }
+}

@@ -1,0 +1,39 @@
+// paths.yaml, sessions.yaml and certificates.yaml: each is a list of entries with keys.
+import type { PublishedSession } from "@companion/core/contracts/publishing";
+import type { Field } from "./Field";
+import { entriesByKey, momentOf, openYaml, type Reading } from "./reading";
+import { entries, sessionFields } from "./schemas";
+
+export interface KeyedList<Entry> {
+  /** Those without a fault. */
+  sound: Entry[];
+  /** All of them, by key. */
+  fields: Map<string, Field>;
+}
+
+export async function readList<Entry>(
+  reading: Reading,
+  file: string | undefined,
+  readEntry: (field: Field) => Entry | null,
+): Promise<KeyedList<Entry>> {
+  const list = file ? await openYaml(reading, file) : null;
+  list?.parse(entries.optional());
+  const items = list?.items() ?? [];
+  return { sound: items.flatMap((item) => readEntry(item) ?? []), fields: entriesByKey(items) };
+}
+
+export function readSession(field: Field): PublishedSession | null {
+  const fields = field.parse(sessionFields);
+  if (!fields) return null;
+  const { timezone, ...session } = fields;
+  const startAt = momentOf(field.at("startAt"), timezone);
+  const endAt = momentOf(field.at("endAt"), timezone);
+
+  if (session.mode === "virtual" && !session.meetingUrl) field.fault("A virtual session needs a meetingUrl.");
+  if (session.mode === "in_person" && !session.venueName && !session.venueAddress) {
+    field.note("The session has no venueName or venueAddress, so learners will not see where it is.");
+  }
+  if (!startAt || !endAt) return null;
+  if (endAt <= startAt) field.at("endAt").fault("The session must end after it starts.");
+  return { ...session, startAt, endAt };
+}

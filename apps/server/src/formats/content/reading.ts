@@ -1,0 +1,71 @@
+import { readFile } from "node:fs/promises";
+import { parse } from "node:path";
+import type { PublishedFile } from "@companion/core/contracts/publishing";
+import { limits } from "@companion/core/limits";
+import { endOfDay } from "@companion/core/time/zones";
+import { DateError, readDayOrMoment, readMoment } from "../dates";
+import type { ContentFiles } from "./ContentFiles";
+import type { Field } from "./Field";
+import { FileFault, type Findings } from "./findings";
+import { type PictureUse, resizePicture } from "./media";
+import { readYaml } from "./readYaml";
+
+/** What every part of one folder's reading shares. */
+export interface Reading {
+  files: ContentFiles;
+  findings: Findings;
+  skipUnsupported: boolean;
+}
+
+export async function openYaml({ files, findings }: Reading, file: string): Promise<Field | null> {
+  try {
+    const { path } = await files.find(file, ".", limits.contentFileBytes);
+    return readYaml(await readFile(path), file, findings);
+  } catch (error) {
+    if (!(error instanceof FileFault)) throw error;
+    findings.faults.push({ file, line: null, reason: error.message });
+    return null;
+  }
+}
+
+export function readPicture({ files }: Reading, field: Field, use: PictureUse): Promise<PublishedFile | null> {
+  return field.attempt(async () => {
+    const { path } = await files.find(field.text() ?? "", field.file);
+    return files.addPicture(await resizePicture(path, use), `${parse(path).name}.webp`);
+  });
+}
+
+/** Reports each key that an earlier entry has taken, and gives the first entry of each. */
+export function entriesByKey(entries: Field[]): Map<string, Field> {
+  const byKey = new Map<string, Field>();
+  for (const entry of entries) {
+    const key = entry.at("key").text();
+    const earlier = key && byKey.get(key);
+    if (earlier) entry.at("key").fault(`The key "${key}" is already used on line ${earlier.line}.`);
+    else if (key) byKey.set(key, entry);
+  }
+  return byKey;
+}
+
+export function momentOf(field: Field, timeZone: string | null): string | null {
+  return dateOf(field, (text) => readMoment(text, timeZone ?? undefined));
+}
+
+export function deadlineOf(field: Field, timeZone: string | null): string | null {
+  return dateOf(field, (text) => {
+    const when = readDayOrMoment(text, timeZone ?? undefined);
+    if ("at" in when) return when.at;
+    if (timeZone) return endOfDay(when.day, timeZone);
+    throw new DateError(`"${text}" ends at a different moment in each time zone. Give the course a timezone.`);
+  });
+}
+
+function dateOf(field: Field, read: (text: string) => Date): string | null {
+  try {
+    return read(field.text() ?? "").toISOString();
+  } catch (error) {
+    if (!(error instanceof DateError)) throw error;
+    field.fault(error.message);
+    return null;
+  }
+}
