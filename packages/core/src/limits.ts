@@ -11,6 +11,8 @@ export const limits = {
   lessonsInCourse: 2_000,
   enrollmentsOfLearner: 5_000,
   questionBankBytes: 50 * MB,
+  contentFileBytes: 10 * MB,
+  backOfficeRequestBytes: 200 * MB,
   staffListRows: 200_000,
   publishedFileBytes: 4 * GB,
   unpackedPackageBytes: 4 * GB,

@@ -37,9 +37,17 @@ export function readDayOrMoment(text: string, timeZone?: string): DayOrMoment {
   }
   const offset = OFFSET.exec(zone);
   if (offset) return { at: new Date(`${day}T${clock}${offset[1] ?? "+"}${offset[2] ?? "00"}:${offset[3] ?? "00"}`) };
-  // Abbreviations are refused: BST is Bangladesh to Intl, and CST is three different zones.
-  if (zone.includes("/") && isTimeZone(zone)) return { at: momentIn(day, clock, zone) };
-  throw new DateError(`"${zone}" is not a time zone. Use a name such as Europe/London, or an offset such as +01:00.`);
+  return { at: momentIn(day, clock, readTimeZone(zone)) };
+}
+
+/** A zone's name in its usual letter case. Abbreviations are refused: to Intl, BST is Bangladesh. */
+export function readTimeZone(text: string): string {
+  const name = text.trim().replaceAll(" ", "_");
+  if (!/\/|^(UTC|GMT)$/i.test(name) || !isTimeZone(name)) {
+    throw new DateError(`"${text}" is not a time zone. Use a name such as Europe/London, or UTC.`);
+  }
+  const usual = new Intl.DateTimeFormat("en", { timeZone: name }).resolvedOptions().timeZone;
+  return usual.toLowerCase() === name.toLowerCase() ? usual : name;
 }
 
 export function readMoment(text: string, timeZone?: string): Date {

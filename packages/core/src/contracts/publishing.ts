@@ -20,7 +20,6 @@ export const publishedFile = z.object({
   sha256,
   name: z.string().min(1).max(255),
   size: z.int().nonnegative().max(limits.publishedFileBytes),
-  mime: z.string().max(200),
 });
 export type PublishedFile = z.infer<typeof publishedFile>;
 
@@ -121,3 +120,12 @@ export type Publication = z.infer<typeof publication>;
 /** What publishing did to one course, path, session or template. */
 export const publishOutcome = z.enum(["added", "updated", "unchanged"]);
 export type PublishOutcome = z.infer<typeof publishOutcome>;
+
+/** What a folder may refer to without holding it. */
+export const alreadyPublished = z.object({
+  courses: z.array(z.string()),
+  certificates: z.array(z.string()),
+  paths: z.array(z.object({ key: z.string(), courses: z.array(z.string()) })),
+  instructors: z.array(z.string()),
+});
+export type AlreadyPublished = z.infer<typeof alreadyPublished>;

@@ -4,7 +4,7 @@ import { realpath, stat } from "node:fs/promises";
 import { basename, dirname, isAbsolute, relative, resolve, sep } from "node:path";
 import type { PublishedFile } from "@companion/core/contracts/publishing";
 import { limits } from "@companion/core/limits";
-import { FileFault } from "./findings";
+import { UnreadableFile } from "../unreadableFile";
 
 export interface FoundFile {
   path: string;
@@ -27,14 +27,14 @@ export class ContentFiles {
 
   /** Finds `name` as written in the file `namedIn`. */
   async find(name: string, namedIn: string, maxBytes: number = limits.publishedFileBytes): Promise<FoundFile> {
-    if (/^https?:/i.test(name)) throw new FileFault("Web addresses are never fetched. Put the file in the folder.");
+    if (/^https?:/i.test(name)) throw new UnreadableFile("Web addresses are never fetched. Put the file in the folder.");
     const written = resolve(this.root, dirname(namedIn), name.replaceAll("\\", "/"));
     const path = await realpath(this.inside(written)).catch(() => null);
-    if (!path) throw new FileFault("There is no such file. Check its spelling and letter case.");
+    if (!path) throw new UnreadableFile("There is no such file. Check its spelling and letter case.");
 
     const details = await stat(this.inside(path));
-    if (!details.isFile()) throw new FileFault("This is not a file.");
-    if (details.size > maxBytes) throw new FileFault(`The file is larger than the limit of ${sizeInWords(maxBytes)}.`);
+    if (!details.isFile()) throw new UnreadableFile("This is not a file.");
+    if (details.size > maxBytes) throw new UnreadableFile(`The file is larger than the limit of ${sizeInWords(maxBytes)}.`);
     return { path, shownAs: relative(this.root, written).replaceAll(sep, "/"), size: details.size };
   }
 
@@ -56,7 +56,7 @@ export class ContentFiles {
   private inside(path: string): string {
     const fromRoot = relative(this.root, path);
     if (fromRoot.split(sep)[0] === ".." || isAbsolute(fromRoot)) {
-      throw new FileFault("The file is outside the content folder. Move it inside.");
+      throw new UnreadableFile("The file is outside the content folder. Move it inside.");
     }
     return path;
   }

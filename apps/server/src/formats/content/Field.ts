@@ -1,6 +1,7 @@
 import { isMap, isNode, isScalar, isSeq, type LineCounter, type Node } from "yaml";
 import type { z } from "zod";
-import { FileFault, type Findings } from "./findings";
+import { UnreadableFile } from "../unreadableFile";
+import type { Findings } from "../findings";
 import { describeIssue, explainIssue } from "./schemaIssues";
 
 interface Source {
@@ -63,7 +64,7 @@ export class Field {
     try {
       return await read();
     } catch (error) {
-      if (!(error instanceof FileFault)) throw error;
+      if (!(error instanceof UnreadableFile)) throw error;
       this.fault(`${String(this.value)}: ${error.message}`);
       return null;
     }

@@ -2,7 +2,7 @@
 // The libraries load on first use, since most commands and every server start need none of them.
 import { readFile } from "node:fs/promises";
 import { fileTypeFromFile } from "file-type";
-import { FileFault } from "./findings";
+import { UnreadableFile } from "../unreadableFile";
 
 const pictureBounds = { cover: 800, question: 1_600 };
 export type PictureUse = keyof typeof pictureBounds;
@@ -22,7 +22,7 @@ export async function readVideo(path: string): Promise<VideoFacts> {
     // Rounded down, so that watching all of it always counts as all of it.
     return { durationSec: Math.max(1, Math.floor(seconds)), playsOnEveryPhone: (await track.getCodec()) === "avc" };
   } catch {
-    throw new FileFault("This cannot be read as a video. Export it as MP4 (H.264).");
+    throw new UnreadableFile("This cannot be read as a video. Export it as MP4 (H.264).");
   } finally {
     input.dispose();
   }
@@ -30,7 +30,7 @@ export async function readVideo(path: string): Promise<VideoFacts> {
 
 export async function countPages(path: string): Promise<number> {
   if ((await fileTypeFromFile(path))?.mime !== "application/pdf") {
-    throw new FileFault("Lessons of this type are shown as PDF. Export it as PDF.");
+    throw new UnreadableFile("Lessons of this type are shown as PDF. Export it as PDF.");
   }
   const { ParseSpeeds, PDFDocument } = await import("@cantoo/pdf-lib");
   try {
@@ -39,7 +39,7 @@ export async function countPages(path: string): Promise<number> {
     if (pdf.getPageCount() === 0) throw new Error("No pages");
     return pdf.getPageCount();
   } catch {
-    throw new FileFault("The PDF is damaged, or needs a password. Export it again without one.");
+    throw new UnreadableFile("The PDF is damaged, or needs a password. Export it again without one.");
   }
 }
 
@@ -53,6 +53,6 @@ export async function resizePicture(picture: string | Uint8Array, use: PictureUs
       .webp({ quality: 85 })
       .toBuffer();
   } catch {
-    throw new FileFault("This cannot be read as a picture. Save it as JPEG, PNG, WebP or SVG.");
+    throw new UnreadableFile("This cannot be read as a picture. Save it as JPEG, PNG, WebP or SVG.");
   }
 }

@@ -3,7 +3,7 @@ import { join } from "node:path";
 import type { AlreadyPublished, Publication, PublishedCourse } from "@companion/core/contracts/publishing";
 import { ContentFiles, type FoundFile, type LocalFile } from "./ContentFiles";
 import type { Field } from "./Field";
-import { type Findings, inFileOrder } from "./findings";
+import { type Findings, inFileOrder } from "../findings";
 import { readCourse } from "./readCourse";
 import { openYaml, type Reading } from "./reading";
 import { type KeyedList, readList, readSession } from "./readLists";

@@ -1,7 +1,7 @@
 import type { PublishedCourse } from "@companion/core/contracts/publishing";
 import { limits } from "@companion/core/limits";
-import { isTimeZone } from "@companion/core/time/zones";
 import { describeCycle, findCycles } from "./cycles";
+import { timeZoneOf } from "./dateFields";
 import type { Field } from "./Field";
 import { entriesByKey, type Reading, readPicture } from "./reading";
 import { readLesson } from "./readLesson";
@@ -19,8 +19,7 @@ export async function readCourse(reading: Reading, key: string, field: Field): P
 
   const lessonsByKey = entriesByKey(lessonEntries);
   checkPrerequisites(lessonsByKey);
-  const zone = field.at("timezone").text();
-  const course = { lessonKeys: new Set(lessonsByKey.keys()), timeZone: zone && isTimeZone(zone) ? zone : null };
+  const course = { lessonKeys: new Set(lessonsByKey.keys()), timeZone: timeZoneOf(field) };
 
   const modules: PublishedCourse["modules"] = [];
   for (const module of moduleEntries) {

@@ -2,16 +2,17 @@ import type { PublishedFile, PublishedLesson } from "@companion/core/contracts/p
 import { limits } from "@companion/core/limits";
 import { PackageFault } from "../packages/PackageFault";
 import { readPackage } from "../packages/readPackage";
+import { deadlineOf } from "./dateFields";
 import type { Field } from "./Field";
-import { FileFault } from "./findings";
+import { UnreadableFile } from "../unreadableFile";
 import { countPages, readVideo } from "./media";
-import { deadlineOf, type Reading } from "./reading";
+import type { Reading } from "./reading";
 import { readQuestions } from "./readQuestions";
 import { lessonFields } from "./schemas";
 
 interface CourseFacts {
   lessonKeys: ReadonlySet<string>;
-  timeZone: string | null;
+  timeZone: string | undefined;
 }
 
 export async function readLesson(reading: Reading, course: CourseFacts, field: Field): Promise<PublishedLesson | null> {
@@ -78,6 +79,6 @@ async function checkPackage(field: Field, path: string, kind: Parameters<typeof 
     for (const note of (await readPackage(path, kind)).notes) field.note(`${field.text()}: ${note}`);
     return {};
   } catch (error) {
-    throw error instanceof PackageFault ? new FileFault(error.message) : error;
+    throw error instanceof PackageFault ? new UnreadableFile(error.message) : error;
   }
 }

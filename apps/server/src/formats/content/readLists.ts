@@ -1,7 +1,8 @@
 // paths.yaml, sessions.yaml and certificates.yaml: each is a list of entries with keys.
 import type { PublishedSession } from "@companion/core/contracts/publishing";
+import { momentOf, timeZoneOf } from "./dateFields";
 import type { Field } from "./Field";
-import { entriesByKey, momentOf, openYaml, type Reading } from "./reading";
+import { entriesByKey, openYaml, type Reading } from "./reading";
 import { entries, sessionFields } from "./schemas";
 
 export interface KeyedList<Entry> {
@@ -26,8 +27,9 @@ export function readSession(field: Field): PublishedSession | null {
   const fields = field.parse(sessionFields);
   if (!fields) return null;
   const { timezone, ...session } = fields;
-  const startAt = momentOf(field.at("startAt"), timezone);
-  const endAt = momentOf(field.at("endAt"), timezone);
+  const zone = timeZoneOf(field);
+  const startAt = momentOf(field.at("startAt"), zone);
+  const endAt = momentOf(field.at("endAt"), zone);
 
   if (session.mode === "virtual" && !session.meetingUrl) field.fault("A virtual session needs a meetingUrl.");
   if (session.mode === "in_person" && !session.venueName && !session.venueAddress) {

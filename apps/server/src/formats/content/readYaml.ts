@@ -1,7 +1,7 @@
 import { type Document, isScalar, LineCounter, parseDocument, visit, type YAMLError } from "yaml";
-import { decodeText } from "../text";
+import { readText } from "../text";
 import { Field } from "./Field";
-import type { Findings } from "./findings";
+import type { Findings } from "../findings";
 
 /** In these, `null` is a word like any other. Elsewhere it leaves the field out. */
 const TEXT_FIELDS = new Set(["key", "title", "summary", "brief", "name", "prompt", "feedback", "correct", "left", "right"]);
@@ -15,7 +15,7 @@ const syntaxAdvice: Partial<Record<YAMLError["code"], string>> = {
 export function readYaml(bytes: Uint8Array, file: string, findings: Findings): Field | null {
   const lines = new LineCounter();
   const options = { schema: "failsafe", merge: true, resolveKnownTags: false, prettyErrors: false } as const;
-  const document = parseDocument(decodeText(bytes), { ...options, lineCounter: lines, logLevel: "error" });
+  const document = parseDocument(readText(bytes), { ...options, lineCounter: lines, logLevel: "error" });
   const fieldAt = (offset = 0, value?: unknown): Field => new Field({ file, lines, findings }, value, document.contents, offset);
 
   // One slip sets off many complaints on the lines after it, so only the first is worth reading.

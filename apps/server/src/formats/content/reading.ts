@@ -2,11 +2,10 @@ import { readFile } from "node:fs/promises";
 import { parse } from "node:path";
 import type { PublishedFile } from "@companion/core/contracts/publishing";
 import { limits } from "@companion/core/limits";
-import { endOfDay } from "@companion/core/time/zones";
-import { DateError, readDayOrMoment, readMoment } from "../dates";
+import { UnreadableFile } from "../unreadableFile";
 import type { ContentFiles } from "./ContentFiles";
 import type { Field } from "./Field";
-import { FileFault, type Findings } from "./findings";
+import type { Findings } from "../findings";
 import { type PictureUse, resizePicture } from "./media";
 import { readYaml } from "./readYaml";
 
@@ -22,7 +21,7 @@ export async function openYaml({ files, findings }: Reading, file: string): Prom
     const { path } = await files.find(file, ".", limits.contentFileBytes);
     return readYaml(await readFile(path), file, findings);
   } catch (error) {
-    if (!(error instanceof FileFault)) throw error;
+    if (!(error instanceof UnreadableFile)) throw error;
     findings.faults.push({ file, line: null, reason: error.message });
     return null;
   }
@@ -47,25 +46,3 @@ export function entriesByKey(entries: Field[]): Map<string, Field> {
   return byKey;
 }
 
-export function momentOf(field: Field, timeZone: string | null): string | null {
-  return dateOf(field, (text) => readMoment(text, timeZone ?? undefined));
-}
-
-export function deadlineOf(field: Field, timeZone: string | null): string | null {
-  return dateOf(field, (text) => {
-    const when = readDayOrMoment(text, timeZone ?? undefined);
-    if ("at" in when) return when.at;
-    if (timeZone) return endOfDay(when.day, timeZone);
-    throw new DateError(`"${text}" ends at a different moment in each time zone. Give the course a timezone.`);
-  });
-}
-
-function dateOf(field: Field, read: (text: string) => Date): string | null {
-  try {
-    return read(field.text() ?? "").toISOString();
-  } catch (error) {
-    if (!(error instanceof DateError)) throw error;
-    field.fault(error.message);
-    return null;
-  }
-}

@@ -2,7 +2,6 @@
 import { limits } from "@companion/core/limits";
 import { authoredBoolean, authoredNumber, authoredText, authoredTexts } from "@companion/core/quizzes/authoredValues";
 import { quizSettings } from "@companion/core/quizzes/quizSettings";
-import { isTimeZone } from "@companion/core/time/zones";
 import { z } from "zod";
 
 function text(most: number): z.ZodString {
@@ -23,7 +22,7 @@ const title = text(300);
 const summary = authoredText.max(5_000, "Expected at most 5000 characters").default("");
 const file = text(1_000);
 const date = text(100);
-const timezone = optional(authoredText.refine(isTimeZone, "Expected a time zone such as Europe/London"));
+const timezone = optional(text(100));
 const instructors = authoredTexts.transform((emails) => emails.map((email) => email.toLowerCase())).default([]);
 const httpsUrl = authoredText.pipe(z.url({ protocol: /^https$/, error: "Expected an address that starts with https://" }));
 
