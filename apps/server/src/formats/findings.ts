@@ -19,3 +19,10 @@ export function describeFinding({ file, line, reason }: Finding): string {
 export function inFileOrder(findings: Finding[]): Finding[] {
   return findings.toSorted((a, b) => a.file.localeCompare(b.file) || (a.line ?? 0) - (b.line ?? 0));
 }
+
+const SHOWN_AT_MOST = 200;
+
+export function describeFindings(findings: Finding[]): string {
+  const more = findings.length > SHOWN_AT_MOST ? [`…and ${findings.length - SHOWN_AT_MOST} more.`] : [];
+  return [...findings.slice(0, SHOWN_AT_MOST).map(describeFinding), ...more].join("\n");
+}

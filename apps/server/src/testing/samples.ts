@@ -1,13 +1,15 @@
 // Small, real files of each kind that a course can hold. The same arguments give the same bytes.
 import { readFileSync } from "node:fs";
+import { join } from "node:path";
 import { buffer } from "node:stream/consumers";
 import { PDFDocument } from "@cantoo/pdf-lib";
 import sharp from "sharp";
 import { ZipFile } from "yazl";
+import { repoRoot } from "./cli";
 
 /** An H.264 clip that shows the seconds counting up. */
 export function sampleVideo(seconds: 4 | 200 = 4): Buffer {
-  return readFileSync(new URL(`./fixtures/video-${seconds}s.mp4`, import.meta.url));
+  return readFileSync(join(repoRoot, `apps/server/src/testing/fixtures/video-${seconds}s.mp4`));
 }
 
 /** Each page reads "Page 2 of 3". */

@@ -65,7 +65,7 @@ export class Field {
       return await read();
     } catch (error) {
       if (!(error instanceof UnreadableFile)) throw error;
-      this.fault(`${String(this.value)}: ${error.message}`);
+      this.fault(`${String(this.value)}${error.line ? `:${error.line}` : ""}: ${error.message}`);
       return null;
     }
   }

@@ -1,4 +1,5 @@
 import { displayName, email, newPassword, type Role, roles } from "@companion/core/contracts/accounts";
+import { groupName } from "@companion/core/contracts/people";
 import { limits } from "@companion/core/limits";
 import type { z } from "zod";
 import { DateError, readTimeZone } from "../dates";
@@ -33,7 +34,6 @@ const columns = {
 };
 type Row = TableRow<keyof typeof columns>;
 
-const LONGEST_GROUP_NAME = 200;
 
 export async function readStaffList(bytes: Uint8Array, file: string): Promise<StaffList> {
   const list: StaffList = { people: [], faults: [], notes: [] };
@@ -79,11 +79,8 @@ function readPerson({ line, cells }: Row, zones: Map<string, string>, reasons: s
     email: checked(email, cells.email ?? "", cells.email ? `email "${cells.email}"` : "email"),
     name: checked(displayName, tidy(cells.name || `${cells.firstName ?? ""} ${cells.lastName ?? ""}`), "name"),
     password: cells.password ? checked(newPassword, cells.password, "password") : undefined,
-    groups: cells.groups?.split(/[;\n]/).map(tidy).filter(Boolean),
+    groups: cells.groups?.split(/[;\n]/).map(tidy).filter(Boolean).map((group) => checked(groupName, group, "groups")),
   };
-  if (person.groups?.some((group) => group.length > LONGEST_GROUP_NAME)) {
-    reasons.push(`groups: A group's name has at most ${LONGEST_GROUP_NAME} characters. Separate groups with ";".`);
-  }
   if (cells.role !== undefined) {
     person.role = roles.find((role) => role === (cells.role?.toLowerCase() || "learner"));
     if (!person.role) reasons.push(`role: Expected ${roles.join(" or ")}, not "${cells.role}".`);

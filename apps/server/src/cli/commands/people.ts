@@ -1,0 +1,52 @@
+import type { ImportReport, Standing, StandingReport } from "@companion/core/contracts/people";
+import { describeFinding } from "../../formats/findings";
+import { connect } from "../adminClient";
+import { type AddCommand, collect, commandGroup, tenantCommand, type TenantOptions } from "../command";
+import { printProgress, printResult } from "../output";
+import { counted } from "../refusal";
+
+const standingCommands: { name: string; standing: Standing; summary: string; done: string }[] = [
+  { name: "deactivate", standing: "deactivated", summary: "Sign people out and keep them out; their records stay", done: "Deactivated" },
+  { name: "remove", standing: "removed", summary: "Take people out of the company; their records stay", done: "Removed" },
+  { name: "reactivate", standing: "active", summary: "Let deactivated or removed people sign in again", done: "Reactivated" },
+];
+
+export const peopleCommand: AddCommand = (program) => {
+  const people = commandGroup(program, "people");
+
+  tenantCommand(people, {
+    usage: "import <file>",
+    summary: "Add and update people and their groups from a CSV or XLSX staff list",
+    example: "people import staff.csv --tenant acme",
+    changesData: true,
+  }).action(async (file: string, options: TenantOptions) => {
+    const { importStaff } = await import("../importStaff");
+    const report = await importStaff(connect(options), file, printProgress);
+    const notes = report.notes.map((note) => `Note: ${describeFinding(note)}`);
+    printResult(options, report, [...notes, ...describeImport(report)].join("\n"));
+  });
+
+  for (const { name, standing, summary, done } of standingCommands) {
+    tenantCommand(people, {
+      usage: `${name} [emails...]`,
+      summary,
+      example: `people ${name} ana@example.com --tenant acme`,
+      changesData: true,
+    })
+      .option("--email <address>", "the same as naming the address; may be repeated", collect)
+      .action(async (named: string[], options: TenantOptions & { email?: string[] }) => {
+        const emails = [...named, ...(options.email ?? [])];
+        const report = await connect(options).request<StandingReport>("PUT", "/people/standing", { emails, standing });
+        printResult(options, report, report.changed ? `${done} ${report.emails.join(", ")}.` : "Nothing to change.");
+      });
+  }
+};
+
+function describeImport({ added, updated, unchanged, inactive, groupsAdded, enrollmentsAdded }: ImportReport): string[] {
+  return [
+    `${counted(added, "person", "people")} added, ${updated.toLocaleString("en")} updated, ${unchanged.toLocaleString("en")} unchanged.`,
+    groupsAdded > 0 && `${counted(groupsAdded, "group")} added.`,
+    enrollmentsAdded > 0 && `${counted(enrollmentsAdded, "enrollment")} added for those who joined a group.`,
+    inactive > 0 && `${counted(inactive, "person", "people")} in the list still cannot sign in: see "people reactivate".`,
+  ].filter((line) => line !== false);
+}

@@ -1,0 +1,90 @@
+import { readFile } from "node:fs/promises";
+import { parse } from "node:path";
+import type { PublishedFile, PublishedQuiz } from "@companion/core/contracts/publishing";
+import { limits } from "@companion/core/limits";
+import { type AuthoredQuestion, authoredQuestion, questionFaults } from "@companion/core/quizzes/authoredQuestion";
+import { quizFaults, quizSettings } from "@companion/core/quizzes/quizSettings";
+import { readQuestionBank } from "../questions/readQuestionBank";
+import { UnreadableFile } from "../unreadableFile";
+import type { Field } from "./Field";
+import { resizePicture } from "./media";
+import type { Reading } from "./reading";
+
+type Questions = Omit<PublishedQuiz, "settings">;
+
+/** A question, and where to say what is wrong with it. */
+interface Written {
+  question: AuthoredQuestion;
+  fault(field: string, reason: string): void;
+  /** The file that it is written in, beside which its picture lies unless that is embedded. */
+  file: string;
+  embedded?: ReadonlyMap<string, Uint8Array>;
+}
+
+/** The questions of a quiz lesson, inline or in a bank, with each picture's name replaced by its hash. */
+export async function readQuestions(reading: Reading, lesson: Field, lessonKeys: ReadonlySet<string>): Promise<Questions | null> {
+  const field = lesson.at("questions");
+  const inline = Array.isArray(field.value);
+  const faultsBefore = reading.findings.faults.length;
+  const written = inline ? field.items().flatMap(readInline) : field.text() ? await readBank(reading, field) : null;
+  if (!written) return null;
+
+  if (reading.findings.faults.length === faultsBefore) {
+    const draw = quizSettings.shape.draw.safeParse(lesson.at("draw").value).data ?? null;
+    const faults = quizFaults({ draw }, written.length);
+    for (const fault of faults) field.fault(`${fault}.`);
+    if (faults.length > 0) return null;
+  }
+
+  const pictures = new Map<string, PublishedFile>();
+  const questions: AuthoredQuestion[] = [];
+  for (const each of written) {
+    const { review, image } = each.question;
+    if (review && !lessonKeys.has(review)) each.fault("review", `This course has no lesson "${review}" to review.`);
+    const picture = image ? await readImage(reading, each, image) : null;
+    if (picture) pictures.set(picture.sha256, picture);
+    questions.push(picture ? { ...each.question, image: picture.sha256 } : each.question);
+  }
+  return { questions, pictures: [...pictures.values()] };
+}
+
+function nameOf({ name, prompt }: AuthoredQuestion): string {
+  const words = (name || prompt).replace(/\s+/g, " ");
+  return `Question "${words.length > 60 ? `${words.slice(0, 59)}…` : words}"`;
+}
+
+function readInline(field: Field): Written[] {
+  const question = field.parse(authoredQuestion);
+  if (!question) return [];
+  for (const fault of questionFaults(question)) field.fault(`${nameOf(question)}: ${fault}.`);
+  return [{ question, file: field.file, fault: (name, reason) => field.at(name).fault(`${nameOf(question)}: ${reason}`) }];
+}
+
+function readBank({ files, findings, skipUnsupported }: Reading, field: Field): Promise<Written[] | null> {
+  return field.attempt(async () => {
+    const { path, shownAs: file } = await files.find(field.text() ?? "", field.file, limits.questionBankBytes);
+    const bank = await readQuestionBank(await readFile(path), file);
+    for (const note of bank.notes) findings.notes.push({ file, ...note });
+    for (const { line, reason } of bank.skipped) {
+      if (skipUnsupported) findings.notes.push({ file, line, reason: `Left out: ${reason}` });
+      else findings.faults.push({ file, line, reason: `${reason} Mend it, or leave it out with --skip-unsupported.` });
+    }
+    return bank.questions.map((question) => ({
+      question,
+      file,
+      embedded: bank.pictures,
+      fault: (_, reason) => field.fault(`${field.text()}: ${nameOf(question)}: ${reason}`),
+    }));
+  });
+}
+
+async function readImage({ files }: Reading, { file, embedded, fault }: Written, name: string): Promise<PublishedFile | null> {
+  try {
+    const picture = embedded?.get(name) ?? (await files.find(name, file)).path;
+    return files.addPicture(await resizePicture(picture, "question"), `${parse(name).name.slice(0, 200)}.webp`);
+  } catch (error) {
+    if (!(error instanceof UnreadableFile)) throw error;
+    fault("image", `${name}: ${error.message}`);
+    return null;
+  }
+}
