@@ -33,7 +33,11 @@ export async function importStaff(
  * Hashes by email. A password that the last import gave keeps its hash, which tells the server that it is not new.
  * Each hash is slow on purpose, so a first password that many people share is worked on once.
  */
-async function hashPasswords(admin: AdminClient, people: StaffMember[], onProgress: (text: string) => void): Promise<Map<string, string>> {
+async function hashPasswords(
+  admin: AdminClient,
+  people: StaffMember[],
+  onProgress: (text: string) => void,
+): Promise<Map<string, string>> {
   const hashes = new Map<string, string>();
   const given = people.flatMap(({ email, password }) => (password ? [{ email, password }] : []));
   if (given.length === 0) return hashes;

@@ -8,5 +8,9 @@ export function counted(count: number, one: string, many = `${one}s`): string {
 /** Ends a command whose files have faults, listing them. */
 export function refuseIfFaulty(faults: Finding[], consequence: string): void {
   if (faults.length === 0) return;
-  throw new ApiError(422, "faulty_files", `${describeFindings(faults)}\n${counted(faults.length, "fault")}. ${consequence}`);
+  throw new ApiError(
+    422,
+    "faulty_files",
+    `${describeFindings(faults)}\n${counted(faults.length, "fault")}. ${consequence}`,
+  );
 }

@@ -9,7 +9,8 @@ export interface ServerAddress {
 }
 
 export const PASSWORD = "correct horse battery";
-export const PASSWORD_HASH = "$argon2id$v=19$m=19456,t=2,p=1$gorrLEklst5M3ZpJwI1qYw$tPXMd4Do1p5GfZg5zY6GMd6ORUPdsvZTgqfjnMaeuDM";
+export const PASSWORD_HASH =
+  "$argon2id$v=19$m=19456,t=2,p=1$gorrLEklst5M3ZpJwI1qYw$tPXMd4Do1p5GfZg5zY6GMd6ORUPdsvZTgqfjnMaeuDM";
 
 export interface PersonFields {
   name?: string;
@@ -54,7 +55,12 @@ export async function newCompany(server: ServerAddress, name = "Acme Ltd"): Prom
   let headcount = 0;
 
   async function addPerson(fields: PersonFields = {}): Promise<Person> {
-    const person = { name: "Ana Silva", email: `person${++headcount}@${key}.example`, passwordHash: PASSWORD_HASH, ...fields };
+    const person = {
+      name: "Ana Silva",
+      email: `person${++headcount}@${key}.example`,
+      passwordHash: PASSWORD_HASH,
+      ...fields,
+    };
     await admin.post("/people", { people: [person] });
     return signIn(server, person.email);
   }

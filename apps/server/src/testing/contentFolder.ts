@@ -72,7 +72,10 @@ function withContent(lesson: TestLesson, beside: Record<string, Bytes>): Fields 
 }
 
 /** Runs `work` on a temporary folder that holds these files. */
-export async function inFolder<Result>(files: Record<string, Bytes>, work: (folder: string) => Promise<Result>): Promise<Result> {
+export async function inFolder<Result>(
+  files: Record<string, Bytes>,
+  work: (folder: string) => Promise<Result>,
+): Promise<Result> {
   const folder = await mkdtemp(join(tmpdir(), "companion-content-"));
   try {
     for (const [name, bytes] of Object.entries(files)) {

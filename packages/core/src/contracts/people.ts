@@ -26,7 +26,10 @@ export const peopleImport = z.object({
     .array(importedPerson)
     .max(limits.staffListRows)
     .refine((people) => new Set(people.map((person) => person.email)).size === people.length, "An email is repeated")
-    .refine((people) => [...new Set(people.map(({ timezone = "UTC" }) => timezone))].every(isTimeZone), "Unknown time zone"),
+    .refine(
+      (people) => [...new Set(people.map(({ timezone = "UTC" }) => timezone))].every(isTimeZone),
+      "Unknown time zone",
+    ),
 });
 export type PeopleImport = z.infer<typeof peopleImport>;
 

@@ -3,7 +3,7 @@ import { z } from "zod";
 import { limits } from "../limits";
 import { authoredQuestion } from "../quizzes/authoredQuestion";
 import { quizSettings } from "../quizzes/quizSettings";
-import { instantInput } from "./common";
+import { instantInput, listOf } from "./common";
 
 /** Names a course, lesson, path, session or certificate for good, whatever its title becomes. */
 export const contentKey = z.string().min(1).max(100);
@@ -129,3 +129,9 @@ export const alreadyPublished = z.object({
   instructors: z.array(z.string()),
 });
 export type AlreadyPublished = z.infer<typeof alreadyPublished>;
+
+/** A picture is for anyone who has its address; a lesson's file only for those who may open the lesson. */
+export const contentFile = z.object({ purpose: z.enum(["lesson", "picture"]), sha256 });
+export type ContentFile = z.infer<typeof contentFile>;
+
+export const contentFileList = listOf(contentFile);

@@ -6,9 +6,24 @@ import { printProgress, printResult } from "../output";
 import { counted } from "../refusal";
 
 const standingCommands: { name: string; standing: Standing; summary: string; done: string }[] = [
-  { name: "deactivate", standing: "deactivated", summary: "Sign people out and keep them out; their records stay", done: "Deactivated" },
-  { name: "remove", standing: "removed", summary: "Take people out of the company; their records stay", done: "Removed" },
-  { name: "reactivate", standing: "active", summary: "Let deactivated or removed people sign in again", done: "Reactivated" },
+  {
+    name: "deactivate",
+    standing: "deactivated",
+    summary: "Sign people out and keep them out; their records stay",
+    done: "Deactivated",
+  },
+  {
+    name: "remove",
+    standing: "removed",
+    summary: "Take people out of the company; their records stay",
+    done: "Removed",
+  },
+  {
+    name: "reactivate",
+    standing: "active",
+    summary: "Let deactivated or removed people sign in again",
+    done: "Reactivated",
+  },
 ];
 
 export const peopleCommand: AddCommand = (program) => {
@@ -42,11 +57,19 @@ export const peopleCommand: AddCommand = (program) => {
   }
 };
 
-function describeImport({ added, updated, unchanged, inactive, groupsAdded, enrollmentsAdded }: ImportReport): string[] {
+function describeImport({
+  added,
+  updated,
+  unchanged,
+  inactive,
+  groupsAdded,
+  enrollmentsAdded,
+}: ImportReport): string[] {
   return [
     `${counted(added, "person", "people")} added, ${updated.toLocaleString("en")} updated, ${unchanged.toLocaleString("en")} unchanged.`,
     groupsAdded > 0 && `${counted(groupsAdded, "group")} added.`,
     enrollmentsAdded > 0 && `${counted(enrollmentsAdded, "enrollment")} added for those who joined a group.`,
-    inactive > 0 && `${counted(inactive, "person", "people")} in the list still cannot sign in: see "people reactivate".`,
+    inactive > 0 &&
+      `${counted(inactive, "person", "people")} in the list still cannot sign in: see "people reactivate".`,
   ].filter((line) => line !== false);
 }

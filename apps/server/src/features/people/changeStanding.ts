@@ -9,14 +9,19 @@ import { adminChange } from "../audit/adminChange";
 
 const actions = { active: "people.reactivate", deactivated: "people.deactivate", removed: "people.remove" };
 
-export function changeStanding(admin: Admin, { emails, standing }: StandingChange, platform: Platform): Promise<StandingReport> {
+export function changeStanding(
+  admin: Admin,
+  { emails, standing }: StandingChange,
+  platform: Platform,
+): Promise<StandingReport> {
   return adminChange(admin, { action: actions[standing], details: {} }, platform, async (tx) => {
     const people = await tx
       .select({ id: users.id, email: users.email, standing: users.standing })
       .from(users)
       .where(and(eq(users.tenantId, admin.tenantId), inArray(users.email, emails)));
     const unknown = emails.filter((email) => !people.some((person) => person.email === email));
-    if (unknown.length > 0) throw new ApiError(404, "not_found", `Nobody in this tenant has the email ${unknown.join(" or ")}.`);
+    if (unknown.length > 0)
+      throw new ApiError(404, "not_found", `Nobody in this tenant has the email ${unknown.join(" or ")}.`);
 
     const changing = people.filter((person) => person.standing !== standing);
     const ids = changing.map(({ id }) => id);

@@ -28,15 +28,26 @@ export function importPeople(admin: Admin, list: PeopleImport, platform: Platfor
   return adminChange(admin, { action: "people.import", details: { file: list.file } }, platform, async (tx) => {
     const accounts = await accountsOf(tx, list.people);
     refuseOtherTenants(list, accounts, tenantId);
-    const groups = await saveGroups(tx, tenantId, list.people.flatMap((person) => person.groups ?? []));
+    const groups = await saveGroups(
+      tx,
+      tenantId,
+      list.people.flatMap((person) => person.groups ?? []),
+    );
     const existingIds = new Set([...accounts.values()].map(({ id }) => id));
     const updated = new Set<string>();
     const joined: Membership[] = [];
 
     for (const chunk of chunks(list.people, PEOPLE_AT_ONCE)) {
       const people = chunk.map((person) => ({ ...person, id: accounts.get(person.email)?.id ?? randomUUID() }));
-      await addPeople(tx, tenantId, people.filter(({ id }) => !existingIds.has(id)));
-      const newDetails = await updatePeople(tx, people.filter(({ id }) => existingIds.has(id)));
+      await addPeople(
+        tx,
+        tenantId,
+        people.filter(({ id }) => !existingIds.has(id)),
+      );
+      const newDetails = await updatePeople(
+        tx,
+        people.filter(({ id }) => existingIds.has(id)),
+      );
       const newPasswords = (await savePasswords(tx, people)).filter((id) => existingIds.has(id));
       if (newPasswords.length > 0) await revokeSignIns(tx, newPasswords);
       const moves = await saveMemberships(tx, people, groups.ids);
@@ -90,7 +101,11 @@ async function addPeople(tx: Tx, tenantId: string, people: ImportedPerson[]): Pr
       on conflict (email) do nothing returning 1`,
   );
   if (added.length < people.length) {
-    throw new ApiError(409, "email_taken", "Another tenant has just taken one of these emails. Import again to see which.");
+    throw new ApiError(
+      409,
+      "email_taken",
+      "Another tenant has just taken one of these emails. Import again to see which.",
+    );
   }
 }
 

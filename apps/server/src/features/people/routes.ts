@@ -1,5 +1,11 @@
 import { listOf } from "@companion/core/contracts/common";
-import { importedPassword, importReport, peopleImport, standingChange, standingReport } from "@companion/core/contracts/people";
+import {
+  importedPassword,
+  importReport,
+  peopleImport,
+  standingChange,
+  standingReport,
+} from "@companion/core/contracts/people";
 import { limits } from "@companion/core/limits";
 import type { Routes } from "../../platform/feature";
 import { changeStanding } from "./changeStanding";
@@ -13,8 +19,10 @@ export const adminRoutes: Routes = (app, platform) => {
     ({ admin, body }) => importPeople(admin, body, platform),
   );
 
-  app.get("/tenants/:tenant/people/imported-passwords", { schema: { response: { 200: listOf(importedPassword) } } }, ({ admin }) =>
-    listImportedPasswords(admin, platform),
+  app.get(
+    "/tenants/:tenant/people/imported-passwords",
+    { schema: { response: { 200: listOf(importedPassword) } } },
+    ({ admin }) => listImportedPasswords(admin, platform),
   );
 
   app.put(

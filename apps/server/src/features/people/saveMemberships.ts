@@ -31,12 +31,17 @@ export async function saveMemberships(
   people: { id: string; groups?: string[] }[],
   groupIds: GroupIds,
 ): Promise<{ joined: Membership[]; left: Membership[] }> {
-  const listed = people.flatMap(({ id, groups: names }) => (names ? [{ id, groups: names.map((name) => groupIds.get(keyOf(name))) }] : []));
+  const listed = people.flatMap(({ id, groups: names }) =>
+    names ? [{ id, groups: names.map((name) => groupIds.get(keyOf(name))) }] : [],
+  );
   if (listed.length === 0) return { joined: [], left: [] };
   const given = sql`json_to_recordset(${JSON.stringify(listed)}::text::json) as given (id uuid, groups uuid[])`;
   const returning = sql`returning group_id as "groupId", user_id as "userId"`;
   return {
-    left: await rowsOf(tx, sql`delete from group_members using ${given} where user_id = given.id and group_id <> all (given.groups) ${returning}`),
+    left: await rowsOf(
+      tx,
+      sql`delete from group_members using ${given} where user_id = given.id and group_id <> all (given.groups) ${returning}`,
+    ),
     joined: await rowsOf(
       tx,
       sql`insert into group_members (group_id, user_id) select unnest(groups), id from ${given} on conflict do nothing ${returning}`,

@@ -27,14 +27,16 @@ export class ContentFiles {
 
   /** Finds `name` as written in the file `namedIn`. */
   async find(name: string, namedIn: string, maxBytes: number = limits.publishedFileBytes): Promise<FoundFile> {
-    if (/^https?:/i.test(name)) throw new UnreadableFile("Web addresses are never fetched. Put the file in the folder.");
+    if (/^https?:/i.test(name))
+      throw new UnreadableFile("Web addresses are never fetched. Put the file in the folder.");
     const written = resolve(this.root, dirname(namedIn), name.replaceAll("\\", "/"));
     const path = await realpath(this.inside(written)).catch(() => null);
     if (!path) throw new UnreadableFile("There is no such file. Check its spelling and letter case.");
 
     const details = await stat(this.inside(path));
     if (!details.isFile()) throw new UnreadableFile("This is not a file.");
-    if (details.size > maxBytes) throw new UnreadableFile(`The file is larger than the limit of ${sizeInWords(maxBytes)}.`);
+    if (details.size > maxBytes)
+      throw new UnreadableFile(`The file is larger than the limit of ${sizeInWords(maxBytes)}.`);
     return { path, shownAs: relative(this.root, written).replaceAll(sep, "/"), size: details.size };
   }
 

@@ -24,19 +24,34 @@ const courseWith = (...lessons: string[]) => ({
   "courses/c/course.yaml": `title: C\nmodules:\n  - title: M\n    lessons:\n${lessons.map((l) => `      - ${l}\n`).join("")}`,
 });
 const quizWith = (...questions: string[]) =>
-  courseWith(`key: q\n        title: Q\n        type: quiz\n        questions:\n${questions.map((q) => `          - ${q}`).join("\n")}`);
+  courseWith(
+    `key: q\n        title: Q\n        type: quiz\n        questions:\n${questions.map((q) => `          - ${q}`).join("\n")}`,
+  );
 
 describe("what is read", () => {
   test("text stays as typed", async () => {
-    const { lessons } = await read(quizWith("{ type: single, prompt: 1e3, options: [No, 1.10, 007, null, ~], correct: [007] }"));
-    expect(lessons[0].quiz.questions[0]).toMatchObject({ prompt: "1e3", options: ["No", "1.10", "007", "null", "~"], correct: ["007"] });
+    const { lessons } = await read(
+      quizWith("{ type: single, prompt: 1e3, options: [No, 1.10, 007, null, ~], correct: [007] }"),
+    );
+    expect(lessons[0].quiz.questions[0]).toMatchObject({
+      prompt: "1e3",
+      options: ["No", "1.10", "007", "null", "~"],
+      correct: ["007"],
+    });
   });
 
   test("a quiz takes its defaults, also for fields left blank or null", async () => {
     const { lessons } = await read(
-      courseWith("{ key: q, title: Q, type: quiz, timeLimitSec: null, after: , questions: [{ type: essay, prompt: Why }] }"),
+      courseWith(
+        "{ key: q, title: Q, type: quiz, timeLimitSec: null, after: , questions: [{ type: essay, prompt: Why }] }",
+      ),
     );
-    expect(lessons[0].quiz.settings).toMatchObject({ passPercent: 80, maxAttempts: 3, timeLimitSec: null, shuffle: true });
+    expect(lessons[0].quiz.settings).toMatchObject({
+      passPercent: 80,
+      maxAttempts: 3,
+      timeLimitSec: null,
+      shuffle: true,
+    });
     expect(lessons[0].quiz.questions[0].points).toBe(1);
   });
 
@@ -52,7 +67,11 @@ describe("what is read", () => {
   });
 
   test("a cover is resized for cards", async () => {
-    const course = { cover: "big.png", files: { "big.png": samplePicture(4000, 2000) }, lessons: [{ key: "q", type: "quiz" as const }] };
+    const course = {
+      cover: "big.png",
+      files: { "big.png": samplePicture(4000, 2000) },
+      lessons: [{ key: "q", type: "quiz" as const }],
+    };
     const [cover]: any[] = (await readData({ courses: { c: course } })).files;
     expect(await sharp(cover.bytes).metadata()).toMatchObject({ width: 800, height: 400, format: "webp" });
   });
@@ -60,15 +79,28 @@ describe("what is read", () => {
   test("dates are read in the entry's time zone, and a day is due at its end", async () => {
     const folder = await readData({
       courses: { c: { timezone: "Europe/Paris", lessons: [{ key: "a", type: "assignment", dueAt: "31 March 2027" }] } },
-      sessions: [{ key: "s", mode: "in_person", timezone: "Asia/Tokyo", startAt: "2027-03-01 09:00", endAt: "2027-03-01T02:00Z", capacity: 5 }],
+      sessions: [
+        {
+          key: "s",
+          mode: "in_person",
+          timezone: "Asia/Tokyo",
+          startAt: "2027-03-01 09:00",
+          endAt: "2027-03-01T02:00Z",
+          capacity: 5,
+        },
+      ],
     });
     expect(folder.lessons[0].assignment.dueAt).toBe("2027-03-31T21:59:59.000Z");
-    expect(folder.publication.sessions).toMatchObject([{ startAt: "2027-03-01T00:00:00.000Z", endAt: "2027-03-01T02:00:00.000Z" }]);
+    expect(folder.publication.sessions).toMatchObject([
+      { startAt: "2027-03-01T00:00:00.000Z", endAt: "2027-03-01T02:00:00.000Z" },
+    ]);
   });
 
   test("a file saved by Notepad reads the same", async () => {
     const text = courseWith("{ key: a, title: Sécurité, type: assignment, brief: Élève }")["courses/c/course.yaml"];
-    const { lessons } = await read({ "courses/c/Course.yml": Buffer.from(`\uFEFF${text.replaceAll("\n", "\r\n")}`, "utf16le") });
+    const { lessons } = await read({
+      "courses/c/Course.yml": Buffer.from(`\uFEFF${text.replaceAll("\n", "\r\n")}`, "utf16le"),
+    });
     expect(lessons).toMatchObject([{ title: "Sécurité", assignment: { brief: "Élève" } }]);
   });
 });
@@ -111,13 +143,22 @@ describe("what is refused", () => {
   });
 
   test("text cut short by # is pointed out", async () => {
-    const { notes } = await read(courseWith("key: a\n        title: Rule #1\n        type: assignment # fine\n        brief: Go"));
+    const { notes } = await read(
+      courseWith("key: a\n        title: Rule #1\n        type: assignment # fine\n        brief: Go"),
+    );
     expect(notes).toEqual([expect.stringMatching(/:6: "#1" after "Rule" is read as a comment/)]);
   });
 
   test("a prerequisite cycle", async () => {
-    const lessons = [{ key: "a", after: "c" }, { key: "b", after: "a" }, { key: "c", after: "b" }, { key: "d", after: "d" }];
-    const { faults } = await readData({ courses: { c: { lessons: lessons.map((lesson) => ({ ...lesson, type: "quiz" })) } } });
+    const lessons = [
+      { key: "a", after: "c" },
+      { key: "b", after: "a" },
+      { key: "c", after: "b" },
+      { key: "d", after: "d" },
+    ];
+    const { faults } = await readData({
+      courses: { c: { lessons: lessons.map((lesson) => ({ ...lesson, type: "quiz" })) } },
+    });
     expect(faults).toEqual([
       expect.stringContaining("a waits for c, which waits for b, which waits for a"),
       expect.stringContaining("d waits for d"),
@@ -125,14 +166,20 @@ describe("what is refused", () => {
   });
 
   test("paths that lock each other, unless the published one is replaced", async () => {
-    const before = { published: { ...published, courses: ["x", "y", "z"], paths: [{ key: "old", courses: ["x", "y", "z"] }] } };
+    const before = {
+      published: { ...published, courses: ["x", "y", "z"], paths: [{ key: "old", courses: ["x", "y", "z"] }] },
+    };
     const { faults } = await readData({ paths: [{ key: "new", courses: ["z", "x"] }] }, before);
     expect(faults).toEqual([expect.stringMatching(/^paths.yaml:3: The paths old and new lock each other/)]);
     expect((await readData({ paths: [{ key: "old", courses: ["z", "x"] }] }, before)).faults).toEqual([]);
   });
 
   test("an unknown instructor or certificate", async () => {
-    const course = { instructors: ["DANA@example.com", "eve@example.com"], certificate: "gold", lessons: [{ key: "q", type: "quiz" as const }] };
+    const course = {
+      instructors: ["DANA@example.com", "eve@example.com"],
+      certificate: "gold",
+      lessons: [{ key: "q", type: "quiz" as const }],
+    };
     expect((await readData({ courses: { c: course } })).faults).toEqual([
       expect.stringMatching(/:4: eve@example.com is not an instructor/),
       expect.stringMatching(/:5: There is no certificate "gold"/),
@@ -151,19 +198,28 @@ describe("what is refused", () => {
   });
 
   test("a file outside the folder, by its path or by a link", async () => {
-    const course = courseWith("{ key: a, title: A, type: pdf, file: ../../../secret.pdf }", "{ key: b, title: B, type: pdf, file: link.pdf }");
+    const course = courseWith(
+      "{ key: a, title: A, type: pdf, file: ../../../secret.pdf }",
+      "{ key: b, title: B, type: pdf, file: link.pdf }",
+    );
     const files = { "secret.pdf": samplePdf(), "content/courses/c/course.yaml": course["courses/c/course.yaml"] };
     const { faults } = await inFolder(files, async (folder) => {
       await symlink(join(folder, "secret.pdf"), join(folder, "content/courses/c/link.pdf"));
       return readContentFolder(join(folder, "content"), { published });
     });
-    expect(faults.map(describeFinding)).toEqual([5, 6].map((line) => expect.stringMatching(`:${line}: .*outside the content folder`)));
+    expect(faults.map(describeFinding)).toEqual(
+      [5, 6].map((line) => expect.stringMatching(`:${line}: .*outside the content folder`)),
+    );
   });
 
   test("a bank with a question that cannot be kept, unless told to skip it", async () => {
     const files = { "bank.gift": "The sky is blue.{T}\n\nWhat is pi?{#3.14:0.01}\n" };
-    const content = { courses: { c: { files, lessons: [{ key: "q", type: "quiz" as const, questions: "bank.gift" }] } } };
-    expect((await readData(content)).faults).toEqual([expect.stringMatching(/^courses\/c\/bank.gift:3: .*--skip-unsupported/)]);
+    const content = {
+      courses: { c: { files, lessons: [{ key: "q", type: "quiz" as const, questions: "bank.gift" }] } },
+    };
+    expect((await readData(content)).faults).toEqual([
+      expect.stringMatching(/^courses\/c\/bank.gift:3: .*--skip-unsupported/),
+    ]);
     const skipping = await readData(content, { skipUnsupported: true });
     expect(skipping).toMatchObject({ faults: [], notes: [expect.stringContaining("bank.gift:3: Left out")] });
     expect(skipping.lessons[0].quiz.questions).toHaveLength(1);
@@ -172,13 +228,19 @@ describe("what is refused", () => {
   test("more lessons or questions than the limit", async () => {
     const lessons = Array.from({ length: 2_001 }, (_, index) => ({ key: `l${index}`, type: "assignment" as const }));
     const questions = Array.from({ length: 501 }, (_, index) => ({ type: "essay", prompt: `Q${index}` }));
-    const { faults } = await readData({ courses: { a: { lessons }, b: { lessons: [{ key: "q", type: "quiz", questions }] } } });
+    const { faults } = await readData({
+      courses: { a: { lessons }, b: { lessons: [{ key: "q", type: "quiz", questions }] } },
+    });
     expect(faults).toEqual([expect.stringContaining("the limit is 2000"), expect.stringContaining("the limit is 500")]);
   });
 
   test("a date that could be read two ways, or that has no zone", async () => {
     const session = { mode: "in_person", capacity: 5, endAt: "2027-05-01T10:00Z" };
-    const sessions = [{ key: "a", startAt: "03/04/2027 09:00 UTC" }, { key: "b", startAt: "2027-04-03 09:00" }, { key: "c", startAt: "2027-06-01T09:00Z" }];
+    const sessions = [
+      { key: "a", startAt: "03/04/2027 09:00 UTC" },
+      { key: "b", startAt: "2027-04-03 09:00" },
+      { key: "c", startAt: "2027-06-01T09:00Z" },
+    ];
     expect((await readData({ sessions: sessions.map((each) => ({ ...session, ...each })) })).faults).toEqual([
       expect.stringContaining("day first or month first"),
       expect.stringContaining("names no time zone"),

@@ -36,7 +36,12 @@ export async function readContentFolder(folder: string, options: ReadOptions): P
   const paths = await readList(reading, yamlNamed("paths", names), (entry) => entry.parse(pathFields));
   const sessions = await readList(reading, yamlNamed("sessions", names), readSession);
   const templates = await readList(reading, yamlNamed("certificates", names), (entry) => entry.parse(templateFields));
-  const publication = { courses: courses.sound, paths: paths.sound, sessions: sessions.sound, certificates: templates.sound };
+  const publication = {
+    courses: courses.sound,
+    paths: paths.sound,
+    sessions: sessions.sound,
+    certificates: templates.sound,
+  };
 
   // An entry with a fault of its own still exists, so that naming it is no second fault.
   const known = {
@@ -45,7 +50,10 @@ export async function readContentFolder(folder: string, options: ReadOptions): P
     certificates: [...options.published.certificates, ...templates.fields.keys()],
   };
   for (const { list, key, field, reason } of referenceFaults(publication, known)) {
-    ({ courses, paths, sessions })[list].fields.get(key)?.at(...field).fault(reason);
+    ({ courses, paths, sessions })[list].fields
+      .get(key)
+      ?.at(...field)
+      .fault(reason);
   }
 
   const listFiles = LISTS.map((list) => yamlNamed(list, names));
@@ -56,7 +64,12 @@ export async function readContentFolder(folder: string, options: ReadOptions): P
     const reason = "There is nothing to publish. A content folder holds courses/<key>/course.yaml.";
     findings.faults.push({ file: folder, line: null, reason });
   }
-  return { publication, files: [...files.byHash.values()], faults: inFileOrder(findings.faults), notes: inFileOrder(findings.notes) };
+  return {
+    publication,
+    files: [...files.byHash.values()],
+    faults: inFileOrder(findings.faults),
+    notes: inFileOrder(findings.notes),
+  };
 }
 
 async function readCourses(reading: Reading, root: string): Promise<KeyedList<PublishedCourse> & { keys: string[] }> {
@@ -75,7 +88,8 @@ async function readCourses(reading: Reading, root: string): Promise<KeyedList<Pu
     courses.keys.push(key);
     const file = yamlNamed("course", inside);
     if (!file) fault("The folder has no course.yaml.");
-    if (courseKey.safeParse(key).data !== key) fault("A course's key has at most 100 characters, and no space at its ends.");
+    if (courseKey.safeParse(key).data !== key)
+      fault("A course's key has at most 100 characters, and no space at its ends.");
     const field = file && (await openYaml(reading, `${folder}/${file}`));
     if (!field) continue;
     courses.fields.set(key, field);

@@ -12,7 +12,9 @@ export async function readCourse(reading: Reading, key: string, field: Field): P
   const moduleEntries = field.at("modules").items();
   const lessonEntries = moduleEntries.flatMap((module) => module.at("lessons").items());
   if (lessonEntries.length > limits.lessonsInCourse) {
-    field.at("modules").fault(`The course has ${lessonEntries.length} lessons, and the limit is ${limits.lessonsInCourse}.`);
+    field
+      .at("modules")
+      .fault(`The course has ${lessonEntries.length} lessons, and the limit is ${limits.lessonsInCourse}.`);
     return null;
   }
   if (fields && lessonEntries.length === 0) field.at("modules").fault("A course needs at least one lesson.");
@@ -44,6 +46,9 @@ function checkPrerequisites(lessons: Map<string, Field>): void {
   }
   for (const cycle of findCycles(waitsFor)) {
     const reason = `These prerequisites form a cycle, so none can ever open: ${describeCycle(cycle)}.`;
-    lessons.get(cycle[0] ?? "")?.at("after").fault(reason);
+    lessons
+      .get(cycle[0] ?? "")
+      ?.at("after")
+      .fault(reason);
   }
 }

@@ -25,7 +25,9 @@ export async function readLesson(reading: Reading, course: CourseFacts, field: F
   const fileField = field.at("file");
 
   /** The lesson's file, with what `inspect` learns from it. */
-  function withFile<Facts>(inspect: (path: string) => Promise<Facts>): Promise<(Facts & { file: PublishedFile }) | null> {
+  function withFile<Facts>(
+    inspect: (path: string) => Promise<Facts>,
+  ): Promise<(Facts & { file: PublishedFile }) | null> {
     return fileField.attempt(async () => {
       const found = await reading.files.find(fileField.text() ?? "", field.file);
       return { ...(await inspect(found.path)), file: await reading.files.addLessonFile(found) };
@@ -55,7 +57,9 @@ export async function readLesson(reading: Reading, course: CourseFacts, field: F
         field.fault("An interactive lesson needs either a file (HTML or zip) or a url.");
         return null;
       }
-      const page = lesson.file ? await withFile((path) => checkPackage(fileField, path, "interactive")) : { file: null };
+      const page = lesson.file
+        ? await withFile((path) => checkPackage(fileField, path, "interactive"))
+        : { file: null };
       return page && { ...base, type: lesson.type, file: page.file, url: lesson.url };
     }
     case "quiz": {

@@ -22,7 +22,11 @@ interface Written {
 }
 
 /** The questions of a quiz lesson, inline or in a bank, with each picture's name replaced by its hash. */
-export async function readQuestions(reading: Reading, lesson: Field, lessonKeys: ReadonlySet<string>): Promise<Questions | null> {
+export async function readQuestions(
+  reading: Reading,
+  lesson: Field,
+  lessonKeys: ReadonlySet<string>,
+): Promise<Questions | null> {
   const field = lesson.at("questions");
   const inline = Array.isArray(field.value);
   const faultsBefore = reading.findings.faults.length;
@@ -57,7 +61,9 @@ function readInline(field: Field): Written[] {
   const question = field.parse(authoredQuestion);
   if (!question) return [];
   for (const fault of questionFaults(question)) field.fault(`${nameOf(question)}: ${fault}.`);
-  return [{ question, file: field.file, fault: (name, reason) => field.at(name).fault(`${nameOf(question)}: ${reason}`) }];
+  return [
+    { question, file: field.file, fault: (name, reason) => field.at(name).fault(`${nameOf(question)}: ${reason}`) },
+  ];
 }
 
 function readBank({ files, findings, skipUnsupported }: Reading, field: Field): Promise<Written[] | null> {
@@ -78,7 +84,11 @@ function readBank({ files, findings, skipUnsupported }: Reading, field: Field): 
   });
 }
 
-async function readImage({ files }: Reading, { file, embedded, fault }: Written, name: string): Promise<PublishedFile | null> {
+async function readImage(
+  { files }: Reading,
+  { file, embedded, fault }: Written,
+  name: string,
+): Promise<PublishedFile | null> {
   try {
     const picture = embedded?.get(name) ?? (await files.find(name, file)).path;
     return files.addPicture(await resizePicture(picture, "question"), `${parse(name).name.slice(0, 200)}.webp`);

@@ -4,7 +4,18 @@ import { Field } from "./Field";
 import type { Findings } from "../findings";
 
 /** In these, `null` is a word like any other. Elsewhere it leaves the field out. */
-const TEXT_FIELDS = new Set(["key", "title", "summary", "brief", "name", "prompt", "feedback", "correct", "left", "right"]);
+const TEXT_FIELDS = new Set([
+  "key",
+  "title",
+  "summary",
+  "brief",
+  "name",
+  "prompt",
+  "feedback",
+  "correct",
+  "left",
+  "right",
+]);
 
 const syntaxAdvice: Partial<Record<YAMLError["code"], string>> = {
   BLOCK_AS_IMPLICIT_KEY: 'Check the indentation, and put text that holds ": " in quotes.',
@@ -16,7 +27,8 @@ export function readYaml(bytes: Uint8Array, file: string, findings: Findings): F
   const lines = new LineCounter();
   const options = { schema: "failsafe", merge: true, resolveKnownTags: false, prettyErrors: false } as const;
   const document = parseDocument(readText(bytes), { ...options, lineCounter: lines, logLevel: "error" });
-  const fieldAt = (offset = 0, value?: unknown): Field => new Field({ file, lines, findings }, value, document.contents, offset);
+  const fieldAt = (offset = 0, value?: unknown): Field =>
+    new Field({ file, lines, findings }, value, document.contents, offset);
 
   // One slip sets off many complaints on the lines after it, so only the first is worth reading.
   const slip = document.errors[0] ?? document.warnings[0];
@@ -32,7 +44,8 @@ export function readYaml(bytes: Uint8Array, file: string, findings: Findings): F
       fieldAt(range?.[0]).note(`"#${comment}" after "${String(value)}" is read as a comment. Use quotes to keep it.`);
     },
     Alias(_, alias) {
-      if (!alias.resolve(document)) fieldAt(alias.range?.[0]).fault(`Put "*${alias.source}" in quotes, or define it with &.`);
+      if (!alias.resolve(document))
+        fieldAt(alias.range?.[0]).fault(`Put "*${alias.source}" in quotes, or define it with &.`);
     },
   });
   try {

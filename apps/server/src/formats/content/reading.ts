@@ -45,4 +45,3 @@ export function entriesByKey(entries: Field[]): Map<string, Field> {
   }
   return byKey;
 }
-

@@ -28,10 +28,12 @@ export function referenceFaults(publication: Publication, published: AlreadyPubl
   }
   for (const { key, certificate } of publication.courses) {
     const reason = `There is no certificate "${certificate}", in certificates.yaml or published before.`;
-    if (certificate && !certificates.has(certificate)) faults.push({ list: "courses", key, field: ["certificate"], reason });
+    if (certificate && !certificates.has(certificate))
+      faults.push({ list: "courses", key, field: ["certificate"], reason });
   }
   for (const { key, course } of publication.sessions) {
-    if (course && !courses.has(course)) faults.push({ list: "sessions", key, field: ["course"], reason: noCourse(course) });
+    if (course && !courses.has(course))
+      faults.push({ list: "sessions", key, field: ["course"], reason: noCourse(course) });
   }
   for (const { key, courses: steps } of publication.paths) {
     steps.forEach((course, index) => {

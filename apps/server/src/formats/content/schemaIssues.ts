@@ -26,6 +26,9 @@ export function describeIssue(issue: z.core.$ZodIssue, path: PropertyKey[], valu
 
   const readAsFields = issue.message === "Expected text" && typeof value === "object";
   const advice = readAsFields ? ' Put it in quotes if it holds ": " or starts with [ or {.' : "";
-  const message = issue.code === "custom" || typeof value !== "string" ? issue.message : `${issue.message}, not "${value.slice(0, 60)}"`;
+  const message =
+    issue.code === "custom" || typeof value !== "string"
+      ? issue.message
+      : `${issue.message}, not "${value.slice(0, 60)}"`;
   return `${name === undefined ? "" : `${name}: `}${message.replace(/\.$/, "")}.${advice}`;
 }

@@ -24,7 +24,9 @@ const file = text(1_000);
 const date = text(100);
 const timezone = optional(text(100));
 const instructors = authoredTexts.transform((emails) => emails.map((email) => email.toLowerCase())).default([]);
-const httpsUrl = authoredText.pipe(z.url({ protocol: /^https$/, error: "Expected an address that starts with https://" }));
+const httpsUrl = authoredText.pipe(
+  z.url({ protocol: /^https$/, error: "Expected an address that starts with https://" }),
+);
 
 /** Lessons and questions are checked one at a time, so that a fault in one hides none in the next. */
 export const entries = z.array(z.unknown());

@@ -23,7 +23,15 @@ export interface StaffList extends Findings {
 }
 
 const columns = {
-  email: ["email address", "mail", "work email", "work email address", "business email", "company email", "primary email"],
+  email: [
+    "email address",
+    "mail",
+    "work email",
+    "work email address",
+    "business email",
+    "company email",
+    "primary email",
+  ],
   name: ["full name", "display name", "employee name", "staff name"],
   firstName: ["given name", "forename"],
   lastName: ["surname", "family name"],
@@ -33,7 +41,6 @@ const columns = {
   password: ["initial password", "temporary password"],
 };
 type Row = TableRow<keyof typeof columns>;
-
 
 export async function readStaffList(bytes: Uint8Array, file: string): Promise<StaffList> {
   const list: StaffList = { people: [], faults: [], notes: [] };
@@ -79,7 +86,11 @@ function readPerson({ line, cells }: Row, zones: Map<string, string>, reasons: s
     email: checked(email, cells.email ?? "", cells.email ? `email "${cells.email}"` : "email"),
     name: checked(displayName, tidy(cells.name || `${cells.firstName ?? ""} ${cells.lastName ?? ""}`), "name"),
     password: cells.password ? checked(newPassword, cells.password, "password") : undefined,
-    groups: cells.groups?.split(/[;\n]/).map(tidy).filter(Boolean).map((group) => checked(groupName, group, "groups")),
+    groups: cells.groups
+      ?.split(/[;\n]/)
+      .map(tidy)
+      .filter(Boolean)
+      .map((group) => checked(groupName, group, "groups")),
   };
   if (cells.role !== undefined) {
     person.role = roles.find((role) => role === (cells.role?.toLowerCase() || "learner"));
@@ -100,12 +111,17 @@ function readPerson({ line, cells }: Row, zones: Map<string, string>, reasons: s
 
 /** Some exports give a person one row for each of their groups. Rows that differ in more are a mistake. */
 function mergeRepeat(earlier: StaffMember, repeat: StaffMember): string[] {
-  const differing = (["name", "role", "timezone", "password"] as const).find((field) => earlier[field] !== repeat[field]);
+  const differing = (["name", "role", "timezone", "password"] as const).find(
+    (field) => earlier[field] !== repeat[field],
+  );
   if (differing) return [`${repeat.email} is also on line ${earlier.line}, with another ${differing}.`];
   earlier.groups?.push(...(repeat.groups ?? []));
   return [];
 }
 
 function tidy(text: string): string {
-  return text.normalize("NFC").replace(/[\s\p{Cc}]+/gu, " ").trim();
+  return text
+    .normalize("NFC")
+    .replace(/[\s\p{Cc}]+/gu, " ")
+    .trim();
 }
