@@ -25,12 +25,17 @@ export interface PublishedFolder extends PublishReport {
 const WORTH_A_LINE_BYTES = 20 * 1024 * 1024;
 
 /** Checks the whole folder, sends the files that the server lacks, then publishes in one call. */
-export async function publishFolder(admin: AdminClient, folder: string, options: PublishOptions = {}): Promise<PublishedFolder> {
+export async function publishFolder(
+  admin: AdminClient,
+  folder: string,
+  options: PublishOptions = {},
+): Promise<PublishedFolder> {
   const { dryRun, skipUnsupported, onProgress = () => undefined } = options;
   const { publication, files, faults, notes } = await readContentFolder(folder, {
     published: await admin.request<AlreadyPublished>("GET", "/content"),
     skipUnsupported,
-    onReading: ({ shownAs, size }) => size > WORTH_A_LINE_BYTES && onProgress(`Reading ${shownAs} (${sizeInWords(size)})`),
+    onReading: ({ shownAs, size }) =>
+      size > WORTH_A_LINE_BYTES && onProgress(`Reading ${shownAs} (${sizeInWords(size)})`),
   });
   refuseIfFaulty(faults, "Nothing was published.");
 
@@ -48,12 +53,17 @@ export async function publishFolder(admin: AdminClient, folder: string, options:
     return { ...(await admin.request<PublishReport>("POST", "/content", publication)), notes, newFiles };
   } catch (error) {
     // If this fails too, the server removes them by itself within a day.
-    if (error instanceof ApiError) await admin.request("POST", "/content/discard-files", missing).catch(() => undefined);
+    if (error instanceof ApiError)
+      await admin.request("POST", "/content/discard-files", missing).catch(() => undefined);
     throw error;
   }
 }
 
 function upload(admin: AdminClient, file: LocalFile): Promise<unknown> {
   const body = file.purpose === "lesson" ? createReadStream(file.path) : Readable.from([file.bytes]);
-  return admin.request("PUT", `/content/files/${file.purpose}/${file.sha256}?name=${encodeURIComponent(file.name)}`, body);
+  return admin.request(
+    "PUT",
+    `/content/files/${file.purpose}/${file.sha256}?name=${encodeURIComponent(file.name)}`,
+    body,
+  );
 }

@@ -21,7 +21,11 @@ interface Options {
 }
 
 /** Writes the content as a folder and publishes it as `companion publish` does. A refusal is thrown. */
-export async function publishContent(company: Company, content: TestContent, options: Options = {}): Promise<Published> {
+export async function publishContent(
+  company: Company,
+  content: TestContent,
+  options: Options = {},
+): Promise<Published> {
   // Calling the command's code spares a process, but only Vitest can load it.
   const publish = process.env.VITEST ? publishInProcess : publishByCommand;
   const report = await inFolder(contentFiles(content), (folder) => publish(company, folder, options));

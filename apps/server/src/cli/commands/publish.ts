@@ -37,7 +37,12 @@ function describePublish({ notes, courses, paths, sessions, certificates, newFil
   ];
 }
 
-function describeLessons({ lessonsAdded, lessonsUpdated, lessonsArchived, enrollmentsCompleted }: CourseReport): string {
+function describeLessons({
+  lessonsAdded,
+  lessonsUpdated,
+  lessonsArchived,
+  enrollmentsCompleted,
+}: CourseReport): string {
   const parts = Object.entries({ added: lessonsAdded, updated: lessonsUpdated, archived: lessonsArchived })
     .filter(([, count]) => count > 0)
     .map(([what, count]) => `${counted(count, "lesson")} ${what}`);

@@ -1,5 +1,11 @@
 import { okReply } from "@companion/core/contracts/common";
-import { alreadyPublished, contentFile, contentFileList, publication, publishedFile } from "@companion/core/contracts/publishing";
+import {
+  alreadyPublished,
+  contentFile,
+  contentFileList,
+  publication,
+  publishedFile,
+} from "@companion/core/contracts/publishing";
 import { publishReport } from "@companion/core/contracts/publishReport";
 import { limits } from "@companion/core/limits";
 import type { Routes } from "../../platform/feature";
@@ -15,27 +21,41 @@ export const adminRoutes: Routes = (app, platform) => {
   // Left unread, for the upload to stream.
   app.addContentTypeParser("application/octet-stream", (_request, _body, done) => done(null));
 
-  app.get(CONTENT, { schema: { response: { 200: alreadyPublished } } }, ({ admin }) => findPublished(platform.db, admin.tenantId));
+  app.get(CONTENT, { schema: { response: { 200: alreadyPublished } } }, ({ admin }) =>
+    findPublished(platform.db, admin.tenantId),
+  );
 
   app.post(CONTENT, { bodyLimit, schema: { body: publication, response: { 200: publishReport } } }, ({ admin, body }) =>
     publish(admin, body, platform),
   );
 
-  app.post(`${CONTENT}/missing-files`, { bodyLimit, schema: { body: contentFileList, response: { 200: contentFileList } } }, ({ admin, body }) =>
-    missingFiles(admin, body.items, platform),
+  app.post(
+    `${CONTENT}/missing-files`,
+    { bodyLimit, schema: { body: contentFileList, response: { 200: contentFileList } } },
+    ({ admin, body }) => missingFiles(admin, body.items, platform),
   );
 
   app.put(
     `${CONTENT}/files/:purpose/:sha256`,
-    { schema: { params: contentFile.loose(), querystring: publishedFile.pick({ name: true }), response: { 200: okReply } } },
+    {
+      schema: {
+        params: contentFile.loose(),
+        querystring: publishedFile.pick({ name: true }),
+        response: { 200: okReply },
+      },
+    },
     async ({ admin, params: { purpose, sha256 }, query, raw }) => {
       await stageFile(admin, { purpose, sha256, name: query.name, body: raw }, platform);
       return ok;
     },
   );
 
-  app.post(`${CONTENT}/discard-files`, { bodyLimit, schema: { body: contentFileList, response: { 200: okReply } } }, async ({ admin, body }) => {
-    await discardFiles(admin, body.items, platform);
-    return ok;
-  });
+  app.post(
+    `${CONTENT}/discard-files`,
+    { bodyLimit, schema: { body: contentFileList, response: { 200: okReply } } },
+    async ({ admin, body }) => {
+      await discardFiles(admin, body.items, platform);
+      return ok;
+    },
+  );
 };

@@ -1,11 +1,9 @@
 import { pgTable, text } from "drizzle-orm/pg-core";
-import { instant } from "../../platform/database/columns";
 import { files } from "../files/tables";
 
-/** Uploaded for a publish that has not gone through yet. If it never does, the file is removed. */
-export const stagedFiles = pgTable("staged_files", {
+/** Files that a publish has used, and that are kept for good. Other lesson files and pictures are only staged. */
+export const publishedFiles = pgTable("published_files", {
   key: text()
     .primaryKey()
-    .references(() => files.key, { onDelete: "cascade" }),
-  stagedAt: instant().notNull(),
+    .references(() => files.key),
 });
