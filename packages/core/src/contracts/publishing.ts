@@ -25,7 +25,7 @@ export type PublishedFile = z.infer<typeof publishedFile>;
 
 export const publishedQuiz = z.object({
   settings: quizSettings,
-  /** A question's `image` is the SHA-256 of one of `pictures`, and its `review` a lesson key of the same course. */
+  /** A question names each of its `pictures` by SHA-256, and its `review` is a lesson key of the same course. */
   questions: z.array(authoredQuestion).min(1),
   pictures: z.array(publishedFile),
 });
@@ -123,7 +123,8 @@ export type PublishOutcome = z.infer<typeof publishOutcome>;
 
 /** What a folder may refer to without holding it. */
 export const alreadyPublished = z.object({
-  courses: z.array(z.string()),
+  /** Each with the types of its lessons by key, archived ones too. */
+  courses: z.array(z.object({ key: z.string(), lessonTypes: z.record(z.string(), z.string()) })),
   certificates: z.array(z.string()),
   paths: z.array(z.object({ key: z.string(), courses: z.array(z.string()) })),
   instructors: z.array(z.string()),

@@ -118,7 +118,7 @@ describe("what is refused", () => {
     });
     expect(faults).toEqual([
       expect.stringMatching(/^courses\/c\/course.yaml:5: gone.mp4: There is no such file/),
-      'courses/c/course.yaml:6: The key "a" is already used on line 5.',
+      'courses/c/course.yaml:6: An earlier lesson already has the key "a".',
       expect.stringMatching(/:6: type: Expected one of video, .*assignment, not "slides"/),
       'courses/c/course.yaml:7: "title" is missing.',
       expect.stringMatching(/:7: maxAttempts: Expected a number, not "two"/),
@@ -167,7 +167,11 @@ describe("what is refused", () => {
 
   test("paths that lock each other, unless the published one is replaced", async () => {
     const before = {
-      published: { ...published, courses: ["x", "y", "z"], paths: [{ key: "old", courses: ["x", "y", "z"] }] },
+      published: {
+        ...published,
+        courses: ["x", "y", "z"].map((key) => ({ key, lessonTypes: {} })),
+        paths: [{ key: "old", courses: ["x", "y", "z"] }],
+      },
     };
     const { faults } = await readData({ paths: [{ key: "new", courses: ["z", "x"] }] }, before);
     expect(faults).toEqual([expect.stringMatching(/^paths.yaml:3: The paths old and new lock each other/)]);

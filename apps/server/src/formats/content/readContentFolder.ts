@@ -29,7 +29,7 @@ export async function readContentFolder(folder: string, options: ReadOptions): P
   const root = await realpath(folder).catch(() => folder);
   const findings: Findings = { faults: [], notes: [] };
   const files = new ContentFiles(root, options.onReading ?? (() => undefined));
-  const reading = { files, findings, skipUnsupported: options.skipUnsupported ?? false };
+  const reading = { files, findings, published: options.published, skipUnsupported: options.skipUnsupported ?? false };
 
   const names = await namesIn(root);
   const courses = await readCourses(reading, root);
@@ -46,7 +46,7 @@ export async function readContentFolder(folder: string, options: ReadOptions): P
   // An entry with a fault of its own still exists, so that naming it is no second fault.
   const known = {
     ...options.published,
-    courses: [...options.published.courses, ...courses.keys],
+    courses: [...options.published.courses, ...courses.keys.map((key) => ({ key, lessonTypes: {} }))],
     certificates: [...options.published.certificates, ...templates.fields.keys()],
   };
   for (const { list, key, field, reason } of referenceFaults(publication, known)) {

@@ -1,9 +1,9 @@
 import type { PublishedCourse } from "@companion/core/contracts/publishing";
 import { limits } from "@companion/core/limits";
-import { describeCycle, findCycles } from "./cycles";
+import { courseFaults, type LessonOutline } from "./courseFaults";
 import { timeZoneOf } from "./dateFields";
 import type { Field } from "./Field";
-import { entriesByKey, type Reading, readPicture } from "./reading";
+import { type Reading, readPicture } from "./reading";
 import { readLesson } from "./readLesson";
 import { courseFields, moduleFields } from "./schemas";
 
@@ -11,17 +11,14 @@ export async function readCourse(reading: Reading, key: string, field: Field): P
   const fields = field.parse(courseFields);
   const moduleEntries = field.at("modules").items();
   const lessonEntries = moduleEntries.flatMap((module) => module.at("lessons").items());
-  if (lessonEntries.length > limits.lessonsInCourse) {
-    field
-      .at("modules")
-      .fault(`The course has ${lessonEntries.length} lessons, and the limit is ${limits.lessonsInCourse}.`);
-    return null;
-  }
-  if (fields && lessonEntries.length === 0) field.at("modules").fault("A course needs at least one lesson.");
+  const outlines = lessonEntries.map(outlineOf);
+  const publishedTypes = reading.published.courses.find((course) => course.key === key)?.lessonTypes;
+  const faults = fields || outlines.length > 0 ? courseFaults(outlines, publishedTypes) : [];
+  for (const { at, reason } of faults)
+    ((at && lessonEntries[at.lesson]?.at(at.field)) ?? field.at("modules")).fault(reason);
+  if (outlines.length > limits.lessonsInCourse) return null;
 
-  const lessonsByKey = entriesByKey(lessonEntries);
-  checkPrerequisites(lessonsByKey);
-  const course = { lessonKeys: new Set(lessonsByKey.keys()), timeZone: timeZoneOf(field) };
+  const course = { lessonKeys: new Set(outlines.map((lesson) => lesson.key)), timeZone: timeZoneOf(field) };
 
   const modules: PublishedCourse["modules"] = [];
   for (const module of moduleEntries) {
@@ -37,18 +34,7 @@ export async function readCourse(reading: Reading, key: string, field: Field): P
   return { ...details, key, cover, modules };
 }
 
-function checkPrerequisites(lessons: Map<string, Field>): void {
-  const waitsFor = new Map<string, string[]>();
-  for (const [key, lesson] of lessons) {
-    const after = lesson.at("after").text();
-    if (after && !lessons.has(after)) lesson.at("after").fault(`after: This course has no lesson "${after}".`);
-    else if (after) waitsFor.set(key, [after]);
-  }
-  for (const cycle of findCycles(waitsFor)) {
-    const reason = `These prerequisites form a cycle, so none can ever open: ${describeCycle(cycle)}.`;
-    lessons
-      .get(cycle[0] ?? "")
-      ?.at("after")
-      .fault(reason);
-  }
+function outlineOf(lesson: Field): LessonOutline {
+  const [key = "", type = "", after = null] = ["key", "type", "after"].map((name) => lesson.at(name).text());
+  return { key, type, after };
 }

@@ -2,7 +2,7 @@
 import type { PublishedSession } from "@companion/core/contracts/publishing";
 import { momentOf, timeZoneOf } from "./dateFields";
 import type { Field } from "./Field";
-import { entriesByKey, openYaml, type Reading } from "./reading";
+import { openYaml, type Reading } from "./reading";
 import { entries, sessionFields } from "./schemas";
 
 export interface KeyedList<Entry> {
@@ -38,4 +38,16 @@ export function readSession(field: Field): PublishedSession | null {
   if (!startAt || !endAt) return null;
   if (endAt <= startAt) field.at("endAt").fault("The session must end after it starts.");
   return { ...session, startAt, endAt };
+}
+
+/** Reports each key that an earlier entry has taken, and gives the first entry of each. */
+function entriesByKey(entries: Field[]): Map<string, Field> {
+  const byKey = new Map<string, Field>();
+  for (const entry of entries) {
+    const key = entry.at("key").text();
+    const earlier = key && byKey.get(key);
+    if (earlier) entry.at("key").fault(`The key "${key}" is already used on line ${earlier.line}.`);
+    else if (key) byKey.set(key, entry);
+  }
+  return byKey;
 }

@@ -3,6 +3,7 @@ import { parse } from "node:path";
 import type { PublishedFile, PublishedQuiz } from "@companion/core/contracts/publishing";
 import { limits } from "@companion/core/limits";
 import { type AuthoredQuestion, authoredQuestion, questionFaults } from "@companion/core/quizzes/authoredQuestion";
+import { picturesOf, renamePictures } from "@companion/core/quizzes/pictures";
 import { quizFaults, quizSettings } from "@companion/core/quizzes/quizSettings";
 import { readQuestionBank } from "../questions/readQuestionBank";
 import { UnreadableFile } from "../unreadableFile";
@@ -43,11 +44,16 @@ export async function readQuestions(
   const pictures = new Map<string, PublishedFile>();
   const questions: AuthoredQuestion[] = [];
   for (const each of written) {
-    const { review, image } = each.question;
+    const { review } = each.question;
     if (review && !lessonKeys.has(review)) each.fault("review", `This course has no lesson "${review}" to review.`);
-    const picture = image ? await readImage(reading, each, image) : null;
-    if (picture) pictures.set(picture.sha256, picture);
-    questions.push(picture ? { ...each.question, image: picture.sha256 } : each.question);
+    const hashes = new Map<string, string>();
+    for (const name of picturesOf(each.question)) {
+      const picture = await readImage(reading, each, name);
+      if (!picture) continue;
+      pictures.set(picture.sha256, picture);
+      hashes.set(name, picture.sha256);
+    }
+    questions.push(renamePictures(each.question, (name) => hashes.get(name) ?? name));
   }
   return { questions, pictures: [...pictures.values()] };
 }

@@ -1,6 +1,6 @@
 import { readFile } from "node:fs/promises";
 import { parse } from "node:path";
-import type { PublishedFile } from "@companion/core/contracts/publishing";
+import type { AlreadyPublished, PublishedFile } from "@companion/core/contracts/publishing";
 import { limits } from "@companion/core/limits";
 import { UnreadableFile } from "../unreadableFile";
 import type { ContentFiles } from "./ContentFiles";
@@ -13,6 +13,7 @@ import { readYaml } from "./readYaml";
 export interface Reading {
   files: ContentFiles;
   findings: Findings;
+  published: AlreadyPublished;
   skipUnsupported: boolean;
 }
 
@@ -32,16 +33,4 @@ export function readPicture({ files }: Reading, field: Field, use: PictureUse): 
     const { path } = await files.find(field.text() ?? "", field.file);
     return files.addPicture(await resizePicture(path, use), `${parse(path).name}.webp`);
   });
-}
-
-/** Reports each key that an earlier entry has taken, and gives the first entry of each. */
-export function entriesByKey(entries: Field[]): Map<string, Field> {
-  const byKey = new Map<string, Field>();
-  for (const entry of entries) {
-    const key = entry.at("key").text();
-    const earlier = key && byKey.get(key);
-    if (earlier) entry.at("key").fault(`The key "${key}" is already used on line ${earlier.line}.`);
-    else if (key) byKey.set(key, entry);
-  }
-  return byKey;
 }

@@ -1,5 +1,4 @@
 // Checks a folder's keys and emails against each other and against what is published already.
-// The command runs this to name lines; the server runs it again, under its lock.
 import type { AlreadyPublished, Publication, PublishedPath } from "@companion/core/contracts/publishing";
 import { describeCycle, findCycles } from "./cycles";
 
@@ -13,7 +12,7 @@ export interface ReferenceFault {
 
 export function referenceFaults(publication: Publication, published: AlreadyPublished): ReferenceFault[] {
   const faults: ReferenceFault[] = [];
-  const courses = new Set([...published.courses, ...publication.courses.map(({ key }) => key)]);
+  const courses = new Set([...published.courses, ...publication.courses].map(({ key }) => key));
   const certificates = new Set([...published.certificates, ...publication.certificates.map(({ key }) => key)]);
   const instructors = new Set(published.instructors);
   const noCourse = (key: string): string => `There is no course "${key}", in this folder or published before.`;
