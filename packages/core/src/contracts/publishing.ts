@@ -11,6 +11,7 @@ export const contentKey = z.string().min(1).max(100);
 export const sha256 = z.string().regex(/^[0-9a-f]{64}$/, "Expected a SHA-256 in lower-case hex");
 
 const title = z.string().min(1).max(300);
+export const httpsUrl = z.url({ protocol: /^https$/, error: "Expected an address that starts with https://" });
 const count = z.int32().positive();
 /** In lower case. Each must belong to an instructor of the tenant. */
 const instructors = z.array(z.string());
@@ -51,7 +52,7 @@ const lessonBase = z.object({
 export const publishedLesson = z.discriminatedUnion("type", [
   lessonBase.extend({ type: z.literal("video"), file: publishedFile }),
   lessonBase.extend({ type: z.enum(["pdf", "document"]), file: publishedFile, pageCount: count }),
-  lessonBase.extend({ type: z.literal("interactive"), file: publishedFile.nullable(), url: z.url().nullable() }),
+  lessonBase.extend({ type: z.literal("interactive"), file: publishedFile.nullable(), url: httpsUrl.nullable() }),
   lessonBase.extend({ type: z.enum(["scorm12", "scorm2004"]), file: publishedFile }),
   lessonBase.extend({ type: z.literal("quiz"), quiz: publishedQuiz }),
   lessonBase.extend({ type: z.literal("assignment"), assignment: publishedAssignment }),
@@ -92,7 +93,7 @@ export const publishedSession = z.object({
   endAt: instantInput,
   venueName: z.string().nullable(),
   venueAddress: z.string().nullable(),
-  meetingUrl: z.url().nullable(),
+  meetingUrl: httpsUrl.nullable(),
   capacity: count,
   instructors,
 });

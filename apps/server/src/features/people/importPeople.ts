@@ -9,6 +9,7 @@ import type { Admin } from "../../platform/feature";
 import type { Platform } from "../../platform/platform";
 import { revokeSignIns } from "../accounts/revokeSignIns";
 import { adminChange } from "../audit/adminChange";
+import { assignToNewMembers } from "../enrollments/groupAssignments";
 import { savePasswords } from "./importedPasswords";
 import { type Membership, saveGroups, saveMemberships } from "./saveMemberships";
 
@@ -65,7 +66,7 @@ export function importPeople(admin: Admin, list: PeopleImport, platform: Platfor
       unchanged: accounts.size - updated.size,
       inactive: [...accounts.values()].filter(({ standing }) => standing !== "active").length,
       groupsAdded: groups.added,
-      enrollmentsAdded: 0,
+      enrollmentsAdded: await assignToNewMembers(tx, joined, platform.now()),
     };
   });
 }

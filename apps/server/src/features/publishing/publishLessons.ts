@@ -121,5 +121,5 @@ async function publishActivity(
   if (lesson.type === "assignment") return publishAssignment(tx, place, lesson.assignment);
   if (lesson.type !== "quiz") return false;
   const questions = lesson.quiz.questions.map((question) => renamePictures(question, pictureUrl));
-  return publishQuiz(tx, { ...place, settings: lesson.quiz.settings, questions, lessonIds: ids });
+  return publishQuiz(tx, place, { settings: lesson.quiz.settings, questions });
 }

@@ -1,4 +1,5 @@
 // The fields of course.yaml, paths.yaml, sessions.yaml and certificates.yaml, as authors write them.
+import { httpsUrl } from "@companion/core/contracts/publishing";
 import { limits } from "@companion/core/limits";
 import { authoredBoolean, authoredNumber, authoredText, authoredTexts } from "@companion/core/quizzes/authoredValues";
 import { quizSettings } from "@companion/core/quizzes/quizSettings";
@@ -24,9 +25,7 @@ const file = text(1_000);
 const date = text(100);
 const timezone = optional(text(100));
 const instructors = authoredTexts.transform((emails) => emails.map((email) => email.toLowerCase())).default([]);
-const httpsUrl = authoredText.pipe(
-  z.url({ protocol: /^https$/, error: "Expected an address that starts with https://" }),
-);
+const webAddress = authoredText.pipe(httpsUrl);
 
 /** Lessons and questions are checked one at a time, so that a fault in one hides none in the next. */
 export const entries = z.array(z.unknown());
@@ -49,7 +48,7 @@ const lesson = z.strictObject({ key, title, after: optional(key), durationSec: o
 
 export const lessonFields = z.discriminatedUnion("type", [
   lesson.extend({ type: z.enum(["video", "pdf", "document", "scorm12", "scorm2004"]), file }),
-  lesson.extend({ type: z.literal("interactive"), file: optional(file), url: optional(httpsUrl) }),
+  lesson.extend({ type: z.literal("interactive"), file: optional(file), url: optional(webAddress) }),
   lesson.extend({
     type: z.literal("quiz"),
     ...quizSettings.shape,
@@ -83,7 +82,7 @@ export const sessionFields = z.strictObject({
   timezone,
   venueName: optional(title),
   venueAddress: optional(text(1_000)),
-  meetingUrl: optional(httpsUrl),
+  meetingUrl: optional(webAddress),
   capacity: wholeNumber(1_000_000),
   instructors,
 });

@@ -1,0 +1,4 @@
+- key: standard
+  title: Certificate of completion
+  signer: Dana Whitfield
+  signerTitle: Head of Learning
