@@ -12,7 +12,7 @@ type Fields = Record<string, unknown>;
 export interface TestLesson extends Fields {
   key: string;
   type: keyof typeof sampleFiles | "quiz" | "assignment";
-  /** Bytes, or the name of one of the course's `files`. */
+  /** Bytes (for an interactive lesson, of a zip), or the name of one of the course's `files`. */
   file?: Bytes;
 }
 
@@ -66,7 +66,7 @@ function withContent(lesson: TestLesson, beside: Record<string, Bytes>): Fields 
   if (lesson.type === "quiz" || lesson.type === "assignment") return { ...sampleFields[lesson.type], ...lesson };
   if (typeof lesson.file === "string" || lesson.url) return lesson;
   const { extension, make } = sampleFiles[lesson.type];
-  const file = `${lesson.key}.${extension}`;
+  const file = `${lesson.key}.${lesson.type === "interactive" && lesson.file ? "zip" : extension}`;
   beside[file] = lesson.file ?? make();
   return { ...lesson, file };
 }
