@@ -10,6 +10,7 @@ import { notificationsFeature } from "./notifications/feature";
 import { pathsFeature } from "./paths/feature";
 import { peopleFeature } from "./people/feature";
 import { progressFeature } from "./progress/feature";
+import { publishingFeature } from "./publishing/feature";
 import { realtimeFeature } from "./realtime/feature";
 import { sessionsFeature } from "./sessions/feature";
 
@@ -25,6 +26,7 @@ export const features: readonly Feature[] = [
   pathsFeature,
   peopleFeature,
   progressFeature,
+  publishingFeature,
   realtimeFeature,
   sessionsFeature,
 ];
