@@ -1,7 +1,7 @@
 import { createApi } from "@reduxjs/toolkit/query/react";
 import { baseQuery } from "@/api/baseQuery";
 
-export { asRequestError, isPassing, type RequestError } from "@/api/requestError";
+export { asRequestError, isPassing, unreachable, type RequestError } from "@/api/requestError";
 
 /**
  * Each area adds its endpoints with `api.injectEndpoints`, and tags of its own with `api.enhanceEndpoints`.

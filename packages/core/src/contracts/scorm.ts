@@ -1,6 +1,7 @@
 import { z } from "zod";
-import { id, instant, instantInput, listOf } from "./common";
+import { id, instant, listOf } from "./common";
 import { scormVersion } from "./files";
+import { progressSave } from "./progress";
 
 /** The SCORM data model, flat: `cmi.core.lesson_status` → `completed`. */
 export const cmi = z.record(z.string().max(200), z.string());
@@ -11,9 +12,7 @@ export const scormParams = z.object({ lessonId: id });
 export const scormCommit = z.object({
   /** May be left out when the package has one SCO. */
   partId: z.string().max(1_000).optional(),
-  deviceId: z.string().min(1).max(100),
-  clientSeq: z.int().min(0),
-  occurredAt: instantInput.optional(),
+  ...progressSave.pick({ deviceId: true, clientSeq: true, occurredAt: true }).shape,
   cmi,
 });
 export type ScormCommit = z.infer<typeof scormCommit>;

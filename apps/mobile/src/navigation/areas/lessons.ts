@@ -1,3 +1,4 @@
+import { LessonScreen } from "@/screens/learner/lessons/LessonScreen";
 import type { Area } from "../area";
 
 export type LessonRoutes = {
@@ -5,5 +6,5 @@ export type LessonRoutes = {
 };
 
 export const lessons: Area<LessonRoutes> = {
-  screens: {},
+  screens: { Lesson: { component: LessonScreen, path: "lessons/:lessonId", title: "Lesson" } },
 };

@@ -15,7 +15,7 @@ interface VideoViewerProps extends Pick<PlaybackListener, "onMove" | "onPause"> 
   onFail(): void;
 }
 
-const fill = { width: "100%", height: "100%" } as const;
+const fill = { position: "absolute", width: "100%", height: "100%", backgroundColor: "black" } as const;
 const fullscreen = { enable: true };
 
 export function VideoViewer(props: VideoViewerProps): ReactElement {
