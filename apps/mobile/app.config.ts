@@ -30,9 +30,18 @@ export default {
     package: appId,
     // A restored copy would share this installation's id and replay its Outbox.
     allowBackup: false,
+    // Asked for by the template or by libraries, and never used: sessions go to the calendar through its own form.
+    blockedPermissions: [
+      "READ_CALENDAR",
+      "WRITE_CALENDAR",
+      "VIBRATE",
+      "DOWNLOAD_WITHOUT_NOTIFICATION",
+      ...(isDevelopmentBuild ? [] : ["SYSTEM_ALERT_WINDOW"]),
+    ].map((name) => `android.permission.${name}`),
     adaptiveIcon: { foregroundImage: "./assets/icon-foreground.png", backgroundColor: palettes.light["primary-fill"] },
   },
   plugins: [
+    ["expo-dev-client", { addGeneratedScheme: isDevelopmentBuild }],
     [
       "expo-build-properties",
       {
