@@ -1,0 +1,6 @@
+import { useLiveAlerts } from "@/hooks/notifications/useLiveAlerts";
+
+export function LiveAlerts(): null {
+  useLiveAlerts();
+  return null;
+}

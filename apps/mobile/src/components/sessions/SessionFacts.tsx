@@ -1,0 +1,60 @@
+import type { Session } from "@companion/core/contracts/sessions";
+import { hasSeat } from "@companion/core/sessions/seats";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { formatNumber } from "@/format/quantities";
+import { useDates } from "@/hooks/useDates";
+import { Card } from "../common/Card";
+import { Pill } from "../common/Pill";
+import { Row } from "../common/Row";
+import { Text } from "../common/Text";
+import { DateBlock } from "./DateBlock";
+import { bookingPill, hoursInWords, modeLooks, seatsInWords } from "./sessionWords";
+
+/** What, when and where, and how many seats are left. */
+export function SessionFacts({ session }: { session: Session }): ReactElement {
+  const dates = useDates();
+  const { title, courseTitle, mode, startAt, venueName, venueAddress, meetingUrl, enrolledCount, capacity } = session;
+  const booking = bookingPill(session);
+  const noLink = hasSeat(session.myStatus) ? "Not published yet" : "Shown once you have a seat";
+  return (
+    <>
+      <Card variant="hero" className="gap-4">
+        <View className="gap-1">
+          {courseTitle ? (
+            <Text variant="captionStrong" tone="primary">
+              {courseTitle}
+            </Text>
+          ) : null}
+          <Text variant="hero" heading={2}>
+            {title}
+          </Text>
+        </View>
+        <View className="flex-row items-center gap-4">
+          <DateBlock moment={startAt} />
+          <View className="flex-1">
+            <Text variant="cardTitle">{`${dates.weekday(startAt)}, ${dates.date(startAt)}`}</Text>
+            <Text variant="secondary" tone="muted">
+              {hoursInWords(session, dates)}
+            </Text>
+          </View>
+        </View>
+        <View className="flex-row flex-wrap gap-2">
+          <Pill {...modeLooks[mode]} tone="primary" />
+          {booking && <Pill {...booking} />}
+        </View>
+      </Card>
+      <Card variant="rows">
+        {(venueName ?? venueAddress) ? (
+          <Row icon="location" title={venueName ?? "Venue"} detail={venueAddress ?? undefined} />
+        ) : null}
+        {mode === "virtual" && <Row icon="videocam" title="Meeting link" detail={meetingUrl ?? noLink} />}
+        <Row
+          icon="people"
+          title={seatsInWords(session)}
+          detail={`${formatNumber(enrolledCount)} of ${formatNumber(capacity)} taken`}
+        />
+      </Card>
+    </>
+  );
+}

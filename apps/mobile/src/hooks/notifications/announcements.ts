@@ -1,0 +1,32 @@
+import type { List } from "@companion/core/contracts/common";
+import { newAnnouncement, type Announcement, type TaughtCourse } from "@companion/core/contracts/notifications";
+import { useState } from "react";
+import { z } from "zod";
+import type { Loadable } from "@/components/common/QueryView";
+import { newId } from "@/device/newId";
+import { notificationsApi } from "@/services/notifications";
+import { toast } from "../toast";
+import { useAppNavigation } from "../useAppNavigation";
+import { useDraft, type Draft } from "../useDraft";
+
+const announcementForm = newAnnouncement.omit({ id: true }).extend({ courseId: z.string().min(1, "Choose a course") });
+
+export function useAnnouncement(id: string): Loadable<Announcement> {
+  const query = notificationsApi.useAnnouncementQuery(id);
+  return { ...query, data: query.currentData };
+}
+
+export function useTaughtCourses(): Loadable<List<TaughtCourse>> {
+  return notificationsApi.useTaughtCoursesQuery();
+}
+
+export function useAnnouncementDraft(courseId = ""): Draft<z.infer<typeof announcementForm>> {
+  const navigation = useAppNavigation();
+  const [id] = useState(newId);
+  const [announce] = notificationsApi.useAnnounceMutation();
+  return useDraft(announcementForm, { courseId, title: "", body: "" }, async (text) => {
+    const sent = await announce({ ...text, id }).unwrap();
+    toast.success(`Sent to everyone on ${sent.courseTitle}`);
+    return () => navigation.replace("Announcement", { announcementId: id });
+  });
+}
