@@ -110,7 +110,7 @@ CREATE TABLE "certificates" (
 	"signer_title" text,
 	"pdf_key" text,
 	"sha256" text,
-	"pdf_failures" integer DEFAULT 0 NOT NULL,
+	"pdf_tries" integer DEFAULT 0 NOT NULL,
 	"pdf_due_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
 	CONSTRAINT "certificates_verifyCode_unique" UNIQUE("verify_code"),
 	CONSTRAINT "certificates_userId_courseId_unique" UNIQUE("user_id","course_id")

@@ -1,10 +1,12 @@
 import type { AddCommand } from "./command";
 import { assignCommand } from "./commands/assign";
 import { backupCommand } from "./commands/backup";
+import { certificateCommand } from "./commands/certificate";
 import { moderateCommand } from "./commands/moderate";
 import { peopleCommand } from "./commands/people";
 import { publishCommand } from "./commands/publish";
 import { questionsCommand } from "./commands/questions";
+import { reportProgressCommand } from "./commands/reportProgress";
 import { restoreCommand } from "./commands/restore";
 import { serveCommand } from "./commands/serve";
 import { tenantCommand } from "./commands/tenant";
@@ -13,10 +15,12 @@ import { unassignCommand } from "./commands/unassign";
 export const commands: readonly AddCommand[] = [
   assignCommand,
   backupCommand,
+  certificateCommand,
   moderateCommand,
   peopleCommand,
   publishCommand,
   questionsCommand,
+  reportProgressCommand,
   restoreCommand,
   serveCommand,
   tenantCommand,

@@ -16,3 +16,13 @@ export const certificate = z.object({
   revoked: z.boolean(),
 });
 export type Certificate = z.infer<typeof certificate>;
+
+export const verifyParams = z.object({ code: z.string() });
+
+export const revokeRequest = z.strictObject({ code: z.string().max(100), reason: z.string().max(1_000).optional() });
+export type RevokeRequest = z.infer<typeof revokeRequest>;
+
+export const revokedCertificate = certificate
+  .pick({ verifyCode: true, learnerName: true, courseTitle: true })
+  .extend({ changed: z.boolean() });
+export type RevokedCertificate = z.infer<typeof revokedCertificate>;

@@ -28,7 +28,7 @@ export const certificates = pgTable(
     // The PDF is made after the completion has committed, and tried again until it is there.
     pdfKey: text(),
     sha256: text(),
-    pdfFailures: integer().notNull().default(0),
+    pdfTries: integer().notNull().default(0),
     pdfDueAt: createdAt(),
   },
   (table) => [
@@ -38,3 +38,5 @@ export const certificates = pgTable(
       .where(sql`pdf_key is null`),
   ],
 );
+
+export type CertificateRow = typeof certificates.$inferSelect;
