@@ -1,0 +1,77 @@
+import type { List } from "@companion/core/contracts/common";
+import type { QuestionRow, QuizReportQuery, ResultRow } from "@companion/core/contracts/quizAdmin";
+import type { Command } from "commander";
+import type { Cell } from "../../platform/csv";
+import { connect } from "../adminClient";
+import { commandGroup, tenantCommand, type AddCommand, type TenantOptions } from "../command";
+import { printResult } from "../output";
+
+interface Report<Row> {
+  name: string;
+  summary: string;
+  columns: Record<string, (row: Row) => Cell>;
+}
+
+const yesOrNo = (truth: boolean | null): Cell => (truth === null ? null : truth ? "yes" : "no");
+const points = (score: number | null): Cell => score && Number(score.toFixed(4));
+
+const results: Report<ResultRow> = {
+  name: "results",
+  summary: "Every attempt at a course's quizzes",
+  columns: {
+    Name: (row) => row.name,
+    Email: (row) => row.email,
+    Account: (row) => row.account,
+    Quiz: (row) => row.quiz,
+    Attempt: (row) => row.attempt,
+    Status: (row) => row.status.replace("_", " "),
+    Started: (row) => row.startedAt,
+    Submitted: (row) => row.submittedAt,
+    Score: (row) => points(row.score),
+    Total: (row) => points(row.total),
+    Percent: (row) => row.percent,
+    Passed: (row) => yesOrNo(row.passed),
+    Counts: (row) => yesOrNo(row.counts),
+    "Timed out": (row) => yesOrNo(row.timedOut),
+  },
+};
+
+const questions: Report<QuestionRow> = {
+  name: "questions",
+  summary: "How often each question is answered rightly",
+  columns: {
+    Quiz: (row) => row.quiz,
+    Number: (row) => row.number,
+    Name: (row) => row.name,
+    Type: (row) => row.type,
+    Prompt: (row) => row.prompt,
+    Asked: (row) => row.asked,
+    Correct: (row) => row.correct,
+    "Partly correct": (row) => row.partial,
+    Incorrect: (row) => row.incorrect,
+    Unanswered: (row) => row.unanswered,
+    "Awaiting grading": (row) => row.awaitingGrading,
+    "Success percent": (row) => row.successPercent,
+    "Points percent": (row) => row.pointsPercent,
+  },
+};
+
+function addReport<Row>(program: Command, { name, summary, columns }: Report<Row>): void {
+  const example = `report ${name} --tenant acme --course fire-safety > ${name}.csv`;
+  tenantCommand(commandGroup(program, "report"), { usage: name, summary, example, changesData: false })
+    .requiredOption("--course <key>", "the course")
+    .option("--quiz <key>", "only this quiz lesson")
+    .action(async (options: TenantOptions & QuizReportQuery) => {
+      const query = new URLSearchParams({ course: options.course, ...(options.quiz && { quiz: options.quiz }) });
+      const report = await connect(options).request<List<Row>>("GET", `/reports/${name}?${query}`);
+      if (options.json) return printResult(options, report, "");
+      const { spreadsheetCsv } = await import("../../platform/csv");
+      const rows = report.items.map((row) => Object.values(columns).map((cell) => cell(row)));
+      process.stdout.write(spreadsheetCsv(Object.keys(columns), rows));
+    });
+}
+
+export const quizReportsCommand: AddCommand = (program) => {
+  addReport(program, results);
+  addReport(program, questions);
+};

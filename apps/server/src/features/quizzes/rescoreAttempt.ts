@@ -1,0 +1,11 @@
+import type { Tx } from "../../platform/database/database";
+import { lockSitting, scoreWithGrades } from "./sitting";
+import { storeScore, tellLearner } from "./storeScore";
+
+/** Follows a grade being given or corrected. The learner hears of it once nothing is left to grade. */
+export async function rescoreAttempt(tx: Tx, userId: string, attemptId: string, now: Date): Promise<void> {
+  const sitting = await lockSitting(tx, userId, attemptId);
+  const scored = await storeScore(tx, sitting, await scoreWithGrades(tx, sitting), now);
+  if (scored.score.status !== "graded") return;
+  await tellLearner(tx, scored, sitting.attempt.status === "graded" ? "Grade corrected" : "Graded");
+}
