@@ -29,7 +29,7 @@ export function executableRefusal(name: string): Refusal {
   return { code: "executable_file", message: `“${name}” is a program or script, and those cannot be handed in.` };
 }
 
-export function tooLargeRefusal(name: string): Refusal {
+function tooLargeRefusal(name: string): Refusal {
   return { code: "too_large", message: `“${name}” is larger than the limit of ${limits.uploadBytes / 2 ** 20} MB.` };
 }
 

@@ -4,6 +4,17 @@ import { instant } from "./common";
 export const submissionStatuses = ["draft", "submitted", "late", "withdrawn", "graded"] as const;
 export type SubmissionStatus = (typeof submissionStatuses)[number];
 
+/** Without folders, and without the unseen characters that can make "fdp.exe" read as "exe.pdf". */
+export const fileName = z
+  .string()
+  .overwrite((name) => name.replace(/[\p{Cc}\u200e\u200f\u202a-\u202e\u2066-\u2069]/gu, "").replace(/^.*[/\\]/su, ""))
+  .trim()
+  .min(1, "Expected a file name")
+  .max(255, "A file name has at most 255 characters");
+
+/** A phone uploads a copy under a made-up name, and gives the real one here. */
+export const uploadQuery = z.object({ name: z.string().optional() });
+
 /** POST /uploads. `GET /files/:key` gives its address to its owner and the course's instructors. */
 export const uploadedFile = z.object({ key: z.string(), name: z.string(), size: z.int(), mime: z.string() });
 export type UploadedFile = z.infer<typeof uploadedFile>;

@@ -1,5 +1,5 @@
 import { sql } from "drizzle-orm";
-import { doublePrecision, index, pgTable, text, unique, uuid } from "drizzle-orm/pg-core";
+import { boolean, doublePrecision, index, pgTable, text, unique, uuid } from "drizzle-orm/pg-core";
 import { instant, primaryId } from "../../platform/database/columns";
 import { tenants, users } from "../accounts/tables";
 import { submissions } from "../assignments/tables";
@@ -26,6 +26,7 @@ export const gradingItems = pgTable(
       .unique()
       .references(() => submissions.id),
     submittedAt: instant().notNull(),
+    late: boolean().notNull().default(false),
     /** As it was when the work was handed in. */
     maxScore: doublePrecision().notNull(),
     score: doublePrecision(),

@@ -1,0 +1,104 @@
+import { countRefusal } from "@companion/core/assignments/fileRules";
+import { handInRefusal, handInStatus, isHandedIn, withdrawRefusal } from "@companion/core/assignments/submissionRules";
+import type { Assignment, DraftRequest, HandInRequest, UploadedFile } from "@companion/core/contracts/assignments";
+import { and, eq, inArray } from "drizzle-orm";
+import { onlyRow, type Tx } from "../../platform/database/database";
+import { ApiError, invalidField } from "../../platform/errors";
+import type { Caller } from "../../platform/feature";
+import type { Platform } from "../../platform/platform";
+import { files } from "../files/tables";
+import { gradingItems } from "../grading/tables";
+import { recordOutcome } from "../progress/recordOutcome";
+import { refuse } from "./refuse";
+import { readAssignment, showAssignment } from "./showAssignment";
+import { submissions } from "./tables";
+
+type SubmissionRow = typeof submissions.$inferSelect;
+
+/** What becomes of the submission, or null to leave it. A refusal is thrown, and then nothing changes. */
+type Change = (
+  tx: Tx,
+  assignment: Assignment,
+  before: SubmissionRow,
+  now: Date,
+) => Promise<Partial<SubmissionRow> | null>;
+
+function changeSubmission(caller: Caller, id: string, platform: Platform, change: Change): Promise<Assignment> {
+  const now = platform.now();
+  return platform.transaction(async (tx) => {
+    const assignment = await showAssignment(caller, id, now, tx);
+    // The update that changes nothing is what locks and returns a row that is already there.
+    const locked = await tx
+      .insert(submissions)
+      .values({ assignmentId: id, userId: caller.id })
+      .onConflictDoUpdate({ target: [submissions.userId, submissions.assignmentId], set: { userId: caller.id } })
+      .returning();
+    const before = onlyRow(locked);
+    const changes = await change(tx, assignment, before, now);
+    if (changes) {
+      await tx.update(submissions).set(changes).where(eq(submissions.id, before.id));
+      const standing = isHandedIn(changes.status) ? "awaiting_grading" : null;
+      await recordOutcome(tx, { userId: caller.id, lessonId: assignment.lessonId, now, opened: true, standing });
+    }
+    return readAssignment(caller, id, now, tx);
+  });
+}
+
+async function ownUploads(tx: Tx, caller: Caller, wanted: DraftRequest["files"]): Promise<UploadedFile[]> {
+  const keys = [...new Set(wanted.map((file) => file.key))];
+  const found = await tx
+    .select({ key: files.key, name: files.name, size: files.size, mime: files.mime })
+    .from(files)
+    .where(and(inArray(files.key, keys), eq(files.ownerId, caller.id), eq(files.purpose, "upload")));
+  if (found.length < keys.length) throw invalidField("files", "Expected the keys of files that you have uploaded");
+  return found.sort((one, other) => keys.indexOf(one.key) - keys.indexOf(other.key));
+}
+
+const alreadyHandedIn = (): ApiError =>
+  new ApiError(409, "already_submitted", "This work has been submitted, so its files cannot change.");
+
+export function saveDraft(caller: Caller, id: string, draft: DraftRequest, platform: Platform): Promise<Assignment> {
+  return changeSubmission(caller, id, platform, async (tx, { maxFiles }, before) => {
+    if (isHandedIn(before.status)) throw alreadyHandedIn();
+    const attached = await ownUploads(tx, caller, draft.files);
+    // A draft that a lowered limit has left too long can still be cut down, a file at a time.
+    if (attached.length >= before.files.length) refuse(countRefusal(attached.length, maxFiles));
+    return { status: "draft", files: attached };
+  });
+}
+
+/** Handing in the same files again changes nothing. */
+export function handIn(caller: Caller, id: string, request: HandInRequest, platform: Platform): Promise<Assignment> {
+  return changeSubmission(caller, id, platform, async (tx, assignment, before, now) => {
+    const attached = request.files ? await ownUploads(tx, caller, request.files) : before.files;
+    if (isHandedIn(before.status)) {
+      const keysOf = (list: UploadedFile[]): string => list.map((file) => file.key).join();
+      if (keysOf(attached) === keysOf(before.files)) return null;
+      throw alreadyHandedIn();
+    }
+    refuse(handInRefusal(assignment, attached.length, now) ?? countRefusal(attached.length, assignment.maxFiles));
+
+    const status = handInStatus(assignment, now);
+    const submittedAt = now.toISOString();
+    await tx.insert(gradingItems).values({
+      tenantId: caller.tenantId,
+      lessonId: assignment.lessonId,
+      userId: caller.id,
+      submissionId: before.id,
+      submittedAt,
+      late: status === "late",
+      maxScore: assignment.maxScore,
+    });
+    return { status, files: attached, submittedAt };
+  });
+}
+
+/** The work leaves the queue. Handed in again it is a new item, so nobody grades files that they have not seen. */
+export function withdraw(caller: Caller, id: string, platform: Platform): Promise<Assignment> {
+  return changeSubmission(caller, id, platform, async (tx, assignment, before, now) => {
+    if (before.status === "withdrawn") return null;
+    refuse(withdrawRefusal(assignment, before.status, now));
+    await tx.delete(gradingItems).where(eq(gradingItems.submissionId, before.id));
+    return { status: "withdrawn", submittedAt: null };
+  });
+}
