@@ -278,6 +278,7 @@ CREATE TABLE "grading_items" (
 	"question_id" text,
 	"submission_id" uuid,
 	"submitted_at" timestamp (3) with time zone NOT NULL,
+	"late" boolean DEFAULT false NOT NULL,
 	"max_score" double precision NOT NULL,
 	"score" double precision,
 	"feedback" text,

@@ -6,6 +6,8 @@ import { moderateCommand } from "./commands/moderate";
 import { peopleCommand } from "./commands/people";
 import { publishCommand } from "./commands/publish";
 import { questionsCommand } from "./commands/questions";
+import { quizCommand } from "./commands/quiz";
+import { quizReportsCommand } from "./commands/quizReports";
 import { reportProgressCommand } from "./commands/reportProgress";
 import { restoreCommand } from "./commands/restore";
 import { serveCommand } from "./commands/serve";
@@ -20,6 +22,8 @@ export const commands: readonly AddCommand[] = [
   peopleCommand,
   publishCommand,
   questionsCommand,
+  quizCommand,
+  quizReportsCommand,
   reportProgressCommand,
   restoreCommand,
   serveCommand,
