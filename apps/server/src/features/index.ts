@@ -17,6 +17,7 @@ import { publishingFeature } from "./publishing/feature";
 import { quizzesFeature } from "./quizzes/feature";
 import { realtimeFeature } from "./realtime/feature";
 import { reportsFeature } from "./reports/feature";
+import { scormFeature } from "./scorm/feature";
 import { sessionsFeature } from "./sessions/feature";
 
 export const features: readonly Feature[] = [
@@ -38,5 +39,6 @@ export const features: readonly Feature[] = [
   quizzesFeature,
   realtimeFeature,
   reportsFeature,
+  scormFeature,
   sessionsFeature,
 ];

@@ -42,7 +42,7 @@ const fileByKey = prepared((db) =>
 );
 
 export async function findFile(db: Db, key: string): Promise<FileRow | undefined> {
-  return /^[\w-]+$/.test(key) ? (await fileByKey(db).execute({ key }))[0] : undefined;
+  return (await fileByKey(db).execute({ key }))[0];
 }
 
 /** Those of the hashes that the tenant has stored for this purpose. */

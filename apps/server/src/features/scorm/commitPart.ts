@@ -1,0 +1,122 @@
+import type { Cmi, ScormAttempt, ScormCommit } from "@companion/core/contracts/scorm";
+import { momentOfSave } from "@companion/core/progress/resumePoint";
+import { withCommit, type PartRecord } from "@companion/core/scorm/commits";
+import { allPartsComplete, type ScormPart } from "@companion/core/scorm/parts";
+import { oversizeValues } from "@companion/core/scorm/sizeLimits";
+import { and, eq, sql } from "drizzle-orm";
+import { onlyRow, prepared } from "../../platform/database/database";
+import { ApiError, invalidField, notFound } from "../../platform/errors";
+import type { Caller } from "../../platform/feature";
+import type { Platform } from "../../platform/platform";
+import { recordOutcome } from "../progress/recordOutcome";
+import { ofLearnerAndLesson, openScormLesson, showAttempt, type AttemptRow } from "./attempts";
+import { scormAttempts } from "./tables";
+
+const { placeholder } = sql;
+
+// One learner's commits to a lesson take turns, or two last parts could each find the other unfinished.
+const takeTurn = prepared((db) =>
+  db
+    .select({
+      held: sql`pg_advisory_xact_lock(hashtext(${placeholder("userId")}), hashtext(${placeholder("lessonId")}))`,
+    })
+    .from(sql`(select) as nothing`)
+    .prepare("scorm_take_turn"),
+);
+
+const attemptAtPart = prepared((db) =>
+  db
+    .select()
+    .from(scormAttempts)
+    .where(and(ofLearnerAndLesson, eq(scormAttempts.partId, placeholder("partId"))))
+    .prepare("scorm_attempt_at_part"),
+);
+
+const completedParts = prepared((db) =>
+  db
+    .select({ partId: scormAttempts.partId })
+    .from(scormAttempts)
+    .where(and(ofLearnerAndLesson, scormAttempts.completed))
+    .prepare("scorm_completed_parts"),
+);
+
+const saveAttempt = prepared((db) =>
+  db
+    .insert(scormAttempts)
+    .values({
+      userId: placeholder("userId"),
+      lessonId: placeholder("lessonId"),
+      partId: placeholder("partId"),
+      cmi: placeholder("cmi"),
+      completed: placeholder("completed"),
+      deviceId: placeholder("deviceId"),
+      committedAt: placeholder("committedAt"),
+      seen: placeholder("seen"),
+    })
+    .onConflictDoUpdate({
+      target: [scormAttempts.userId, scormAttempts.lessonId, scormAttempts.partId],
+      set: {
+        cmi: sql`excluded.cmi`,
+        completed: sql`excluded.completed`,
+        deviceId: sql`excluded.device_id`,
+        committedAt: sql`excluded.committed_at`,
+        seen: sql`excluded.seen`,
+      },
+    })
+    .returning()
+    .prepare("scorm_save_attempt"),
+);
+
+export async function commitPart(
+  caller: Caller,
+  platform: Platform,
+  lessonId: string,
+  commit: ScormCommit,
+): Promise<ScormAttempt> {
+  const { version, parts, study } = await openScormLesson(caller, platform.db, lessonId);
+  const key = { userId: caller.id, lessonId, partId: partIdOf(parts, commit.partId) };
+  const [oversize] = oversizeValues(version, commit.cmi);
+  if (oversize) {
+    const limit = oversize.limit.toLocaleString("en");
+    throw new ApiError(
+      400,
+      "cmi_too_long",
+      `${oversize.element} holds at most ${limit} characters in SCORM ${version}.`,
+    );
+  }
+  const now = platform.now();
+  const committedAt = momentOfSave(commit.occurredAt, now);
+
+  return platform.transaction(async (tx) => {
+    await takeTurn(tx).execute(key);
+    const [row] = await attemptAtPart(tx).execute(key);
+    const before = row && recordOf(row);
+    const record = withCommit(version, before, { ...commit, committedAt });
+    if (row && record === before) return showAttempt(version, row);
+
+    const values = {
+      ...key,
+      ...record,
+      cmi: JSON.stringify(record.cmi),
+      committedAt: record.committedAt.toISOString(),
+    };
+    const saved = onlyRow(await saveAttempt(tx).execute(values));
+    const completed = record.completed ? await completedParts(tx).execute(key) : [];
+    const isDone = allPartsComplete(parts, new Set(completed.map(({ partId }) => partId)));
+    const completedAt = isDone ? committedAt.toISOString() : null;
+    await recordOutcome(tx, { userId: caller.id, lessonId, now, opened: true, completedAt }, study);
+    return showAttempt(version, saved);
+  });
+}
+
+function partIdOf(parts: ScormPart[], given: string | undefined): string {
+  if (given === undefined && parts.length > 1)
+    throw invalidField("partId", "This package has several parts: name one.");
+  const part = given === undefined ? parts[0] : parts.find(({ id }) => id === given);
+  if (!part) throw notFound("part");
+  return part.id;
+}
+
+function recordOf(row: AttemptRow): PartRecord {
+  return { ...row, cmi: JSON.parse(row.cmi) as Cmi, committedAt: new Date(row.committedAt) };
+}

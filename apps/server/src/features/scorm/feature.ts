@@ -1,0 +1,22 @@
+import { scormAttempt, scormAttempts, scormCommit, scormParams } from "@companion/core/contracts/scorm";
+import { validatorCompiler } from "fastify-type-provider-zod";
+import type { Feature } from "../../platform/feature";
+import { listAttempts } from "./attempts";
+import { commitPart } from "./commitPart";
+
+export const scormFeature: Feature = {
+  routes(app, platform) {
+    app.get("/scorm/:lessonId", { schema: { params: scormParams, response: { 200: scormAttempts } } }, (request) =>
+      listAttempts(request.caller, platform.db, request.params.lessonId),
+    );
+    app.post(
+      "/scorm/:lessonId/commit",
+      {
+        schema: { params: scormParams, body: scormCommit, response: { 200: scormAttempt } },
+        // Without the usual check for characters that are not text, which compressed suspend data is full of.
+        validatorCompiler,
+      },
+      ({ caller, params, body }) => commitPart(caller, platform, params.lessonId, body),
+    );
+  },
+};
