@@ -1,4 +1,4 @@
-import type { Readable } from "node:stream";
+import { Readable } from "node:stream";
 import { NotFound, paginateListObjectsV2, S3, S3ServiceException } from "@aws-sdk/client-s3";
 import { ApiError } from "../errors";
 import type { Log } from "../log";
@@ -27,7 +27,13 @@ export function s3Storage({ bucket: Bucket, endpoint, region, credentials }: S3S
 
   return {
     async put(Key, Body, ContentLength) {
-      await s3.putObject({ Bucket, Key, Body, ContentLength }).catch(explainOutage);
+      // The client does not watch the stream: unheard, its error would hang the upload and end the process.
+      const broken = new AbortController();
+      if (Body instanceof Readable) Body.once("error", (error) => broken.abort(error));
+      await s3.putObject({ Bucket, Key, Body, ContentLength }, { abortSignal: broken.signal }).catch((error: unknown) => {
+        broken.signal.throwIfAborted();
+        explainOutage(error);
+      });
     },
     async read(Key, range) {
       const Range = range && `bytes=${range.start}-${range.end}`;
