@@ -109,6 +109,15 @@ describe("magic links", () => {
     expect((await useLink(link)).body.code).toBe("invalid_link");
   });
 
+  test("for fifteen minutes after a link, a forgotten password can be replaced", async () => {
+    const { body } = await useLink(await mailedLink((await newPerson()).email));
+    const reset = () =>
+      new ApiClient(server.url, body.token).send("PUT", "/me/password", { newPassword: "a new long phrase" });
+    expect((await reset()).status).toBe(200);
+    server.travel(15 * MINUTE);
+    expect((await reset()).body.code).toBe("wrong_password");
+  });
+
   test("an unknown address gets the same reply, and no mail", async () => {
     const known = await askForLink((await newPerson()).email);
     expect((await askForLink("stranger@example.com")).text).toBe(known.text);

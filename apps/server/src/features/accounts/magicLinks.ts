@@ -27,6 +27,6 @@ export function signInWithMagicLink(token: string, platform: Platform): Promise<
     const [person] = link ? await tx.select().from(users).where(eq(users.email, link.email)) : [];
     if (!person)
       throw new ApiError(400, "invalid_link", "This link has expired or was already used. Ask for a new one.");
-    return admit(tx, person, now);
+    return admit(tx, person, now, linkExpiry(now));
   });
 }

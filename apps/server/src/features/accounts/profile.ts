@@ -1,5 +1,5 @@
 import type { PasswordChange, ProfileChange, User } from "@companion/core/contracts/accounts";
-import { eq } from "drizzle-orm";
+import { and, eq, gt } from "drizzle-orm";
 import { onlyRow } from "../../platform/database/database";
 import { ApiError } from "../../platform/errors";
 import type { Caller } from "../../platform/feature";
@@ -7,7 +7,7 @@ import type { Platform } from "../../platform/platform";
 import { hashPassword, passwordMatches } from "./passwords";
 import { revokeSignIns } from "./revokeSignIns";
 import { countTry, forgetWrongPasswords } from "./signInTries";
-import { users } from "./tables";
+import { signIns, users } from "./tables";
 
 export type UserRow = typeof users.$inferSelect;
 
@@ -32,10 +32,15 @@ export async function changeProfile(
   return showProfile(caller, platform);
 }
 
+async function justUsedMagicLink({ tokenHash }: Caller, { db, now }: Platform): Promise<boolean> {
+  const fresh = and(eq(signIns.tokenHash, tokenHash), gt(signIns.mayResetPasswordUntil, now().toISOString()));
+  return (await db.$count(signIns, fresh)) > 0;
+}
+
 /** Signs the person's other devices out, in case the old password was known to someone else. */
 export async function changePassword(caller: Caller, change: PasswordChange, platform: Platform): Promise<User> {
   const person = await ownRow(caller, platform);
-  if (person.passwordHash) {
+  if (person.passwordHash && !(await justUsedMagicLink(caller, platform))) {
     await countTry(person.email, "password", platform);
     if (!(await passwordMatches(change.currentPassword ?? "", person.passwordHash))) {
       throw new ApiError(400, "wrong_password", "That is not your current password.");

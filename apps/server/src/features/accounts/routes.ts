@@ -7,14 +7,17 @@ import {
   signedIn,
   user,
 } from "@companion/core/contracts/accounts";
-import { ok, okReply } from "@companion/core/contracts/common";
+import { listOf, ok, okReply } from "@companion/core/contracts/common";
 import { addedTenant, dryRunQuery, newTenant } from "@companion/core/contracts/tenants";
+import { z } from "zod";
 import type { Routes } from "../../platform/feature";
 import { addTenant } from "./addTenant";
 import { magicLinkPage } from "./magicLinkPage";
 import { requestMagicLink, signInWithMagicLink } from "./magicLinks";
 import { changePassword, changeProfile, showProfile } from "./profile";
 import { signInWithPassword, signOut } from "./signIn";
+
+const timeZones = ["UTC", ...Intl.supportedValuesOf("timeZone")];
 
 export const publicRoutes: Routes = (app, platform) => {
   app.addHook("onRequest", app.rateLimit());
@@ -42,6 +45,8 @@ export const routes: Routes = (app, platform) => {
   );
 
   app.get("/me", { schema: { response: { 200: user } } }, ({ caller }) => showProfile(caller, platform));
+
+  app.get("/time-zones", { schema: { response: { 200: listOf(z.string()) } } }, () => ({ items: timeZones }));
 
   app.patch("/me", { schema: { body: profileChange, response: { 200: user } } }, ({ caller, body }) =>
     changeProfile(caller, body, platform),

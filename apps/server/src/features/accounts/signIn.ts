@@ -12,7 +12,7 @@ import { countTry, forgetWrongPasswords } from "./signInTries";
 import { signIns, users } from "./tables";
 
 /** For someone who has proved who they are: only they may learn why their account is closed. */
-export async function admit(db: Db, person: UserRow, now: Date): Promise<SignedIn> {
+export async function admit(db: Db, person: UserRow, now: Date, mayResetPasswordUntil?: string): Promise<SignedIn> {
   if (person.standing === "removed") {
     throw new ApiError(403, "no_tenant", "Your account is not part of a company. Ask your administrator.");
   }
@@ -20,7 +20,9 @@ export async function admit(db: Db, person: UserRow, now: Date): Promise<SignedI
     throw new ApiError(403, "deactivated", "Your account has been deactivated. Ask your administrator.");
   }
   const token = randomToken();
-  await db.insert(signIns).values({ tokenHash: hashToken(token), userId: person.id, expiresAt: signInExpiry(now) });
+  await db
+    .insert(signIns)
+    .values({ tokenHash: hashToken(token), userId: person.id, expiresAt: signInExpiry(now), mayResetPasswordUntil });
   return { token, user: toUser(person) };
 }
 

@@ -67,6 +67,8 @@ export const signIns = pgTable(
       .notNull()
       .references(() => users.id),
     expiresAt: instant().notNull(),
+    /** After a magic link, a forgotten password may be replaced for a short while. */
+    mayResetPasswordUntil: instant(),
   },
   (table) => [index().on(table.userId)],
 );
