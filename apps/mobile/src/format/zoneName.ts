@@ -1,0 +1,4 @@
+/** America/New_York reads "New York, America". */
+export function zoneName(timeZone: string): string {
+  return timeZone.replaceAll("_", " ").split("/").reverse().join(", ");
+}
