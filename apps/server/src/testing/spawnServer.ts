@@ -9,6 +9,7 @@ import { freePort, scratchFolder } from "./scratch";
 export interface SpawnedServer extends ServerAddress {
   dataDir: string;
   pid(): number;
+  isRunning(): boolean;
   /** All that it has printed so far. */
   output(): string;
   company(name?: string): Promise<Company>;
@@ -33,6 +34,8 @@ export async function spawnServer(variables: Variables = {}): Promise<SpawnedSer
   let child: ChildProcess;
   let output = "";
 
+  const isRunning = () => child.exitCode === null && child.signalCode === null;
+
   function start(): Promise<void> {
     child = spawn(process.execPath, [companionBin, "serve"], { env: environmentWith(env) });
     const earlier = output.length;
@@ -44,7 +47,7 @@ export async function spawnServer(variables: Variables = {}): Promise<SpawnedSer
   }
 
   async function stop(signal: NodeJS.Signals = "SIGTERM"): Promise<void> {
-    if (child.exitCode === null && child.signalCode === null && child.kill(signal)) await once(child, "close");
+    if (isRunning() && child.kill(signal)) await once(child, "close");
   }
 
   await start();
@@ -55,6 +58,7 @@ export async function spawnServer(variables: Variables = {}): Promise<SpawnedSer
   return {
     ...address,
     dataDir,
+    isRunning,
     pid: () => child.pid!,
     output: () => output,
     company: (name) => newCompany(address, name),
