@@ -31,7 +31,8 @@ CREATE TABLE "sign_in_tries" (
 CREATE TABLE "sign_ins" (
 	"token_hash" text PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
-	"expires_at" timestamp (3) with time zone NOT NULL
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"may_reset_password_until" timestamp (3) with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "tenants" (

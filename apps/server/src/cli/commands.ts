@@ -8,6 +8,7 @@ import { publishCommand } from "./commands/publish";
 import { questionsCommand } from "./commands/questions";
 import { quizCommand } from "./commands/quiz";
 import { quizReportsCommand } from "./commands/quizReports";
+import { reportAuditCommand } from "./commands/reportAudit";
 import { reportProgressCommand } from "./commands/reportProgress";
 import { restoreCommand } from "./commands/restore";
 import { serveCommand } from "./commands/serve";
@@ -24,6 +25,7 @@ export const commands: readonly AddCommand[] = [
   questionsCommand,
   quizCommand,
   quizReportsCommand,
+  reportAuditCommand,
   reportProgressCommand,
   restoreCommand,
   serveCommand,

@@ -2,6 +2,7 @@ import type { Feature } from "../platform/feature";
 import { accountsFeature } from "./accounts/feature";
 import { achievementsFeature } from "./achievements/feature";
 import { assignmentsFeature } from "./assignments/feature";
+import { auditFeature } from "./audit/feature";
 import { backupFeature } from "./backup/feature";
 import { certificatesFeature } from "./certificates/feature";
 import { communityFeature } from "./community/feature";
@@ -24,6 +25,7 @@ export const features: readonly Feature[] = [
   accountsFeature,
   achievementsFeature,
   assignmentsFeature,
+  auditFeature,
   backupFeature,
   certificatesFeature,
   communityFeature,
