@@ -1,4 +1,5 @@
 // GIFT and Moodle XML give each answer a weight in percent. Here the weights become a key.
+import { parse } from "node:path";
 import type { AuthoredQuestion } from "@companion/core/quizzes/authoredQuestion";
 import { type Content, textAlone, textAndPicture } from "./content";
 import { readable } from "./markup";
@@ -16,11 +17,14 @@ export type Answers<Each = AuthoredQuestion> = Each extends AuthoredQuestion ? O
 
 const isFull = ({ weight }: WeightedAnswer): boolean => weight > 99.9;
 
+/** Taken from the picture's hash, since a number in the file's order could tell the key. */
+const pictureLabel = (name: string): string => `Picture ${parse(name).name.slice(-4).toUpperCase()}`;
+
 export function choiceAnswers(answers: WeightedAnswer[], pickOne: boolean, reading: Reading): Answers {
   const typed = isAboutMarkup(answers.map(({ content }) => content));
-  const options = answers.map((answer, index) => {
+  const options = answers.map((answer) => {
     const { text, image } = textAndPicture(typed ? { ...answer.content, format: "plain" } : answer.content, reading);
-    return { ...answer, image, text: text || (image ? `Picture ${index + 1}` : "") };
+    return { ...answer, image, text: text || (image ? pictureLabel(image) : "") };
   });
   const gaining = options.filter(({ weight }) => weight > 0);
   const single = pickOne && (options.some(isFull) || gaining.length < 2);
@@ -32,13 +36,12 @@ export function choiceAnswers(answers: WeightedAnswer[], pickOne: boolean, readi
   }
   if (single && right.length > 1)
     reading.note("Several options are marked right: learners pick one, and any of them scores");
-  const optionImages = byText(options.map(({ text, image }) => [text, image]));
   return {
     type: single ? "single" : "multiple",
     options: options.map(({ text }) => text),
     correct: right.map(({ text }) => text),
     optionFeedback: byText(options.map(({ text, feedback }) => [text, feedback])),
-    ...(optionImages && { optionImages }),
+    optionImages: byText(options.map(({ text, image }) => [text, image])),
   };
 }
 
