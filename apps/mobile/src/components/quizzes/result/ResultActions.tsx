@@ -1,0 +1,53 @@
+import type { AttemptResult } from "@companion/core/contracts/quizzes";
+import type { ReactElement } from "react";
+import { useOpenLesson } from "@/hooks/courses/useOpenLesson";
+import { useLessonAfter } from "@/hooks/quizzes/useLessonAfter";
+import { useStartQuiz } from "@/hooks/quizzes/useStartQuiz";
+import { ActionBar } from "../../common/ActionBar";
+import { Button, type ButtonProps } from "../../common/Button";
+import { RequestFailure } from "../RequestFailure";
+
+interface ResultActionsProps {
+  result: AttemptResult;
+  onCourse(): void;
+  onStarted(attemptId: string): void;
+}
+
+/** The way on: the next lesson after a pass, else another attempt, else the course. */
+export function ResultActions(props: ResultActionsProps): ReactElement {
+  const { quizPassed, passed, attemptsLeft, openAttemptId } = props.result;
+  if (quizPassed) return <AfterPass {...props} />;
+  if (passed === false && (attemptsLeft > 0 || openAttemptId)) return <AfterFail {...props} />;
+  return <Bar onCourse={props.onCourse} />;
+}
+
+function AfterPass({ result: { courseId, lessonId }, onCourse }: ResultActionsProps): ReactElement {
+  const next = useLessonAfter(courseId, lessonId);
+  const openLesson = useOpenLesson();
+  if (!next) return <Bar onCourse={onCourse} />;
+  const onPress = (): void => {
+    onCourse();
+    openLesson(courseId, next);
+  };
+  return <Bar onCourse={onCourse} main={{ label: "Next lesson", spokenLabel: `Next lesson: ${next.title}`, onPress }} />;
+}
+
+function AfterFail({ result, onCourse, onStarted }: ResultActionsProps): ReactElement {
+  const { start, isStarting, failure } = useStartQuiz(result.quizId, onStarted);
+  const label = result.openAttemptId ? "Resume attempt" : `Try again (${result.attemptsLeft} left)`;
+  return (
+    <>
+      <RequestFailure error={failure} offline="A quiz can only be started online." />
+      <Bar onCourse={onCourse} main={{ label, busy: isStarting, onPress: start }} />
+    </>
+  );
+}
+
+function Bar({ onCourse, main }: { onCourse(): void; main?: ButtonProps }): ReactElement {
+  return (
+    <ActionBar>
+      {main && <Button variant="outlined" className="grow" label="Course" onPress={onCourse} />}
+      <Button className="shrink grow-[2]" {...(main ?? { label: "Back to course", onPress: onCourse })} />
+    </ActionBar>
+  );
+}

@@ -1,0 +1,60 @@
+import type { AttemptResult, Outcome } from "@companion/core/contracts/quizzes";
+import { useState, type ReactElement } from "react";
+import { View } from "react-native";
+import { Button } from "../../common/Button";
+import { ChipRow } from "../../common/ChipRow";
+import { List } from "../../common/List";
+import { Text } from "../../common/Text";
+import { MarkedCard } from "./MarkedCard";
+import { ResultNotices } from "./ResultNotices";
+import { ScoreCard } from "./ScoreCard";
+import { rightAnswersNote } from "./wording";
+
+const filters = {
+  All: () => true,
+  Missed: (outcome: Outcome) => outcome !== "correct" && outcome !== "awaiting_grading",
+  Correct: (outcome: Outcome) => outcome === "correct",
+};
+type Filter = keyof typeof filters;
+
+interface ResultListProps {
+  result: AttemptResult;
+  onReview(lessonId: string): void;
+  onPractise(): void;
+  onRefresh(): unknown;
+}
+
+export function ResultList({ result, onReview, onPractise, onRefresh }: ResultListProps): ReactElement {
+  const [filter, setFilter] = useState<Filter>("All");
+  const numbered = result.questions.map((question, index) => ({ question, number: index + 1 }));
+  const under = (each: Filter): typeof numbered => numbered.filter(({ question }) => filters[each](question.outcome));
+  const chips = (Object.keys(filters) as Filter[]).map((each) => ({ value: each, label: each, count: under(each).length }));
+  const note = rightAnswersNote[result.rightAnswers];
+
+  return (
+    <List
+      data={under(filter)}
+      keyExtractor={({ question }) => question.id}
+      renderItem={({ item }) => <MarkedCard {...item} onReview={onReview} />}
+      onRefresh={onRefresh}
+      ListHeaderComponent={
+        <View className="gap-3 pb-3">
+          <ScoreCard result={result} />
+          <ResultNotices result={result} />
+          {result.practiceCount > 0 && <Button variant="soft" size="medium" icon="barbell-outline" label="Practise what I missed" onPress={onPractise} />}
+          <ChipRow label="Questions to show" chips={chips} chosen={filter} onChoose={setFilter} />
+          {note ? (
+            <Text variant="secondary" tone="muted">
+              {note}
+            </Text>
+          ) : null}
+        </View>
+      }
+      ListEmptyComponent={
+        <Text tone="muted" className="py-8 text-center">
+          {filter === "Missed" ? "You missed nothing." : "No question is wholly correct."}
+        </Text>
+      }
+    />
+  );
+}

@@ -1,0 +1,27 @@
+import type { ReactElement } from "react";
+import { Button } from "../../common/Button";
+import { Sheet } from "../../common/Sheet";
+import { Text } from "../../common/Text";
+import type { PageMark } from "./pageMarks";
+import { PageTiles } from "./PageTiles";
+
+interface OverviewProps {
+  marks: PageMark[];
+  page: number;
+  onPick(page: number): void;
+  onSubmit(): void;
+  onClose(): void;
+}
+
+export function Overview({ marks, page, onPick, onSubmit, onClose }: OverviewProps): ReactElement {
+  const answered = marks.filter(({ completeness }) => completeness === "answered").length;
+  const flagged = marks.filter((mark) => mark.flagged).length;
+  return (
+    <Sheet open title="All questions" onClose={onClose} actions={<Button className="flex-1" label="Submit quiz" onPress={onSubmit} />}>
+      <Text variant="secondary" tone="muted">
+        {answered} of {marks.length} answered{flagged > 0 && ` · ${flagged} flagged`}
+      </Text>
+      <PageTiles marks={marks} current={page} onPick={onPick} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,45 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { Icon } from "../../common/Icon";
+import { Tappable } from "../../common/Tappable";
+import { Text } from "../../common/Text";
+import type { PageMark } from "./pageMarks";
+
+const looks = {
+  answered: { box: "border-primary-fill bg-primary-fill", tone: "on-fill", words: "answered" },
+  partly: { box: "border-dashed border-primary bg-primary-tint", tone: "primary", words: "partly answered" },
+  unanswered: { box: "border-input-border", tone: "ink", words: "unanswered" },
+} as const;
+
+interface PageTilesProps {
+  marks: PageMark[];
+  current?: number;
+  onPick(page: number): void;
+}
+
+export function PageTiles({ marks, current, onPick }: PageTilesProps): ReactElement {
+  return (
+    <View className="flex-row flex-wrap gap-2.5 pt-1.5">
+      {marks.map(({ page, completeness, flagged }) => {
+        const { box, tone, words } = looks[completeness];
+        return (
+          <Tappable
+            key={page}
+            aria-label={`Question ${page + 1}, ${words}${flagged ? ", flagged" : ""}${page === current ? ", current" : ""}`}
+            onPress={() => onPick(page)}
+            className={`min-h-12 min-w-12 items-center justify-center rounded-xl border px-1 ${box}`}
+          >
+            <Text variant="label" tone={tone} className={page === current ? "underline" : ""}>
+              {page + 1}
+            </Text>
+            {flagged && (
+              <View className="absolute -right-1.5 -top-1.5 rounded-full bg-warning-tint p-1">
+                <Icon name="flag" size={12} tone="warning" />
+              </View>
+            )}
+          </Tappable>
+        );
+      })}
+    </View>
+  );
+}

@@ -1,0 +1,34 @@
+import { useEffect, type ReactElement } from "react";
+import { AccessibilityInfo, View } from "react-native";
+import { useSaveState, type SaveState } from "@/hooks/quizzes/useDraft";
+import type { Tone } from "@/theme/tones";
+import { Icon, type IconName } from "../../common/Icon";
+import { Text } from "../../common/Text";
+
+const marks: Record<SaveState, { icon?: IconName; tone: Tone; text: string }> = {
+  untouched: { tone: "muted", text: "" },
+  saving: { icon: "cloud-upload-outline", tone: "muted", text: "Saving…" },
+  saved: { icon: "cloud-done-outline", tone: "muted", text: "Saved" },
+  disconnected: { icon: "cloud-offline-outline", tone: "warning", text: "Connection needed. Your answers are kept here." },
+  refused: { icon: "alert-circle-outline", tone: "danger", text: "Not saved." },
+};
+
+/** It follows the saves by itself, so that they redraw nothing else. Only trouble is said aloud. */
+export function SaveMark({ attemptId }: { attemptId: string }): ReactElement {
+  const { state, refusal } = useSaveState(attemptId);
+  const { icon, tone, text } = marks[state];
+  const message = refusal ? `${text} ${refusal}` : text;
+  const isTrouble = tone !== "muted";
+  useEffect(() => {
+    if (isTrouble) AccessibilityInfo.announceForAccessibility(message);
+  }, [isTrouble, message]);
+
+  return (
+    <View role={isTrouble ? "alert" : undefined} className="min-h-8 flex-row items-center justify-center gap-1.5 px-4">
+      {icon && <Icon name={icon} size={16} tone={tone} />}
+      <Text variant="caption" tone={tone} className="shrink">
+        {message}
+      </Text>
+    </View>
+  );
+}

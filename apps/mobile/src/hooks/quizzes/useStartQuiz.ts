@@ -1,0 +1,49 @@
+import { Image } from "expo-image";
+import { useState } from "react";
+import { serverUrl } from "@/format/serverUrl";
+import { startAttempt } from "@/services/attempts";
+import { quizzesApi } from "@/services/quizzes";
+import { useAppDispatch } from "@/store/hooks";
+import { flushOutbox } from "@/store/outbox/queue";
+import { asRequestError, type RequestError } from "../requestErrors";
+
+const PICTURES_WAIT_MS = 15_000;
+
+/** A picture that is slow or missing must not keep the learner from the quiz. */
+function loadPictures(paths: string[]): Promise<unknown> {
+  if (paths.length === 0) return Promise.resolve();
+  return new Promise((resolve) => {
+    const timer = setTimeout(resolve, PICTURES_WAIT_MS);
+    const loads = paths.map((path) => Image.prefetch(serverUrl(path)));
+    void Promise.allSettled(loads).then(resolve).then(() => clearTimeout(timer));
+  });
+}
+
+export interface QuizStart {
+  start(): Promise<void>;
+  isStarting: boolean;
+  failure: RequestError | null;
+}
+
+/** Pending progress goes first, since it may be what unlocks the quiz; then the pictures, before the clock runs. */
+export function useStartQuiz(quizId: string, onStarted: (attemptId: string) => void): QuizStart {
+  const dispatch = useAppDispatch();
+  const [isStarting, setStarting] = useState(false);
+  const [failure, setFailure] = useState<RequestError | null>(null);
+
+  async function prepareAndStart(): Promise<void> {
+    await dispatch(flushOutbox());
+    const { data: quiz } = await dispatch(quizzesApi.endpoints.quiz.initiate(quizId, { subscribe: false, forceRefetch: false }));
+    await loadPictures(quiz?.imageUrls ?? []);
+    onStarted(await dispatch(startAttempt(quizId)));
+  }
+
+  async function start(): Promise<void> {
+    setStarting(true);
+    setFailure(null);
+    await prepareAndStart().catch((error: unknown) => setFailure(asRequestError(error)));
+    setStarting(false);
+  }
+
+  return { start, isStarting, failure };
+}

@@ -1,0 +1,43 @@
+import type { Answer, Attempt, MarkedQuestion, Practice, QuizIntro } from "@companion/core/contracts/quizzes";
+import { attemptClosed, attemptOpened, selectDraft, unsentAnswers } from "@/store/quizzes/drafts";
+import { afterSleep, clockRead, selectClock } from "@/store/quizzes/serverClock";
+import type { AppThunk, RootState } from "@/store/types";
+import { api } from "./api";
+
+/** Folds the server's copy of an attempt into the device's. */
+export const attemptReceived =
+  (attempt: Attempt, savedWhenAsked: number): AppThunk =>
+  (dispatch, getState) => {
+    if (attempt.status === "in_progress") {
+      dispatch(clockRead(Date.parse(attempt.serverTime)));
+      dispatch(attemptOpened({ attempt, savedWhenAsked }));
+      return;
+    }
+    // Unsent answers still go out, so that the result can say that they came too late.
+    const draft = selectDraft(getState(), attempt.id);
+    if (draft && unsentAnswers(draft).length === 0) dispatch(attemptClosed(attempt.id));
+  };
+
+export const quizzesApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    quiz: build.query<QuizIntro, string>({ query: (quizId) => `/quizzes/${quizId}`, providesTags: ["Progress"] }),
+
+    attempt: build.query<Attempt, string>({
+      query: (attemptId) => `/attempts/${attemptId}`,
+      providesTags: (attempt) => (attempt?.status === "awaiting_grading" ? ["Progress"] : []),
+      async onQueryStarted(attemptId, { dispatch, getState, queryFulfilled }): Promise<void> {
+        const state = (): RootState => getState() as RootState;
+        const savedWhenAsked = selectDraft(state(), attemptId)?.savedRevision ?? 0;
+        const reply = await queryFulfilled.catch(() => null);
+        if (reply) dispatch(attemptReceived(reply.data, savedWhenAsked));
+        else dispatch(clockRead(afterSleep(selectClock(state()))));
+      },
+    }),
+
+    practice: build.query<Practice, string>({ query: (attemptId) => `/attempts/${attemptId}/practice` }),
+
+    markPractice: build.mutation<MarkedQuestion, { attemptId: string } & Answer>({
+      query: ({ attemptId, ...body }) => ({ url: `/attempts/${attemptId}/practice`, method: "POST", body }),
+    }),
+  }),
+});
