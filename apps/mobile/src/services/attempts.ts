@@ -1,4 +1,10 @@
-import type { AnswersSaved, Attempt, AttemptResult, OpenAttempt, SaveAnswersRequest } from "@companion/core/contracts/quizzes";
+import type {
+  AnswersSaved,
+  Attempt,
+  AttemptResult,
+  OpenAttempt,
+  SaveAnswersRequest,
+} from "@companion/core/contracts/quizzes";
 import { selectDeviceId } from "@/store/installation";
 import { attemptClosed, draftSaved, saveFailed, selectDraft, unsentAnswers } from "@/store/quizzes/drafts";
 import { selectPapers } from "@/store/quizzes/papers";
@@ -63,7 +69,11 @@ export const saveDraft =
       return true;
     } catch (error) {
       const failure = asRequestError(error);
-      dispatch(failure.status === 404 && failure.code !== "unexpected" ? attemptClosed(attemptId) : saveFailed({ attemptId, failure }));
+      dispatch(
+        failure.status === 404 && failure.code !== "unexpected"
+          ? attemptClosed(attemptId)
+          : saveFailed({ attemptId, failure }),
+      );
       return false;
     }
   };

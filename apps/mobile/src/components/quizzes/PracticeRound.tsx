@@ -60,11 +60,23 @@ export function PracticeRound({ attemptId, questions, onReview, onDone }: Practi
         </Text>
       </View>
       <ScrollBody key={`${question.id} ${Boolean(marked)}`}>
-        {marked ? <MarkedCard question={marked} onReview={onReview} /> : <QuestionPage question={question} value={value} onChange={round.answer} />}
+        {marked ? (
+          <MarkedCard question={marked} onReview={onReview} />
+        ) : (
+          <QuestionPage question={question} value={value} onChange={round.answer} />
+        )}
       </ScrollBody>
-      <RequestFailure error={round.error} offline="Answers are marked by the server. Check again once you are connected." />
+      <RequestFailure
+        error={round.error}
+        offline="Answers are marked by the server. Check again once you are connected."
+      />
       <ActionBar>
-        <Button className="flex-1" variant={marked || !isBlank(value) ? "filled" : "outlined"} busy={round.isChecking} {...(marked ? forward : check)} />
+        <Button
+          className="flex-1"
+          variant={marked || !isBlank(value) ? "filled" : "outlined"}
+          busy={round.isChecking}
+          {...(marked ? forward : check)}
+        />
       </ActionBar>
     </>
   );

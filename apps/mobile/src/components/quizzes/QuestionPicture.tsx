@@ -25,7 +25,10 @@ export function QuestionPicture({ path, place }: QuestionPictureProps): ReactEle
   const { aspectRatio } = shape;
   return (
     // Diagrams are mostly drawn for white paper, so they keep it in the dark theme.
-    <View className="w-full overflow-hidden rounded-lg bg-on-fill" style={{ aspectRatio, maxWidth: heights[place] * aspectRatio }}>
+    <View
+      className="w-full overflow-hidden rounded-lg bg-on-fill"
+      style={{ aspectRatio, maxWidth: heights[place] * aspectRatio }}
+    >
       <Image
         source={serverUrl(path)}
         recyclingKey={path}

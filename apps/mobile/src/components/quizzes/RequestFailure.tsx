@@ -13,5 +13,7 @@ export function RequestFailure({ error, offline }: RequestFailureProps): ReactEl
   if (!error) return null;
   const { status, message } = asRequestError(error);
   if (status !== 0) return <Notice tone="danger" message={message} className="mx-4 my-3" />;
-  return <Notice tone="warning" icon="cloud-offline" title="Connection needed" message={offline} className="mx-4 my-3" />;
+  return (
+    <Notice tone="warning" icon="cloud-offline" title="Connection needed" message={offline} className="mx-4 my-3" />
+  );
 }

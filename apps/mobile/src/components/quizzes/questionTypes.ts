@@ -21,10 +21,25 @@ interface TypeView<Type extends QuestionType> {
 const views: { [Type in QuestionType]: TypeView<Type> } = {
   single: { Input: PickOne, instruction: "Choose one", answerLead: "You chose" },
   true_false: { Input: PickOne, instruction: "True or false", answerLead: "You chose" },
-  multiple: { Input: PickSeveral, instruction: "Choose all that apply", rule: "A wrong pick cancels a right one.", answerLead: "You chose" },
-  matching: { Input: MatchPairs, instruction: "Match each row", rule: "Each right pair earns its share.", answerLead: "You matched" },
+  multiple: {
+    Input: PickSeveral,
+    instruction: "Choose all that apply",
+    rule: "A wrong pick cancels a right one.",
+    answerLead: "You chose",
+  },
+  matching: {
+    Input: MatchPairs,
+    instruction: "Match each row",
+    rule: "Each right pair earns its share.",
+    answerLead: "You matched",
+  },
   short_answer: { Input: ShortAnswer, instruction: "Short answer", answerLead: "You wrote" },
-  essay: { Input: Essay, instruction: "In your own words", rule: "An instructor grades this answer.", answerLead: "You wrote" },
+  essay: {
+    Input: Essay,
+    instruction: "In your own words",
+    rule: "An instructor grades this answer.",
+    answerLead: "You wrote",
+  },
 };
 
 export function viewOf(type: QuestionType): TypeView<QuestionType> {

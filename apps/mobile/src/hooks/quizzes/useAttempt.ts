@@ -8,6 +8,8 @@ const { useAttemptQuery } = quizzesApi;
 const FRESH_SECONDS = 2;
 
 export function useAttempt(attemptId: string): Loadable<Attempt> {
-  const { currentData, error, isFetching, refetch } = useAttemptQuery(attemptId, { refetchOnMountOrArgChange: FRESH_SECONDS });
+  const { currentData, error, isFetching, refetch } = useAttemptQuery(attemptId, {
+    refetchOnMountOrArgChange: FRESH_SECONDS,
+  });
   return { data: currentData, error, isFetching, refetch };
 }

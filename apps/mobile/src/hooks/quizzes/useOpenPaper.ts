@@ -12,6 +12,6 @@ export function useOpenPaper(attemptId: string): Loadable<Paper> & { isOver: boo
   const isTimed = useAppSelector((state) => Boolean(selectDraft(state, attemptId)?.deadlineAt));
   const isOver = attempt !== undefined && attempt.status !== "in_progress";
   // The runner has its own quiet mark for a lost connection.
-  const isQuiet = paper && isPassing(asRequestError(error));
-  return { data: paper, error: isQuiet ? undefined : error, isFetching, refetch, isOver, isTimed };
+  if (paper && (!error || isPassing(asRequestError(error)))) return { data: paper, refetch, isOver, isTimed };
+  return { error, isFetching, refetch, isOver, isTimed };
 }

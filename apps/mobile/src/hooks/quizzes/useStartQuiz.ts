@@ -15,7 +15,9 @@ function loadPictures(paths: string[]): Promise<unknown> {
   return new Promise((resolve) => {
     const timer = setTimeout(resolve, PICTURES_WAIT_MS);
     const loads = paths.map((path) => Image.prefetch(serverUrl(path)));
-    void Promise.allSettled(loads).then(resolve).then(() => clearTimeout(timer));
+    void Promise.allSettled(loads)
+      .then(resolve)
+      .then(() => clearTimeout(timer));
   });
 }
 
@@ -33,7 +35,9 @@ export function useStartQuiz(quizId: string, onStarted: (attemptId: string) => v
 
   async function prepareAndStart(): Promise<void> {
     await dispatch(flushOutbox());
-    const { data: quiz } = await dispatch(quizzesApi.endpoints.quiz.initiate(quizId, { subscribe: false, forceRefetch: false }));
+    const { data: quiz } = await dispatch(
+      quizzesApi.endpoints.quiz.initiate(quizId, { subscribe: false, forceRefetch: false }),
+    );
     await loadPictures(quiz?.imageUrls ?? []);
     onStarted(await dispatch(startAttempt(quizId)));
   }

@@ -92,5 +92,6 @@ export const draftsSlice = createSlice({
   },
 });
 
-export const { attemptOpened, answered, flagToggled, pageTurned, draftSaved, saveFailed, attemptClosed } = draftsSlice.actions;
+export const { attemptOpened, answered, flagToggled, pageTurned, draftSaved, saveFailed, attemptClosed } =
+  draftsSlice.actions;
 export const { selectDraft, selectUnsentAttemptIds } = draftsSlice.selectors;

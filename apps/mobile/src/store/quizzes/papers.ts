@@ -13,7 +13,8 @@ export const papersSlice = createSlice({
     builder
       .addCase(attemptOpened, (state, { payload }) => {
         const { id, quizId, lessonId, courseId, title, questions } = payload.attempt;
-        if (!state.papers.some((paper) => paper.id === id)) state.papers.push({ id, quizId, lessonId, courseId, title, questions });
+        if (!state.papers.some((paper) => paper.id === id))
+          state.papers.push({ id, quizId, lessonId, courseId, title, questions });
       })
       .addCase(attemptClosed, (state, { payload: attemptId }) => {
         const at = state.papers.findIndex((paper) => paper.id === attemptId);

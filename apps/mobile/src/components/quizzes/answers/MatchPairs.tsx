@@ -41,7 +41,17 @@ export function MatchPairs({ question, value, onChange }: AnswerProps<"matching"
           open
           title={question.left[openRow]?.text ?? ""}
           onClose={() => setOpenRow(null)}
-          actions={matches[openRow] ? <Button variant="outlined" size="medium" className="flex-1" label="Clear this match" onPress={() => match("")} /> : undefined}
+          actions={
+            matches[openRow] ? (
+              <Button
+                variant="outlined"
+                size="medium"
+                className="flex-1"
+                label="Clear this match"
+                onPress={() => match("")}
+              />
+            ) : undefined
+          }
         >
           <PickOne question={{ options: question.right }} value={matches[openRow]} onChange={match} />
         </Sheet>

@@ -15,7 +15,12 @@ interface OptionRowProps {
 
 export function OptionRow({ role, option, picked, onPress }: OptionRowProps): ReactElement {
   const shape = role === "radio" ? "rounded-full" : "rounded-md";
-  const tick = role === "radio" ? <View className="h-2 w-2 rounded-full bg-on-fill" /> : <Icon name="checkmark" size={18} tone="on-fill" />;
+  const tick =
+    role === "radio" ? (
+      <View className="h-2 w-2 rounded-full bg-on-fill" />
+    ) : (
+      <Icon name="checkmark" size={18} tone="on-fill" />
+    );
   return (
     <Tappable
       role={role}
@@ -24,7 +29,9 @@ export function OptionRow({ role, option, picked, onPress }: OptionRowProps): Re
       onPress={onPress}
       className={`min-h-14 flex-row items-center gap-3 rounded-2xl border px-4 py-4 ${picked ? "border-primary bg-primary-tint" : "border-border bg-card"}`}
     >
-      <View className={`h-6 w-6 items-center justify-center border ${shape} ${picked ? "border-primary-fill bg-primary-fill" : "border-input-border"}`}>
+      <View
+        className={`h-6 w-6 items-center justify-center border ${shape} ${picked ? "border-primary-fill bg-primary-fill" : "border-input-border"}`}
+      >
         {picked && tick}
       </View>
       <View className="flex-1 gap-2">

@@ -13,7 +13,13 @@ export function PickOne({ question, value, onChange }: PickOneProps): ReactEleme
   return (
     <View role="radiogroup" aria-label="Options" className="gap-3">
       {question.options.map((option) => (
-        <OptionRow key={option.id} role="radio" option={option} picked={value === option.id} onPress={() => onChange(option.id)} />
+        <OptionRow
+          key={option.id}
+          role="radio"
+          option={option}
+          picked={value === option.id}
+          onPress={() => onChange(option.id)}
+        />
       ))}
     </View>
   );

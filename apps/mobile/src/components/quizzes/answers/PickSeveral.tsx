@@ -9,7 +9,13 @@ export function PickSeveral({ question, value, onChange }: AnswerProps<"multiple
   return (
     <View role="group" aria-label="Options" className="gap-3">
       {question.options.map((option) => (
-        <OptionRow key={option.id} role="checkbox" option={option} picked={picks.includes(option.id)} onPress={() => onChange(toggled(option.id))} />
+        <OptionRow
+          key={option.id}
+          role="checkbox"
+          option={option}
+          picked={picks.includes(option.id)}
+          onPress={() => onChange(toggled(option.id))}
+        />
       ))}
     </View>
   );

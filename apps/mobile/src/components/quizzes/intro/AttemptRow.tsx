@@ -11,7 +11,9 @@ import { Text } from "../../common/Text";
 function pillOf({ status, passed, percent }: AttemptSummary): PillProps {
   if (status === "in_progress") return { label: "In progress", tone: "primary" };
   if (status === "awaiting_grading") return { label: "Awaiting grading", tone: "warning" };
-  return passed ? { label: `${percent}% · Passed`, tone: "success" } : { label: `${percent}% · Not passed`, tone: "danger" };
+  return passed
+    ? { label: `${percent}% · Passed`, tone: "success" }
+    : { label: `${percent}% · Not passed`, tone: "danger" };
 }
 
 export function AttemptRow({ attempt, onPress }: { attempt: AttemptSummary; onPress(): void }): ReactElement {
@@ -23,7 +25,11 @@ export function AttemptRow({ attempt, onPress }: { attempt: AttemptSummary; onPr
   const detail = [dates.day(startedAt), taken ?? ends, !counts && "not counted"].filter(Boolean).join(" · ");
 
   return (
-    <Card onPress={onPress} spokenLabel={`Attempt ${number}, ${pill.label}, ${detail}`} className="flex-row items-center gap-2">
+    <Card
+      onPress={onPress}
+      spokenLabel={`Attempt ${number}, ${pill.label}, ${detail}`}
+      className="flex-row items-center gap-2"
+    >
       <View className="flex-1 flex-row flex-wrap items-center justify-between gap-2">
         <View className="max-w-full">
           <Text variant="cardTitle">Attempt {number}</Text>

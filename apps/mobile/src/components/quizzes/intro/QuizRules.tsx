@@ -9,11 +9,19 @@ export function QuizRules({ quiz }: { quiz: QuizIntro }): ReactElement {
   const isTimed = quiz.timeLimitSec !== null;
   const rules: [applies: boolean, icon: IconName, text: string][] = [
     [isTimed, "time-outline", "The clock keeps running if you leave."],
-    [isTimed && quiz.extraTimeSec > 0, "add-circle-outline", `The limit includes your extra ${formatSeconds(quiz.extraTimeSec)}.`],
+    [
+      isTimed && quiz.extraTimeSec > 0,
+      "add-circle-outline",
+      `The limit includes your extra ${formatSeconds(quiz.extraTimeSec)}.`,
+    ],
     [!isTimed, "time-outline", "You can leave and come back."],
     [true, "cloud-done-outline", "Each answer is saved as you go."],
     [quiz.retakeCounts, "trophy-outline", "Your best attempt counts."],
-    [!quiz.retakeCounts, "trophy-outline", "You passed and the answers are shown, so a retake can’t raise your best score."],
+    [
+      !quiz.retakeCounts,
+      "trophy-outline",
+      "You passed and the answers are shown, so a retake can’t raise your best score.",
+    ],
   ];
   return (
     <View className="gap-2 px-1 py-1">

@@ -39,7 +39,10 @@ export function MarkedCard({ question, number, onReview }: MarkedCardProps): Rea
       {working && outcome !== "correct" ? <Text variant="secondaryStrong">{working}</Text> : null}
       {rightAnswer && outcome !== "correct" && (
         <View className="rounded-xl bg-success-tint p-3">
-          <AnswerLines lead={question.type === "short_answer" && rightAnswer.length > 1 ? "Accepted answers" : "Right answer"} lines={rightAnswer} />
+          <AnswerLines
+            lead={question.type === "short_answer" && rightAnswer.length > 1 ? "Accepted answers" : "Right answer"}
+            lines={rightAnswer}
+          />
         </View>
       )}
       {grader && (
@@ -54,7 +57,11 @@ export function MarkedCard({ question, number, onReview }: MarkedCardProps): Rea
         </View>
       ) : null}
       {review && (
-        <Tappable role="link" onPress={() => onReview(review.lessonId)} className="-my-2 min-h-11 flex-row items-center gap-2">
+        <Tappable
+          role="link"
+          onPress={() => onReview(review.lessonId)}
+          className="-my-2 min-h-11 flex-row items-center gap-2"
+        >
           <Icon name="play-circle-outline" tone="primary" />
           <Text variant="secondaryStrong" tone="primary" className="flex-1">
             Review “{review.title}”

@@ -29,7 +29,9 @@ function AfterPass({ result: { courseId, lessonId }, onCourse }: ResultActionsPr
     onCourse();
     openLesson(courseId, next);
   };
-  return <Bar onCourse={onCourse} main={{ label: "Next lesson", spokenLabel: `Next lesson: ${next.title}`, onPress }} />;
+  return (
+    <Bar onCourse={onCourse} main={{ label: "Next lesson", spokenLabel: `Next lesson: ${next.title}`, onPress }} />
+  );
 }
 
 function AfterFail({ result, onCourse, onStarted }: ResultActionsProps): ReactElement {

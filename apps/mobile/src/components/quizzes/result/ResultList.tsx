@@ -28,7 +28,11 @@ export function ResultList({ result, onReview, onPractise, onRefresh }: ResultLi
   const [filter, setFilter] = useState<Filter>("All");
   const numbered = result.questions.map((question, index) => ({ question, number: index + 1 }));
   const under = (each: Filter): typeof numbered => numbered.filter(({ question }) => filters[each](question.outcome));
-  const chips = (Object.keys(filters) as Filter[]).map((each) => ({ value: each, label: each, count: under(each).length }));
+  const chips = (Object.keys(filters) as Filter[]).map((each) => ({
+    value: each,
+    label: each,
+    count: under(each).length,
+  }));
   const note = rightAnswersNote[result.rightAnswers];
 
   return (
@@ -41,7 +45,15 @@ export function ResultList({ result, onReview, onPractise, onRefresh }: ResultLi
         <View className="gap-3 pb-3">
           <ScoreCard result={result} />
           <ResultNotices result={result} />
-          {result.practiceCount > 0 && <Button variant="soft" size="medium" icon="barbell-outline" label="Practise what I missed" onPress={onPractise} />}
+          {result.practiceCount > 0 && (
+            <Button
+              variant="soft"
+              size="medium"
+              icon="barbell-outline"
+              label="Practise what I missed"
+              onPress={onPractise}
+            />
+          )}
           <ChipRow label="Questions to show" chips={chips} chosen={filter} onChoose={setFilter} />
           {note ? (
             <Text variant="secondary" tone="muted">

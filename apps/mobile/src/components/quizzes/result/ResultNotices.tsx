@@ -9,9 +9,13 @@ export function ResultNotices({ result }: { result: AttemptResult }): ReactEleme
   return (
     <>
       {timedOut && <Notice tone="muted" icon="alarm" message="Time ran out, so the quiz was submitted for you." />}
-      {lateAnswers && <Notice tone="warning" message="Some answers arrived after the attempt had ended, and did not count." />}
+      {lateAnswers && (
+        <Notice tone="warning" message="Some answers arrived after the attempt had ended, and did not count." />
+      )}
       {!counts && <Notice tone="muted" message={`This retake doesn’t count. Your best score stays ${bestPercent}%.`} />}
-      {counts && quizPassed && passed === false && <Notice tone="success" message={`Your pass with ${bestPercent}% still counts.`} />}
+      {counts && quizPassed && passed === false && (
+        <Notice tone="success" message={`Your pass with ${bestPercent}% still counts.`} />
+      )}
       {isOutOfAttempts && <WhomToAsk contacts={result.contacts} />}
     </>
   );

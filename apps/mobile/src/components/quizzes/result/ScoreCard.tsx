@@ -18,7 +18,12 @@ export function ScoreCard({ result }: { result: AttemptResult }): ReactElement {
 
   return (
     <Card variant="hero" className="flex-row flex-wrap items-center justify-center gap-4">
-      <ScoreRing percent={result.percent} passPercent={result.passPercent} possiblePercent={result.highestPossible?.percent} tone={tone} />
+      <ScoreRing
+        percent={result.percent}
+        passPercent={result.passPercent}
+        possiblePercent={result.highestPossible?.percent}
+        tone={tone}
+      />
       <View ref={verdict} accessible className="min-w-40 flex-1 items-start gap-0.5">
         <Text variant="hero" heading={2}>
           {title}

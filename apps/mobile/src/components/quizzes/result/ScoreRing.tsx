@@ -25,16 +25,37 @@ export function ScoreRing({ percent, passPercent, possiblePercent = 0, tone }: S
   const turned = (degrees: number): string => `rotate(${degrees} ${CENTRE} ${CENTRE})`;
   const arc = (upTo: number, opacity: number): ReactElement | false =>
     upTo > 0 && (
-      <Circle {...circle} stroke={colors[tone]} strokeOpacity={opacity} strokeLinecap="round" strokeDasharray={[(AROUND * upTo) / 100, AROUND]} transform={turned(-90)} />
+      <Circle
+        {...circle}
+        stroke={colors[tone]}
+        strokeOpacity={opacity}
+        strokeLinecap="round"
+        strokeDasharray={[(AROUND * upTo) / 100, AROUND]}
+        transform={turned(-90)}
+      />
     );
 
   return (
-    <View accessible role="img" aria-label={`${percent}%. The pass mark is ${passPercent}%.`} className="items-center justify-center">
+    <View
+      accessible
+      role="img"
+      aria-label={`${percent}%. The pass mark is ${passPercent}%.`}
+      className="items-center justify-center"
+    >
       <Svg width={SIZE} height={SIZE}>
         <Circle {...circle} stroke={colors.border} />
         {arc(possiblePercent, 0.3)}
         {arc(percent, 1)}
-        <Line x1={CENTRE} x2={CENTRE} y1={1} y2={17} stroke={colors.ink} strokeWidth={2} strokeLinecap="round" transform={turned(passPercent * 3.6)} />
+        <Line
+          x1={CENTRE}
+          x2={CENTRE}
+          y1={1}
+          y2={17}
+          stroke={colors.ink}
+          strokeWidth={2}
+          strokeLinecap="round"
+          transform={turned(passPercent * 3.6)}
+        />
       </Svg>
       <Text variant="hero" maxFontSizeMultiplier={1.2} className="absolute">
         {percent}%

@@ -34,12 +34,18 @@ export function verdictOf(result: AttemptResult): Verdict {
     return { title: "Awaiting grading", tone: "primary", points: `${points} so far`, detail };
   }
   if (result.passed) return { title: "Passed", tone: "success", points, detail: `The pass mark is ${passPercent}%.` };
-  return { title: "Not passed", tone: "warning", points, detail: `${formatNumber(pointsShort ?? 0)} more would reach ${passPercent}%.` };
+  return {
+    title: "Not passed",
+    tone: "warning",
+    points,
+    detail: `${formatNumber(pointsShort ?? 0)} more would reach ${passPercent}%.`,
+  };
 }
 
 export function changeOf({ status, percent, previousPercent }: AttemptResult): PillProps | null {
   if (previousPercent === null || status !== "graded") return null;
   if (percent > previousPercent) return { label: `Up from ${previousPercent}%`, tone: "success", icon: "trending-up" };
-  if (percent < previousPercent) return { label: `Down from ${previousPercent}%`, tone: "muted", icon: "trending-down" };
+  if (percent < previousPercent)
+    return { label: `Down from ${previousPercent}%`, tone: "muted", icon: "trending-down" };
   return { label: "Same as last time", tone: "muted" };
 }

@@ -37,7 +37,12 @@ export function Countdown({ deadlineAt, onTimeUp }: CountdownProps): ReactElemen
   }, [isTimeUp]);
 
   return (
-    <View accessible role="timer" aria-label={`${formatSeconds(seconds)} left`} className={`min-h-9 flex-row items-center gap-1 rounded-full px-3 ${washClass[tone]}`}>
+    <View
+      accessible
+      role="timer"
+      aria-label={`${formatSeconds(seconds)} left`}
+      className={`min-h-9 flex-row items-center gap-1 rounded-full px-3 ${washClass[tone]}`}
+    >
       <Icon name={warning ? "alarm-outline" : "time-outline"} size={16} tone={tone} />
       <Text variant="secondaryStrong" tone={tone} maxFontSizeMultiplier={1.4} style={{ fontVariant: ["tabular-nums"] }}>
         {formatClock(seconds)}

@@ -6,7 +6,13 @@ import { Text } from "../../common/Text";
 export function FlagToggle({ flagged, onPress }: { flagged: boolean; onPress(): void }): ReactElement {
   const tone = flagged ? "warning" : "muted";
   return (
-    <Tappable role="switch" aria-checked={flagged} aria-label="Flag for review" onPress={onPress} className="min-h-11 flex-row items-center gap-1.5 pl-3">
+    <Tappable
+      role="switch"
+      aria-checked={flagged}
+      aria-label="Flag for review"
+      onPress={onPress}
+      className="min-h-11 flex-row items-center gap-1.5 pl-3"
+    >
       <Icon name={flagged ? "flag" : "flag-outline"} size={18} tone={tone} />
       <Text variant="secondaryStrong" tone={tone}>
         {flagged ? "Flagged" : "Flag"}

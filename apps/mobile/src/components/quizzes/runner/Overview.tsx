@@ -17,7 +17,12 @@ export function Overview({ marks, page, onPick, onSubmit, onClose }: OverviewPro
   const answered = marks.filter(({ completeness }) => completeness === "answered").length;
   const flagged = marks.filter((mark) => mark.flagged).length;
   return (
-    <Sheet open title="All questions" onClose={onClose} actions={<Button className="flex-1" label="Submit quiz" onPress={onSubmit} />}>
+    <Sheet
+      open
+      title="All questions"
+      onClose={onClose}
+      actions={<Button className="flex-1" label="Submit quiz" onPress={onSubmit} />}
+    >
       <Text variant="secondary" tone="muted">
         {answered} of {marks.length} answered{flagged > 0 && ` · ${flagged} flagged`}
       </Text>

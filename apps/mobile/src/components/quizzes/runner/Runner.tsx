@@ -58,10 +58,22 @@ export function Runner({ attemptId, questions }: { attemptId: string; questions:
               />
             </View>
           </ScrollBody>
-          <RequestFailure error={failure} offline="The quiz is not submitted yet. Submit again once you are connected." />
+          <RequestFailure
+            error={failure}
+            offline="The quiz is not submitted yet. Submit again once you are connected."
+          />
           <SaveMark attemptId={attemptId} />
-          <RunnerBar page={page} pageCount={questions.length} isSubmitting={isSubmitting} onTurn={turnTo} onOverview={() => setOverlay("overview")} onSubmit={askToSubmit} />
-          {overlay === "overview" && <Overview marks={marks} page={page} onPick={jumpTo} onSubmit={askToSubmit} onClose={close} />}
+          <RunnerBar
+            page={page}
+            pageCount={questions.length}
+            isSubmitting={isSubmitting}
+            onTurn={turnTo}
+            onOverview={() => setOverlay("overview")}
+            onSubmit={askToSubmit}
+          />
+          {overlay === "overview" && (
+            <Overview marks={marks} page={page} onPick={jumpTo} onSubmit={askToSubmit} onClose={close} />
+          )}
           {overlay === "check" && <SubmitCheck marks={marks} onPick={jumpTo} onSubmit={submitNow} onClose={close} />}
         </>
       )}

@@ -12,12 +12,34 @@ interface RunnerBarProps {
   onSubmit(): void;
 }
 
-export function RunnerBar({ page, pageCount, isSubmitting, onTurn, onOverview, onSubmit }: RunnerBarProps): ReactElement {
-  const forward = page === pageCount - 1 || isSubmitting ? { label: "Submit", onPress: onSubmit } : { label: "Next", onPress: () => onTurn(page + 1) };
+export function RunnerBar({
+  page,
+  pageCount,
+  isSubmitting,
+  onTurn,
+  onOverview,
+  onSubmit,
+}: RunnerBarProps): ReactElement {
+  const forward =
+    page === pageCount - 1 || isSubmitting
+      ? { label: "Submit", onPress: onSubmit }
+      : { label: "Next", onPress: () => onTurn(page + 1) };
   return (
     <ActionBar>
-      <Button variant="outlined" className="flex-1" label="Back" disabled={page === 0} onPress={() => onTurn(page - 1)} />
-      <IconButton variant="outlined" icon="grid-outline" label="All questions" disabled={isSubmitting} onPress={onOverview} />
+      <Button
+        variant="outlined"
+        className="flex-1"
+        label="Back"
+        disabled={page === 0}
+        onPress={() => onTurn(page - 1)}
+      />
+      <IconButton
+        variant="outlined"
+        icon="grid-outline"
+        label="All questions"
+        disabled={isSubmitting}
+        onPress={onOverview}
+      />
       <Button className="flex-1" busy={isSubmitting} {...forward} />
     </ActionBar>
   );

@@ -9,7 +9,11 @@ const marks: Record<SaveState, { icon?: IconName; tone: Tone; text: string }> = 
   untouched: { tone: "muted", text: "" },
   saving: { icon: "cloud-upload-outline", tone: "muted", text: "Saving…" },
   saved: { icon: "cloud-done-outline", tone: "muted", text: "Saved" },
-  disconnected: { icon: "cloud-offline-outline", tone: "warning", text: "Connection needed. Your answers are kept here." },
+  disconnected: {
+    icon: "cloud-offline-outline",
+    tone: "warning",
+    text: "Connection needed. Your answers are kept here.",
+  },
   refused: { icon: "alert-circle-outline", tone: "danger", text: "Not saved." },
 };
 

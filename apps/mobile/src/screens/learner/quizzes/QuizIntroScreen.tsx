@@ -31,7 +31,8 @@ export function QuizIntroScreen({ navigation, route }: ScreenProps<"QuizIntro">)
   const resumableId = known ? known.openAttemptId : intro.error ? keptAttemptId : null;
 
   // Resuming opens the attempt by its id: if it has just expired, that shows its result and uses no new attempt.
-  const open = ({ id, status }: AttemptSummary): void => (status === "in_progress" ? run(id) : navigation.navigate("QuizResult", { attemptId: id }));
+  const open = ({ id, status }: AttemptSummary): void =>
+    status === "in_progress" ? run(id) : navigation.navigate("QuizResult", { attemptId: id });
 
   return (
     <Screen>
@@ -41,7 +42,9 @@ export function QuizIntroScreen({ navigation, route }: ScreenProps<"QuizIntro">)
           <ScrollBody onRefresh={intro.refetch}>
             <QuizSummary quiz={quiz} />
             {!isOutOfAttempts(quiz) && <QuizRules quiz={quiz} />}
-            {isOutOfAttempts(quiz) && !quiz.quizPassed && quiz.attempts.every(({ status }) => status === "graded") && <WhomToAsk contacts={quiz.contacts} />}
+            {isOutOfAttempts(quiz) && !quiz.quizPassed && quiz.attempts.every(({ status }) => status === "graded") && (
+              <WhomToAsk contacts={quiz.contacts} />
+            )}
             {quiz.attemptsUsed > 0 && <GroupLabel title={`${countOf(quiz.attemptsUsed, "attempt")} used`} />}
             {[...quiz.attempts].reverse().map((attempt) => (
               <AttemptRow key={attempt.id} attempt={attempt} onPress={() => open(attempt)} />
@@ -57,7 +60,13 @@ export function QuizIntroScreen({ navigation, route }: ScreenProps<"QuizIntro">)
       ) : (
         known && (
           <ActionBar>
-            <Button className="flex-1" variant={isOutOfAttempts(known) ? "outlined" : "filled"} label={startLabel(known)} busy={isStarting} onPress={start} />
+            <Button
+              className="flex-1"
+              variant={isOutOfAttempts(known) ? "outlined" : "filled"}
+              label={startLabel(known)}
+              busy={isStarting}
+              onPress={start}
+            />
           </ActionBar>
         )
       )}

@@ -1,0 +1,45 @@
+import type { GradingItem } from "@companion/core/contracts/grading";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { formatBytes } from "@/format/quantities";
+import { Card } from "../common/Card";
+import { GroupLabel } from "../common/GroupLabel";
+import { Row } from "../common/Row";
+import { Text } from "../common/Text";
+import { QuestionPicture } from "../quizzes/QuestionPicture";
+
+export function SubmittedWork({
+  item,
+  onOpenFile,
+}: {
+  item: GradingItem;
+  onOpenFile(key: string): void;
+}): ReactElement {
+  return (
+    <>
+      <GroupLabel title={item.kind === "essay" ? "Question" : "Brief"} />
+      <Text variant="label">{item.prompt}</Text>
+      <QuestionPicture path={item.imageUrl} place="review" />
+      <GroupLabel title={item.kind === "essay" ? "Answer" : "Files"} />
+      {item.text !== null && (
+        <View className="rounded-2xl bg-surface p-4">
+          <Text selectable>{item.text}</Text>
+        </View>
+      )}
+      {item.files.length > 0 && (
+        <Card variant="rows">
+          {item.files.map(({ key, name, size }) => (
+            <Row
+              key={key}
+              icon="document"
+              title={name}
+              detail={formatBytes(size)}
+              spokenLabel={`Open ${name}`}
+              onPress={() => onOpenFile(key)}
+            />
+          ))}
+        </Card>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,89 @@
+import { PASSWORD } from "@companion/server/testing/company";
+import type { App } from "../support/App";
+import { expect, test } from "../support/test";
+import { answerField, assignQuiz, expectSaved, flag, heading, option, pick, questions } from "./takingQuizzes";
+
+const timer = (app: App) => app.page.getByRole("timer");
+const optionOrder = (app: App) => app.page.getByRole("checkbox").allInnerTexts();
+
+test("an attempt resumes after a kill, on another phone and after a 401", async ({ app, newApp, company, learner }) => {
+  const quiz = { shuffle: true, maxAttempts: 1, timeLimitSec: 1200, questions: [questions.multiple] };
+  const { intro } = await assignQuiz(company, learner, quiz);
+  await app.signIn(learner, intro);
+  await app.tap("Start");
+  await pick(app, "Heat");
+  await flag(app).click();
+  await expectSaved(app);
+  const order = await optionOrder(app);
+
+  async function expectAsLeft(phone: App) {
+    await expect(option(phone, "Heat")).toBeChecked();
+    await expect(flag(phone)).toBeChecked();
+    await expect(timer(phone)).toContainText(/(19|20):\d\d/);
+    expect(await optionOrder(phone)).toEqual(order);
+  }
+
+  await app.cutOffServer();
+  await app.page.reload();
+  await expectAsLeft(app);
+  await app.goOnline();
+
+  const other = await newApp();
+  await other.page.clock.setFixedTime(Date.now() + 3 * 3_600_000);
+  await other.signIn(learner, intro);
+  await other.tap("Resume attempt");
+  await expectAsLeft(other);
+  await other.page.close();
+
+  app.expectErrors(/status of 401|WebSocket/);
+  await app.goOffline();
+  await pick(app, "Fuel");
+  await learner.post("/auth/logout");
+  await app.goOnline();
+  await expect(app.text("Session expired")).toBeVisible();
+  await app.typeSignIn(learner.email, PASSWORD);
+  await expect(app.button("Sign in")).toBeHidden();
+  await app.open(intro);
+  await app.tap("Resume attempt");
+  await expectAsLeft(app);
+  await expect(option(app, "Fuel")).toBeChecked();
+  await expectSaved(app);
+});
+
+test("a dropped connection loses nothing, and leaving asks first", async ({ app, company, learner }) => {
+  const { intro } = await assignQuiz(company, learner, { questions: [questions.shortAnswer] });
+  await app.signIn(learner, intro);
+  await app.tap("Start");
+  await expect(answerField(app)).toBeVisible();
+  await app.goOffline();
+  await answerField(app).fill("Assembly point");
+  await expect(app.text("Connection needed")).toBeVisible();
+  await app.tap("Submit");
+  await expect(app.text("The quiz is not submitted yet")).toBeVisible();
+
+  await app.tap("Close");
+  await app.tap("Stay");
+  await app.goOnline();
+  await expectSaved(app);
+  const { openAttemptId } = await learner.get(intro);
+  expect((await learner.get(`/attempts/${openAttemptId}`)).answers).toMatchObject([{ value: "Assembly point" }]);
+
+  await app.tap("Close");
+  await app.tap("Leave");
+  await app.tap("Resume attempt");
+  await app.tap("Submit");
+  await expect(heading(app, "Passed")).toBeVisible();
+});
+
+test("at zero the quiz submits itself, with what is being typed", async ({ app, company, learner }) => {
+  const { intro } = await assignQuiz(company, learner, {
+    timeLimitSec: 6,
+    questions: [questions.shortAnswer, questions.single],
+  });
+  await app.signIn(learner, intro);
+  await app.tap("Start");
+  await answerField(app).fill("muster point");
+
+  await expect(app.text("Time ran out")).toBeVisible({ timeout: 20_000 });
+  await expect(app.text("1 of 2 points")).toBeVisible();
+});

@@ -1,0 +1,98 @@
+import type { Locator } from "@playwright/test";
+import type { App } from "../support/App";
+import { expect, test } from "../support/test";
+import { answerField, assignQuiz, flag, heading, option, pick, questions } from "./takingQuizzes";
+
+async function tabTo({ page }: App, control: Locator, key?: string) {
+  await expect(control).toBeVisible();
+  for (let tabs = 0; tabs < 25 && !(await control.evaluate((node) => node === document.activeElement)); tabs++) {
+    await page.keyboard.press("Tab");
+  }
+  await expect(control).toBeFocused();
+  if (key) await page.keyboard.press(key);
+}
+
+test("all six types can be answered by keyboard alone", async ({ app, company, learner }) => {
+  const { intro } = await assignQuiz(company, learner, { questions: Object.values(questions) });
+  const press = (name: string | RegExp) => tabTo(app, app.button(name), "Enter");
+  const choose = (name: string) => tabTo(app, option(app, name), "Space");
+  async function write(text: string) {
+    await tabTo(app, answerField(app));
+    await app.page.keyboard.type(text);
+  }
+
+  await app.signIn(learner, intro);
+  await press("Start");
+  await tabTo(app, flag(app), "Space");
+  await choose("The fire service");
+  await press("Next");
+  for (const name of ["Heat", "Fuel", "Oxygen"]) await choose(name);
+  await press("Next");
+  await choose("False");
+  await press("Next");
+  await press(/^Paper:/);
+  await choose("Water");
+  await press("Next");
+  await write("assembly point");
+  await press("Next");
+  await write("By the stairs.");
+  await press("Submit");
+  await expect(heading(app, "1 partly answered")).toBeVisible();
+  await expect(heading(app, "1 flagged")).toBeVisible();
+  await app.expectAccessible();
+  await press("Question 4, partly answered");
+  await press(/^Cooking oil:/);
+  await choose("Wet chemical");
+  await press("All questions");
+  await press("Submit quiz");
+  await press("Submit anyway");
+
+  await expect(app.text("8 of 12 points so far")).toBeVisible();
+  await app.expectAccessible();
+});
+
+test("a result explains itself, keeps the key until a pass, and leads to practice and the next lesson", async ({
+  app,
+  company,
+  learner,
+}) => {
+  const { intro } = await assignQuiz(company, learner, {
+    passPercent: 70,
+    questions: [questions.single, questions.multiple],
+  });
+  await app.signIn(learner, intro);
+  await app.tap("Start");
+  await pick(app, "Reception");
+  await app.tap("Next");
+  await pick(app, "Heat", "Fuel");
+  await app.tap("Submit");
+
+  await expect(app.text("0.8 more would reach 70%.")).toBeVisible();
+  await expect(app.text("Reception would only have to call them for you.")).toBeVisible();
+  await expect(app.text("Right answers show once you pass.")).toBeVisible();
+  await expect(app.text("The fire service")).toHaveCount(0);
+  await expect(app.button("Practise what I missed")).toHaveCount(0);
+
+  await app.tap("Try again (2 left)");
+  await pick(app, "The fire service");
+  await app.tap("Next");
+  await pick(app, "Heat", "Fuel");
+  await app.tap("Submit");
+  await expect(app.text("Up from 50%")).toBeVisible();
+  await pick(app, "Missed, 1");
+  await expect(app.text("2 right − 0 wrong, of 3")).toBeVisible();
+  await expect(app.text("Oxygen")).toBeVisible();
+  await expect(heading(app, /Who do you call/)).toBeHidden();
+
+  await app.tap("Practise what I missed");
+  await pick(app, "Heat", "Fuel", "Oxygen");
+  await app.tap("Check");
+  await expect(app.text("3 / 3")).toBeVisible();
+  await app.tap("Finish");
+  await expect(heading(app, "1 of 1 right")).toBeVisible();
+  await app.tap("Done");
+  expect(await learner.get(intro)).toMatchObject({ attemptsUsed: 2, bestPercent: 75 });
+
+  await app.tap("Next lesson: The exit plan");
+  await expect(heading(app, "The exit plan")).toBeVisible();
+});

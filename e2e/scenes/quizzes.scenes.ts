@@ -1,0 +1,122 @@
+import { samplePicture } from "@companion/server/testing/samples";
+import { answerField, assignQuiz, expectSaved, flag, heading, match, pick, questions } from "../quizzes/takingQuizzes";
+import { expect, scene } from "../support/scene";
+
+const { single, multiple, trueFalse, matching, shortAnswer, essay } = questions;
+const ESSAY =
+  "Out of the office, left past the kitchen and down the east stairs. If smoke blocks them, the west stairs by the lifts.";
+
+for (const width of [390, 320]) {
+  scene.describe(`${width} wide`, () => {
+    scene.use({ viewport: { width, height: width === 320 ? 568 : 844 } });
+    scene.slow();
+
+    scene("taking a quiz", async ({ app, company, learner, shoot: shootAs }) => {
+      const shoot = (name: string) => shootAs(`${width}-${name}`);
+      const pictured = { ...trueFalse, image: "lift.png" };
+      const quiz = {
+        timeLimitSec: 600,
+        passPercent: 70,
+        questions: [single, multiple, pictured, matching, shortAnswer],
+      };
+      const { intro } = await assignQuiz(company, learner, quiz, { files: { "lift.png": samplePicture() } });
+      await app.signIn(learner, intro);
+      await expect(app.button("Start")).toBeVisible();
+      await shoot("01-intro");
+
+      await app.tap("Start");
+      await pick(app, "Reception");
+      await flag(app).click();
+      await expectSaved(app);
+      await shoot("02-single");
+      await app.tap("Next");
+      await pick(app, "Heat", "Fuel");
+      await shoot("03-multiple");
+      await app.tap("Next");
+      await shoot("04-true-false");
+      await app.tap("Next");
+      await match(app, { Paper: "Water" });
+      await shoot("05-matching");
+      await app.tap(/^Paper:/);
+      await shoot("06-matching-choice");
+      await pick(app, "Water");
+      await app.tap("Next");
+      await app.goOffline();
+      await answerField(app).fill("car park");
+      await shoot("07-short-answer-offline");
+      await app.goOnline();
+      await app.tap("All questions");
+      await shoot("08-overview");
+      await app.tap("Submit quiz");
+      await shoot("09-submit-check");
+      await app.tap("Submit anyway");
+      await expect(heading(app, "Not passed")).toBeVisible();
+      await shoot("10-not-passed");
+      await app.tap("Close");
+      await expect(app.button("Start attempt 2")).toBeVisible();
+      await shoot("11-intro-after-attempt");
+
+      await app.tap("Start attempt 2");
+      for (const picks of [["The fire service"], ["Heat", "Fuel", "Oxygen", "Smoke"], ["False"]]) {
+        await pick(app, ...picks);
+        await app.tap("Next");
+      }
+      await match(app, { Paper: "Water", "Cooking oil": "Sand" });
+      await app.tap("Next");
+      await answerField(app).fill("Assembly point");
+      await app.tap("Submit");
+      await expect(app.button(/^Next lesson/)).toBeVisible();
+      await shoot("12-passed");
+      await pick(app, "Missed, 2");
+      await app.text("2 / 3").evaluate((node) => node.scrollIntoView());
+      await shoot("13-right-answers");
+
+      await app.tap("Practise what I missed");
+      await pick(app, "Heat", "Fuel", "Oxygen");
+      await shoot("14-practice");
+      await app.tap("Check");
+      await expect(app.button("Next")).toBeVisible();
+      await shoot("15-practice-marked");
+      await app.tap("Next");
+      await app.tap("Show the answer");
+      await app.tap("Finish");
+      await shoot("16-practice-over");
+    });
+
+    scene("an essay and its grading", async ({ app, company, learner, shoot: shootAs }) => {
+      const shoot = (name: string) => shootAs(`${width}-${name}`);
+      const dana = await company.addPerson({ name: "Dana Reyes", role: "instructor" });
+      const quiz = { maxAttempts: 1, timeLimitSec: 280, questions: [essay, multiple] };
+      const { intro } = await assignQuiz(company, learner, quiz, { instructors: [dana.email] });
+      await app.signIn(learner, intro);
+      await app.tap("Start");
+      await answerField(app).fill(ESSAY);
+      await shoot("17-essay");
+      await app.tap("Next");
+      await pick(app, "Heat", "Fuel", "Oxygen");
+      await app.tap("Submit");
+      await expect(heading(app, "Awaiting grading")).toBeVisible();
+      await shoot("18-awaiting-grading");
+
+      await app.signIn(dana, "/grading");
+      await expect(app.button(/Ana Silva/)).toBeVisible();
+      await shoot("19-queue");
+      await app.tap(/Ana Silva/);
+      await app.page.getByLabel("Score out of 4").fill("2");
+      await app.page.getByLabel("Feedback").fill("Never head for the lifts.");
+      await shoot("20-grade");
+      await app.tap("Save and next");
+      await expect(app.text("Nothing to grade")).toBeVisible();
+      await shoot("21-queue-empty");
+
+      await app.signIn(learner, intro);
+      app.expectErrors(/status of 409/);
+      await app.tap("Start");
+      await expect(app.text("No attempts left")).toBeVisible();
+      await shoot("22-no-attempts-left");
+      await app.tap(/^Attempt 1/);
+      await expect(heading(app, "Not passed")).toBeVisible();
+      await shoot("23-graded");
+    });
+  });
+}
