@@ -6,6 +6,7 @@ import type { Feature, Routes } from "../../platform/feature";
 import { authenticate } from "../accounts/authenticate";
 import { relay } from "./relay";
 import { Switchboard } from "./Switchboard";
+import { upgradesOf } from "./upgrades";
 
 const tokenQuery = z.object({ token: z.string().default("") });
 
@@ -38,7 +39,11 @@ const publicRoutes: Routes = async (app, platform) => {
   });
 
   await app.register(websocket, {
-    options: { maxPayload: 64 },
+    options: { maxPayload: 64, server: upgradesOf("/ws", app.server) },
+    errorHandler(error, socket) {
+      platform.log.info({ err: error }, "A socket broke");
+      socket.terminate();
+    },
     // A phone in a tunnel would never finish a polite close, and would hold up the shutdown.
     preClose(this: typeof app, done) {
       for (const socket of this.websocketServer.clients) socket.terminate();

@@ -1,4 +1,6 @@
 import { once } from "node:events";
+import http from "node:http";
+import { json } from "node:stream/consumers";
 import { heartbeat, SIGNED_OUT_CODE } from "@companion/core/contracts/events";
 import { expect, onTestFinished, test, vi } from "vitest";
 import WebSocket from "ws";
@@ -49,6 +51,20 @@ test("a wrong token is refused before any upgrade", async () => {
   await expect(openSocket({ url: server.url, token: "wrong" })).rejects.toThrow("401");
 });
 
+test("an ordinary request that offers HTTP/2, as Java's client does, is served with its body", async () => {
+  const ana = await (await server.company()).addPerson();
+  const headers = {
+    connection: "Upgrade",
+    upgrade: "h2c",
+    authorization: `Bearer ${ana.token}`,
+    "content-type": "application/json",
+  };
+  const post = { topic: "Tools", title: "From a script", body: "é".repeat(5_000) };
+  const request = http.request(`${server.url}/posts`, { method: "POST", headers });
+  request.end(JSON.stringify(post) + " ".repeat(500_000));
+  expect(await json((await once(request, "response"))[0])).toMatchObject(post);
+});
+
 test("signing out closes that device's socket, and deactivation closes the rest", async () => {
   const company = await server.company();
   const ana = await company.addPerson();
@@ -84,15 +100,14 @@ test("a socket is closed for an oversized message, or for being the oldest of to
   expect(await others[0]!.closed).toBe(1009);
 });
 
-test("the log never holds a socket's token, and an open socket does not hold up a shutdown", async () => {
+test("the log never holds a socket's token", async () => {
   const logged = await spawnServer({ LOG_LEVEL: "debug" });
   onTestFinished(logged.dispose);
   const ana = await (await logged.company()).addPerson();
   (await openSocket(ana)).socket.pause();
   await openSocket({ url: logged.url, token: `${ana.token}x` }).catch(() => undefined);
   await ana.send("GET", `/ws?token=${ana.token}`);
-  const stray = new WebSocket(`${logged.url.replace("http", "ws")}/health?token=${ana.token}`);
-  await Promise.race([once(stray, "close"), once(stray, "error")]).catch(() => undefined);
+  await once(new WebSocket(`${logged.url.replace("http", "ws")}/health?token=${ana.token}`), "error");
   await logged.stop();
   expect(logged.output()).toContain("/ws");
   expect(logged.output()).not.toContain(ana.token);
