@@ -53,6 +53,9 @@ export type RegradeOutcome = z.infer<typeof regradeOutcome>;
 export const quizReportQuery = quizAddress.partial({ quiz: true });
 export type QuizReportQuery = z.infer<typeof quizReportQuery>;
 
+export const resultsQuery = quizReportQuery.extend({ cursor: email.optional() });
+export type ResultsQuery = z.infer<typeof resultsQuery>;
+
 export const resultRow = learner.extend({
   account: z.string(),
   quiz: z.string(),

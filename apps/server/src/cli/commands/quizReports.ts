@@ -1,26 +1,24 @@
-import type { List } from "@companion/core/contracts/common";
 import type { QuestionRow, QuizReportQuery, ResultRow } from "@companion/core/contracts/quizAdmin";
 import type { Command } from "commander";
 import type { Cell } from "../../platform/csv";
-import { connect } from "../adminClient";
 import { commandGroup, tenantCommand, type AddCommand, type TenantOptions } from "../command";
-import { printResult } from "../output";
+import { printReport, type ReportColumns } from "../printReport";
 
-interface Report<Row> {
+interface QuizReport<Row> {
   name: string;
   summary: string;
-  columns: Record<string, (row: Row) => Cell>;
+  columns: ReportColumns<Row>;
 }
 
 const yesOrNo = (truth: boolean | null): Cell => (truth === null ? null : truth ? "yes" : "no");
 const points = (score: number | null): Cell => score && Number(score.toFixed(4));
 
-const results: Report<ResultRow> = {
+const results: QuizReport<ResultRow> = {
   name: "results",
   summary: "Every attempt at a course's quizzes",
   columns: {
-    Name: (row) => row.name,
     Email: (row) => row.email,
+    Name: (row) => row.name,
     Account: (row) => row.account,
     Quiz: (row) => row.quiz,
     Attempt: (row) => row.attempt,
@@ -36,7 +34,7 @@ const results: Report<ResultRow> = {
   },
 };
 
-const questions: Report<QuestionRow> = {
+const questions: QuizReport<QuestionRow> = {
   name: "questions",
   summary: "How often each question is answered rightly",
   columns: {
@@ -56,19 +54,18 @@ const questions: Report<QuestionRow> = {
   },
 };
 
-function addReport<Row>(program: Command, { name, summary, columns }: Report<Row>): void {
+function addReport<Row>(program: Command, { name, summary, columns }: QuizReport<Row>): void {
   const example = `report ${name} --tenant acme --course fire-safety > ${name}.csv`;
   tenantCommand(commandGroup(program, "report"), { usage: name, summary, example, changesData: false })
     .requiredOption("--course <key>", "the course")
     .option("--quiz <key>", "only this quiz lesson")
-    .action(async (options: TenantOptions & QuizReportQuery) => {
-      const query = new URLSearchParams({ course: options.course, ...(options.quiz && { quiz: options.quiz }) });
-      const report = await connect(options).request<List<Row>>("GET", `/reports/${name}?${query}`);
-      if (options.json) return printResult(options, report, "");
-      const { spreadsheetCsv } = await import("../../platform/csv");
-      const rows = report.items.map((row) => Object.values(columns).map((cell) => cell(row)));
-      process.stdout.write(spreadsheetCsv(Object.keys(columns), rows));
-    });
+    .action((options: TenantOptions & QuizReportQuery) =>
+      printReport(options, {
+        path: `/reports/${name}`,
+        query: { course: options.course, quiz: options.quiz },
+        columns,
+      }),
+    );
 }
 
 export const quizReportsCommand: AddCommand = (program) => {

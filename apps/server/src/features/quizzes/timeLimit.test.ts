@@ -1,5 +1,6 @@
 import { expect, test } from "vitest";
 import { learnerWithQuiz, single } from "../../testing/quizzes";
+import { resultsToldTo } from "../../testing/records";
 import { startTestServer } from "../../testing/testServer";
 import { expireAttempts } from "./expireAttempts";
 
@@ -48,8 +49,7 @@ test("an expired attempt is scored from its saved answers with no app running, a
     timedOut: true,
     lateAnswers: false,
   });
-  const { items } = await ana.person.get("/notifications");
-  expect(items.filter(({ kind }: { kind: string }) => kind === "quiz_result")).toMatchObject([
+  expect(await resultsToldTo(ana.person)).toMatchObject([
     { title: "Time ran out: Knowledge check", body: "You scored 50% and passed.", deepLink: `/attempts/${attempt.id}` },
   ]);
 });

@@ -1,4 +1,4 @@
-import { listOf } from "@companion/core/contracts/common";
+import { listOf, pageOf } from "@companion/core/contracts/common";
 import {
   extraAttemptOutcome,
   extraAttemptRequest,
@@ -9,6 +9,7 @@ import {
   quizReportQuery,
   regradeOutcome,
   resultRow,
+  resultsQuery,
 } from "@companion/core/contracts/quizAdmin";
 import type { Routes } from "../../../platform/feature";
 import { giveExtraAttempt, giveExtraTime } from "./allowances";
@@ -37,7 +38,7 @@ export const adminRoutes: Routes = (app, platform) => {
 
   app.get(
     "/tenants/:tenant/reports/results",
-    { schema: { querystring: quizReportQuery, response: { 200: listOf(resultRow) } } },
+    { schema: { querystring: resultsQuery, response: { 200: pageOf(resultRow) } } },
     ({ admin, query }) => reportResults(admin, query, platform),
   );
 
