@@ -6,16 +6,15 @@ import { commitPart } from "./commitPart";
 
 export const scormFeature: Feature = {
   routes(app, platform) {
+    // Without the usual refusal of characters that are not text: compressed suspend data holds them.
+    app.setValidatorCompiler(validatorCompiler);
+
     app.get("/scorm/:lessonId", { schema: { params: scormParams, response: { 200: scormAttempts } } }, (request) =>
       listAttempts(request.caller, platform.db, request.params.lessonId),
     );
     app.post(
       "/scorm/:lessonId/commit",
-      {
-        schema: { params: scormParams, body: scormCommit, response: { 200: scormAttempt } },
-        // Without the usual check for characters that are not text, which compressed suspend data is full of.
-        validatorCompiler,
-      },
+      { schema: { params: scormParams, body: scormCommit, response: { 200: scormAttempt } } },
       ({ caller, params, body }) => commitPart(caller, platform, params.lessonId, body),
     );
   },
