@@ -22,6 +22,8 @@ function foldersOf(userId: string): DownloadFolders {
         onDownloadProgress: ({ loaded }) => onBytes(loaded),
       });
       if (blob.size !== link.size) throw new Error("The file arrived incomplete.");
+      // The reader's code is fetched on first use, which may come with no connection.
+      if (link.mime === "application/pdf") await import("./pdfjs.web");
       await set(folder, blob, blobs).catch((error: DOMException | null) =>
         Promise.reject(error?.name === "QuotaExceededError" ? new DiskFull() : error),
       );

@@ -51,7 +51,6 @@ export function useSignIn(magicToken: string | null): SignIn {
     attempt("openLink", async () => dispatch(signIn(await dispatch(redeemMagicLink.initiate({ token })).unwrap()))),
   );
   useEffect(() => {
-    // eslint-disable-next-line react-hooks/set-state-in-effect -- a link arriving is an outside event
     if (magicToken) openLink(magicToken);
   }, [magicToken]);
 

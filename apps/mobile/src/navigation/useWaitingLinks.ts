@@ -18,11 +18,16 @@ function withLink(waiting: WaitingLinks, link: string | null): WaitingLinks {
 /** Holds the links that start the app or arrive before sign-in. After that the navigator takes them itself. */
 export function useWaitingLinks(isSignedIn: boolean): WaitingLinks {
   const [waiting, setWaiting] = useState(() => withLink(none, startingLink()));
+  const [wasSignedIn, setWasSignedIn] = useState(isSignedIn);
+
+  if (wasSignedIn !== isSignedIn) {
+    setWasSignedIn(isSignedIn);
+    // What waited was used up by that sign-in, and must not open again for the next person.
+    if (wasSignedIn) setWaiting(none);
+  }
 
   useEffect(() => {
-    // What waited is used up by this sign-in, and must not open again for the next person.
-    if (isSignedIn) return () => setWaiting(none);
-    return watchLinks((link) => setWaiting((earlier) => withLink(earlier, link)));
+    if (!isSignedIn) return watchLinks((link) => setWaiting((earlier) => withLink(earlier, link)));
   }, [isSignedIn]);
 
   // A token must not stay in the browser's address bar or history.

@@ -9,7 +9,7 @@ module.exports = class extends PhoneEnvironment {
     this.global.host = {
       fetch,
       WebSocket,
-      serverHelper: (name) => requireTypeScript(`../../../server/src/testing/${name}.ts`, __filename),
+      serverHelper: (name) => requireTypeScript(`../../../server/src/testing/${name}.ts`, module.filename),
     };
   }
 };

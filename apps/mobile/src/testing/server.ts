@@ -1,5 +1,6 @@
 import type * as Companies from "../../../server/src/testing/company";
 import type * as Mailbox from "../../../server/src/testing/mailbox";
+import type * as Publishing from "../../../server/src/testing/publishContent";
 import type * as Samples from "../../../server/src/testing/samples";
 import { host } from "./host";
 
@@ -14,3 +15,4 @@ export const newCompany = () => companies.newCompany(server);
 export const signInAgain = (email: string) => companies.signIn(server, email);
 export const { mailTo, linkIn } = host.serverHelper<typeof Mailbox>("mailbox");
 export const samples = host.serverHelper<typeof Samples>("samples");
+export const { publishContent, publishCourse } = host.serverHelper<typeof Publishing>("publishContent");

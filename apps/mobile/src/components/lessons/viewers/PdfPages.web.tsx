@@ -25,7 +25,9 @@ export function PdfPages({ uri, title, page, onPageShown, onFail }: PdfPagesProp
 
   useEffect(() => {
     let isCurrent = true;
-    const loading = import("./pdfjs.web").then(({ getDocument }) => getDocument({ url: uri, isEvalSupported: false }));
+    const loading = import("@/device/pdfjs.web").then(({ getDocument }) =>
+      getDocument({ url: uri, isEvalSupported: false }),
+    );
     loading.then((task) => task.promise).then(setPdf, () => isCurrent && failed());
     return () => {
       isCurrent = false;
