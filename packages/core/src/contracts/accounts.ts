@@ -46,6 +46,10 @@ export type SignedIn = z.infer<typeof signedIn>;
 export const profileChange = z.object({ displayName, timezone }).partial();
 export type ProfileChange = z.infer<typeof profileChange>;
 
+/** The key of the caller's own upload, or null to remove the photo. */
+export const photoChange = z.object({ key: z.string().max(100).nullable() });
+export type PhotoChange = z.infer<typeof photoChange>;
+
 export const passwordChange = z.object({ currentPassword: z.string().max(256).optional(), newPassword });
 export type PasswordChange = z.infer<typeof passwordChange>;
 

@@ -1,10 +1,13 @@
 import { DAY_MS } from "@companion/core/time/zones";
 import { eq } from "drizzle-orm";
+import sharp from "sharp";
 import { describe, expect, test } from "vitest";
 import { ApiClient } from "../../testing/apiClient";
 import { PASSWORD, signIn } from "../../testing/company";
 import { linkIn, mailTo } from "../../testing/mailbox";
+import { samplePicture } from "../../testing/samples";
 import { startTestServer } from "../../testing/testServer";
+import { upload } from "../../testing/upload";
 import { signIns, users } from "./tables";
 
 const server = await startTestServer();
@@ -142,6 +145,20 @@ test("a person changes their own name and time zone, and nothing else", async ()
   const changed = await ana.patch("/me", { displayName: "Ana Costa", timezone: "Europe/Lisbon", role: "instructor" });
   expect(changed).toMatchObject({ displayName: "Ana Costa", timezone: "Europe/Lisbon", role: "learner" });
   expect((await ana.send("PATCH", "/me", { timezone: "Lisbon" })).body.message).toMatch(/^timezone: /);
+});
+
+test("a photo is cut to a small square, replaces the last, and can be removed", async () => {
+  const ana = await newPerson();
+  const choose = async (bytes: Buffer) => ana.send("PUT", "/me/photo", await upload(ana, "me.png", bytes));
+  const first = (await choose(await samplePicture(1200, 800))).body.avatarUrl;
+  const shown = await sharp(await (await fetch(server.url + first)).arrayBuffer()).metadata();
+  expect([shown.width, shown.height]).toEqual([384, 384]);
+
+  expect((await choose(Buffer.from("not a picture"))).body.code).toBe("not_a_picture");
+  expect((await ana.get("/me")).avatarUrl).toBe(first);
+
+  expect((await ana.put("/me/photo", { key: null })).avatarUrl).toBeNull();
+  expect((await server.anyone.send("GET", first)).status).toBe(404);
 });
 
 test("tenant add has a dry run, and changes nothing when repeated", async () => {

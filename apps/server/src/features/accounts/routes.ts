@@ -3,6 +3,7 @@ import {
   magicLinkRequest,
   magicLinkToken,
   passwordChange,
+  photoChange,
   profileChange,
   signedIn,
   user,
@@ -12,6 +13,7 @@ import { addedTenant, dryRunQuery, newTenant } from "@companion/core/contracts/t
 import { z } from "zod";
 import type { Routes } from "../../platform/feature";
 import { addTenant } from "./addTenant";
+import { changePhoto } from "./changePhoto";
 import { magicLinkPage } from "./magicLinkPage";
 import { requestMagicLink, signInWithMagicLink } from "./magicLinks";
 import { changePassword, changeProfile, showProfile } from "./profile";
@@ -50,6 +52,10 @@ export const routes: Routes = (app, platform) => {
 
   app.patch("/me", { schema: { body: profileChange, response: { 200: user } } }, ({ caller, body }) =>
     changeProfile(caller, body, platform),
+  );
+
+  app.put("/me/photo", { schema: { body: photoChange, response: { 200: user } } }, ({ caller, body }) =>
+    changePhoto(caller, body, platform),
   );
 
   app.put("/me/password", { schema: { body: passwordChange, response: { 200: user } } }, ({ caller, body }) =>
