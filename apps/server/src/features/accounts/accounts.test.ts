@@ -7,7 +7,7 @@ import { PASSWORD, signIn } from "../../testing/company";
 import { linkIn, mailTo } from "../../testing/mailbox";
 import { samplePicture } from "../../testing/samples";
 import { startTestServer } from "../../testing/testServer";
-import { upload } from "../../testing/upload";
+import { upload } from "../../testing/assignments";
 import { signIns, users } from "./tables";
 
 const server = await startTestServer();
