@@ -9,7 +9,10 @@ const server = await startTestServer();
 const [acme, other] = [await server.company(), await server.company("Other Ltd")];
 const { ana, dana, fire, extra, lessons, attempts, session, post, comment, ...own } = await busyCompany(acme);
 const colleague = await acme.addPerson({ name: "Ben" });
-const outsiders = [await other.addPerson({ name: "Olga" }), await other.addPerson({ name: "Otto", role: "instructor" })];
+const outsiders = [
+  await other.addPerson({ name: "Olga" }),
+  await other.addPerson({ name: "Otto", role: "instructor" }),
+];
 
 /**
  * private: another learner and another tenant are both refused. tenant: a colleague may, another tenant may not.
@@ -52,7 +55,11 @@ const visits: Record<string, Visit> = {
   "PUT /attempts/{id}/answers": ["private", `${open}/answers`, { deviceId: "phone", revision: 1, answers: [] }],
   "POST /attempts/{id}/submit": ["private", `${open}/submit`, {}],
   "GET /attempts/{id}/practice": ["private", `${missed}/practice`],
-  "POST /attempts/{id}/practice": ["private", `${missed}/practice`, { questionId: attempts.missed.questions[0].id, value: attempts.missed.questions[0].options[0].id }],
+  "POST /attempts/{id}/practice": [
+    "private",
+    `${missed}/practice`,
+    { questionId: attempts.missed.questions[0].id, value: attempts.missed.questions[0].options[0].id },
+  ],
   "GET /assignments": ["self", "/assignments"],
   "GET /assignments/{id}": ["private", assignment],
   "POST /assignments/{id}/withdraw": ["private", `${assignment}/withdraw`],
@@ -115,7 +122,10 @@ test("every route is covered, and only the known ones are open to anyone", () =>
 
 test("each guarded route refuses no token, a made-up one, and the wrong kind", async () => {
   for (const { name, audience } of routes.filter((route) => route.audience !== "anyone")) {
-    const [method, path] = name.replace("{tenant}", acme.key).replace(/\{\w+\}/g, fire.id).split(" ") as [string, string];
+    const [method, path] = name
+      .replace("{tenant}", acme.key)
+      .replace(/\{\w+\}/g, fire.id)
+      .split(" ") as [string, string];
     for (const token of [undefined, "made-up", audience === "admin" ? dana.token : server.adminKey]) {
       expect([name, (await new ApiClient(server.url, token).send(method, path)).status]).toEqual([name, 401]);
     }
@@ -134,18 +144,26 @@ test("another tenant's back office reaches nothing of this one", async () => {
     "/quizzes/regrade": { course: "fire", quiz: "check" },
   };
   for (const [path, body] of Object.entries(changes)) {
-    expect([path, (await other.admin.send("POST", path, body)).status]).toEqual([path, expect.toBeOneOf([400, 404, 409, 422])]);
+    expect([path, (await other.admin.send("POST", path, body)).status]).toEqual([
+      path,
+      expect.toBeOneOf([400, 404, 409, 422]),
+    ]);
   }
-  expect((await other.admin.send("PUT", "/people/standing", { emails: [ana.email], standing: "removed" })).status).toBe(404);
+  expect((await other.admin.send("PUT", "/people/standing", { emails: [ana.email], standing: "removed" })).status).toBe(
+    404,
+  );
   for (const name of named("admin").filter((route) => route.startsWith("GET /admin/tenants/"))) {
     const path = name.split("{tenant}")[1]!;
-    for (const query of ["", "?course=fire"]) expect((await other.admin.send("GET", path + query)).text).not.toMatch(ofAna);
+    for (const query of ["", "?course=fire"])
+      expect((await other.admin.send("GET", path + query)).text).not.toMatch(ofAna);
   }
 });
 
 test("a lesson's file and a certificate's PDF are kept from those they are not for", async () => {
   for (const key of [lessons.video.contentKey, own.certificate.pdfKey]) {
-    const replies = await Promise.all([ana, colleague, ...outsiders].map((person) => person.send("GET", `/files/${key}`)));
+    const replies = await Promise.all(
+      [ana, colleague, ...outsiders].map((person) => person.send("GET", `/files/${key}`)),
+    );
     expect(replies.map((reply) => reply.status)).toEqual([200, 404, 404, 404]);
   }
 });

@@ -16,7 +16,16 @@ export async function busyCompany(company: Company) {
     certificates: [{ key: "standard" }],
     paths: [{ key: "starter", courses: ["induction", "fire"] }],
     sessions: [
-      { key: "drill", course: "fire", mode: "in_person", venueName: "Yard", capacity: 5, startAt: inDays(2), endAt: inDays(2.1), ...taught },
+      {
+        key: "drill",
+        course: "fire",
+        mode: "in_person",
+        venueName: "Yard",
+        capacity: 5,
+        startAt: inDays(2),
+        endAt: inDays(2.1),
+        ...taught,
+      },
     ],
     courses: {
       induction: { certificate: "standard", lessons: [{ key: "welcome", type: "pdf" }], ...taught },
@@ -41,7 +50,10 @@ export async function busyCompany(company: Company) {
 
   const device = { deviceId: "phone", clientSeq: 1 };
   await ana.put("/progress", { ...device, lessonId: induction!.lessons.welcome, lastPage: 3, timeSpentSec: 90 });
-  await ana.post(`/scorm/${fire!.lessons.drill}/commit`, { ...device, cmi: { "cmi.suspend_data": 'Zebra "\\ {1,2}\n' } });
+  await ana.post(`/scorm/${fire!.lessons.drill}/commit`, {
+    ...device,
+    cmi: { "cmi.suspend_data": 'Zebra "\\ {1,2}\n' },
+  });
   const [video, , check, essay, plan] = (await ana.get(`/courses/${fire!.id}`)).modules[0].lessons;
 
   const missed = await ana.post(`/quizzes/${check.quizId}/attempts`);
@@ -49,7 +61,9 @@ export async function busyCompany(company: Company) {
   await company.admin.post("/quizzes/extra-time", { course: "fire", quiz: "check", email: ana.email, minutes: 5 });
   const open = await ana.post(`/quizzes/${check.quizId}/attempts`);
   const written = await ana.post(`/quizzes/${essay.quizId}/attempts`);
-  await ana.post(`/attempts/${written.id}/submit`, { answers: [{ questionId: written.questions[0].id, value: "Zebra crossing" }] });
+  await ana.post(`/attempts/${written.id}/submit`, {
+    answers: [{ questionId: written.questions[0].id, value: "Zebra crossing" }],
+  });
   const file = await upload(ana, "Zebra.png", await samplePicture());
   await ana.post(`/assignments/${plan.assignmentId}/submit`, { files: [file] });
 

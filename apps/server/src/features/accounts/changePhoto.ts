@@ -15,7 +15,11 @@ const PHOTO_PIXELS = 384;
 async function smallSquare(original: Buffer): Promise<Buffer> {
   const { default: sharp } = await import("sharp");
   try {
-    return await sharp(original, { limitInputPixels: 64_000_000 }).autoOrient().resize(PHOTO_PIXELS, PHOTO_PIXELS).webp().toBuffer();
+    return await sharp(original, { limitInputPixels: 64_000_000 })
+      .autoOrient()
+      .resize(PHOTO_PIXELS, PHOTO_PIXELS)
+      .webp()
+      .toBuffer();
   } catch {
     throw new ApiError(400, "not_a_picture", "Choose a JPEG, PNG or WebP picture of up to 64 megapixels.");
   }
@@ -25,7 +29,9 @@ async function photoFromUpload({ id: ownerId, tenantId }: Caller, key: string, p
   const upload = await findFile(platform.db, key);
   if (upload?.purpose !== "upload" || upload.ownerId !== ownerId) throw notFound("upload");
   const body = await smallSquare(await buffer(await platform.storage.read(storageKeyOf(key))));
-  return picturePath((await saveFile(platform, { tenantId, ownerId, purpose: "avatar", name: "photo.webp", body })).key);
+  return picturePath(
+    (await saveFile(platform, { tenantId, ownerId, purpose: "avatar", name: "photo.webp", body })).key,
+  );
 }
 
 export async function changePhoto(caller: Caller, { key }: PhotoChange, platform: Platform): Promise<User> {

@@ -33,12 +33,17 @@ async function everythingIn({ db, storage }: Pick<Platform, "db" | "storage">) {
   await db.transaction(async (tx) => {
     await tx.execute(sql`set local timezone = 'UTC'`);
     for (const table of await tableNames(tx)) {
-      const rows = await rowsOf<{ text: string }>(tx, sql`select row_to_json(t)::text as text from ${sql.identifier(table)} t`);
+      const rows = await rowsOf<{ text: string }>(
+        tx,
+        sql`select row_to_json(t)::text as text from ${sql.identifier(table)} t`,
+      );
       everything[table] = rows.map((row) => row.text).sort();
     }
   });
   for await (const key of storage.list("")) {
-    everything[key] = createHash("sha256").update(await buffer(await storage.read(key))).digest("hex");
+    everything[key] = createHash("sha256")
+      .update(await buffer(await storage.read(key)))
+      .digest("hex");
   }
   return everything;
 }
@@ -57,7 +62,10 @@ test("a backup is one file that only its owner can read", () => {
 test.each(onPostgres ? ["embedded", "PostgreSQL"] : ["embedded"])(
   "restored into %s, every table and file is the same",
   async (kind) => {
-    const target = { DATA_DIR: path.join(scratch, kind), DATABASE_URL: kind === "embedded" ? undefined : await newPostgresDatabase() };
+    const target = {
+      DATA_DIR: path.join(scratch, kind),
+      DATABASE_URL: kind === "embedded" ? undefined : await newPostgresDatabase(),
+    };
 
     const bytes = readFileSync(backup);
     bytes[bytes.indexOf("%PDF") + 100]! ^= 1;
@@ -76,9 +84,12 @@ test.each(onPostgres ? ["embedded", "PostgreSQL"] : ["embedded"])(
 test("a backup from a newer release, and a file that is no backup, are refused by name", async () => {
   const refusalOf = async (bytes: Buffer) => {
     writeFileSync(path.join(scratch, "other.zip"), bytes);
-    return (await runCli(["restore", path.join(scratch, "other.zip")], { DATA_DIR: path.join(scratch, "refused") })).stderr;
+    return (await runCli(["restore", path.join(scratch, "other.zip")], { DATA_DIR: path.join(scratch, "refused") }))
+      .stderr;
   };
   expect(await refusalOf(readFileSync(backup).subarray(0, 5_000))).toContain("not a whole Learning Companion backup");
   const fromTheFuture = JSON.stringify({ createdAt: "2040-01-01", schemaVersion: 999, rows: {} });
-  expect(await refusalOf(await zipOf({ "backup.json": fromTheFuture }))).toContain("written by a newer Learning Companion");
+  expect(await refusalOf(await zipOf({ "backup.json": fromTheFuture }))).toContain(
+    "written by a newer Learning Companion",
+  );
 });
