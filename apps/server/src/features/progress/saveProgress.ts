@@ -67,8 +67,9 @@ export async function saveProgress(caller: Caller, save: ProgressSave, platform:
   const before = recordOf(lesson.study, lesson.id, now);
   const change = merge(lesson, before, save, now, day);
 
-  const { lastOpenedAt } = lesson.study.enrollment;
-  const laterVisit = save.occurredAt !== undefined && Date.parse(save.occurredAt) > Date.parse(lastOpenedAt ?? "1970");
+  // A device that is behind another's `clientSeq` can open a lesson again and change nothing else about it.
+  const occurredAt = Date.parse(save.occurredAt ?? "");
+  const laterVisit = occurredAt > Date.parse(lesson.study.enrollment.lastOpenedAt ?? "") && occurredAt <= now.getTime();
   const isReplay = !laterVisit && !change.time && isDeepStrictEqual(change.record, before);
   if (isReplay) return asProgress(before, caller.id);
 
