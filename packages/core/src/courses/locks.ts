@@ -17,7 +17,7 @@ export function pathLock(
   unfinishedPredecessors: CourseName[],
 ): Pick<Enrollment, "lockedBy" | "lockedReason"> {
   if (status !== "not_started" || unfinishedPredecessors.length === 0) return { lockedBy: [], lockedReason: null };
-  const titles = unfinishedPredecessors.map(({ title }) => title);
+  const titles = unfinishedPredecessors.map(({ title }) => title).sort();
   return { lockedBy: unfinishedPredecessors, lockedReason: finishFirst(titles) };
 }
 

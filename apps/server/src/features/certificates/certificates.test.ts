@@ -8,7 +8,7 @@ import { auditLog } from "../audit/tables";
 import { files } from "../files/tables";
 import { PDF_SWEEP } from "./issueCertificates";
 
-const server = await startTestServer({ LOG_LEVEL: "fatal" });
+const server = await startTestServer({ LOG_LEVEL: "silent" });
 const { db, storage } = server.platform;
 
 async function setUp(name = "Ana Silva") {

@@ -28,7 +28,7 @@ test("removing finished lessons never takes the percent over 100, and putting th
 test("removing the last unfinished lesson completes the course, and publishing says for how many", async () => {
   const { ana, course, ids, republish } = await courseOf("ab");
   await finish(ana, ids.a);
-  expect(await republish("a")).toMatchObject({ completed: 1 });
+  expect(await republish("a")).toMatchObject({ enrollmentsCompleted: 1 });
   expect(await cardIn(ana, course)).toMatchObject({ status: "completed", certificateId: expect.any(String) });
 });
 

@@ -38,7 +38,7 @@ test("the report gives each person's status, dates and quiz record, as CSV that 
   await attempt(failed, { short_answer: "inside" });
   await attempt(failed, { short_answer: "upstairs" });
   await attempt(waiting, { essay: "By the stairs." });
-  await company.admin.post("/people/standing", { emails: [gone.email], standing: "deactivated" });
+  await company.admin.put("/people/standing", { emails: [gone.email], standing: "deactivated" });
   await company.admin.post("/unassign", { courses: ["fire"], emails: [left.email] });
 
   const { stdout } = await server.cli("report", "progress", "--tenant", company.key, "--course", "fire");

@@ -21,8 +21,14 @@ const SHRINK = 0.9;
 const BASELINE_DROP = 0.35;
 const words = new Intl.Segmenter("en", { granularity: "word" });
 
-// With a list of features, even an empty one, PDFKit shapes a run whole. Word by word, Arabic comes out in disorder.
-const shapeWhole = { features: [], lineBreak: false };
+const LATIN = /^[\p{Script=Latin}\p{Script=Common}]*$/u;
+
+/** Given any features at all, PDFKit shapes a run whole. Word by word, Arabic comes out in disorder. */
+function shapingOf({ text }: TextRun): PDFKit.Mixins.TextOptions {
+  // With `ccmp`, the font draws ị as two glyphs, and a search of the PDF then finds a bare i.
+  const features = (LATIN.test(text) ? { ccmp: false } : {}) as unknown as [];
+  return { features, lineBreak: false, baseline: "alphabetic" };
+}
 
 function withFont(document: Document, { font }: TextRun, size: number): Document {
   // PDFKit takes a font that is already parsed, though its types do not say so.
@@ -33,7 +39,7 @@ function withFont(document: Document, { font }: TextRun, size: number): Document
 }
 
 function widthOf(document: Document, runs: TextRun[], size: number): number {
-  return runs.reduce((sum, run) => sum + withFont(document, run, size).widthOfString(run.text, shapeWhole), 0);
+  return runs.reduce((sum, run) => sum + withFont(document, run, size).widthOfString(run.text, shapingOf(run)), 0);
 }
 
 /** Breaks the text into lines, at the largest size at which all of it fits the box. */
@@ -70,7 +76,7 @@ export function drawText(document: Document, text: string, box: TextBox): void {
     const y = box.y + size * ((index - (lines.length - 1) / 2) * LINE_HEIGHT + BASELINE_DROP);
     let x = box.x - widthOf(document, runs, size) / 2;
     for (const run of runs) {
-      withFont(document, run, size).text(run.text, x, y, { ...shapeWhole, baseline: "alphabetic" });
+      withFont(document, run, size).text(run.text, x, y, shapingOf(run));
       x += widthOf(document, [run], size);
     }
   });
