@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { GroupLabel } from "@/components/common/GroupLabel";
 import { List } from "@/components/common/List";
+import { LessonDownloadButton } from "@/components/offline/LessonDownloadButton";
 import { outlineRows, type OutlineRow } from "@/format/courses/outlineRows";
 import { useOpenLesson } from "@/hooks/courses/useOpenLesson";
 import { CourseOverview } from "./CourseOverview";
@@ -33,6 +34,7 @@ export function CourseOutline({ course, footer, onRefresh }: CourseOutlineProps)
         isFirst={isFirst}
         isLast={isLast}
         onOpen={() => openLesson(course.id, lesson)}
+action={<LessonDownloadButton course={course} lesson={lesson} />}
       />
     );
   }

@@ -4,21 +4,19 @@ import type { FilterContext } from "@companion/core/courses/list/filters";
 import { sortEntries } from "@companion/core/courses/list/sorts";
 import { useMemo } from "react";
 import { choicesChanged, type CourseChoices } from "@/store/courses/choices";
+import { selectOfflineCourseIds } from "@/store/downloads/selectors";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { useCalendar } from "./useCalendar";
-
-export type { Layout } from "@/store/courses/choices";
 
 export interface MyCourses extends Browsed, FilterContext {
   choices: CourseChoices;
   choose(changes: Partial<CourseChoices>): void;
 }
 
-const offlineCourseIds = new Set<string>();
-
 export function useMyCourses(entries: readonly Entry[]): MyCourses {
   const dispatch = useAppDispatch();
   const choices = useAppSelector((state) => state.courseChoices);
+  const offlineCourseIds = useAppSelector(selectOfflineCourseIds);
   const calendar = useCalendar();
   const { chip, query, filters, sort } = choices;
 

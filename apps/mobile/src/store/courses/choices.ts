@@ -2,12 +2,10 @@ import type { Narrowing } from "@companion/core/courses/list/browse";
 import type { Sort } from "@companion/core/courses/list/sorts";
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
-export type Layout = "cards" | "rows";
-
 /** How the learner has set up My Courses. */
 export interface CourseChoices extends Narrowing {
   sort: Sort;
-  layout: Layout;
+  layout: "cards" | "rows";
 }
 
 export const everything: Narrowing = { chip: "all", query: "", filters: [] };

@@ -6,6 +6,7 @@ import { CourseActionBar } from "@/components/courses/CourseActionBar";
 import { CourseOutline } from "@/components/courses/CourseOutline";
 import { LeaveCourseButton } from "@/components/courses/LeaveCourseButton";
 import { StarButton } from "@/components/courses/StarButton";
+import { CourseDownloadButton } from "@/components/offline/CourseDownloadButton";
 import { useCourse } from "@/hooks/courses/useCourse";
 import { useCourseActions } from "@/hooks/courses/useCourseActions";
 import type { ScreenProps } from "@/navigation/routes";
@@ -19,6 +20,7 @@ export function CourseDetailScreen({ route }: ScreenProps<"CourseDetail">): Reac
     <Screen>
       <DetailHeader title="Course">
         {enrollment && <StarButton enrollment={enrollment} onToggle={toggleStar} />}
+{query.data && <CourseDownloadButton course={query.data} />}
       </DetailHeader>
       <QueryView query={query}>
         {(course) => (

@@ -1,0 +1,70 @@
+import { completeLessons, makeBusy, pages } from "../../apps/server/src/testing/busyLearner";
+import { publishCourse } from "../../apps/server/src/testing/publishContent";
+import { expect, test } from "../support/test";
+import { MyCourses } from "./MyCourses";
+
+test("a finished lesson moves the card, its chip, the counts, Home and Course Detail at once", async ({ app, company, learner }) => {
+  await makeBusy(company, learner);
+  const list = new MyCourses(app);
+  await app.signIn(learner, "/courses");
+  await list.search.fill("securite");
+  await app.tap("Start Sécurité incendie");
+  await expect(app.button("Mark complete")).toBeEnabled();
+
+  // From here the server hears nothing, so whatever moves was moved on the device.
+  await app.cutOffServer();
+  await app.tap("Mark complete");
+  await app.tap(/^(Back|Close)$/);
+
+  const moved = /^Sécurité incendie, 25% complete, 1 of 4 lessons/;
+  await expect(app.button(moved)).toBeVisible();
+  await list.expectCounts(1, 1, 0, 0);
+  await app.openTab("Home");
+  await app.tap(moved);
+  await expect(app.text("25%")).toBeVisible();
+  await expect(app.button(/^Page 1,.*Completed$/)).toBeVisible();
+
+  await app.open("/courses");
+  await list.expectCounts(7, 4, 1, 2);
+  await app.goOnline();
+  await expect(app.button(/waiting to sync/)).toHaveCount(0);
+  await list.expectCounts(7, 4, 1, 2);
+  await list.search.fill("securite");
+  await app.tap("Resume Sécurité incendie");
+  await expect(app.page.getByRole("heading", { name: "Page 2" })).toBeVisible();
+});
+
+test("Course Detail tells each lesson's standing, and Home what is due", async ({ app, company, learner }) => {
+  await makeBusy(company, learner);
+  await app.signIn(learner);
+  await expect(app.button("Resume at 2:30")).toBeVisible();
+  await expect(app.button("Data protection essentials, Overdue by 2 days, 62% complete")).toBeVisible();
+  await app.expectAccessible();
+
+  await app.tap("Fire safety, Due tomorrow, 40% complete");
+  await expect(app.text("Due tomorrow")).toBeVisible();
+  await expect(app.text("2 / 3")).toBeVisible();
+  await expect(app.button("The exit plan, PDF, 8 pages, Completed")).toBeVisible();
+  await expect(app.button("Using an extinguisher, Video, 3 min, stopped at 2:30, In progress")).toBeVisible();
+  await expect(app.button("Knowledge check, Quiz, 1 question, Locked: Finish “The drill” first")).toBeDisabled();
+  await expect(app.button("Leave course")).toHaveCount(0);
+  await app.expectAccessible();
+});
+
+test("leaving a course and enrolling again brings its progress back", async ({ app, company, learner }) => {
+  const course = await publishCourse(company, "sheets", { title: "Spreadsheets", selfEnroll: true, lessons: pages(2) });
+  await learner.post("/enrollments", { courseId: course.id });
+  await completeLessons(learner, [course.lessons["page-1"]]);
+
+  await app.signIn(learner, "/courses");
+  await app.tap(/^Spreadsheets, 50% complete/);
+  await app.tap("Leave course");
+  await app.tap("Leave");
+  await expect(app.text("No courses yet")).toBeVisible();
+
+  await app.tap("Browse the Catalog");
+  await app.tap(/^Spreadsheets/);
+  await app.tap("Enroll");
+  await expect(app.text("50%")).toBeVisible();
+  await expect(app.button(/^Page 2,/)).toBeEnabled();
+});
