@@ -51,7 +51,7 @@ export function LessonRow({
   const edges = `${isFirst ? "rounded-t-2xl border-t pt-1" : ""} ${isLast ? "rounded-b-2xl border-b pb-1" : ""}`;
 
   return (
-    <View className={`flex-row items-center border-x border-border bg-card px-4 ${edges}`}>
+    <View className={`flex-row items-center gap-1 border-x border-border bg-card px-4 ${edges}`}>
       <Tappable
         aria-label={[title, ...facts, isLocked ? `Locked: ${lockedReason}` : statusWords[status]].join(", ")}
         disabled={isLocked}
@@ -64,9 +64,9 @@ export function LessonRow({
           detail={[facts.join(" · "), ownReason].filter(Boolean).join("\n")}
           dimmed={isLocked}
         />
-        <Icon size={22} {...statusLooks[isLocked ? "locked" : status]} />
       </Tappable>
       {action}
+        <Icon size={22} {...statusLooks[isLocked ? "locked" : status]} />
     </View>
   );
 }
