@@ -16,6 +16,6 @@ test("Self-enrollment: Enroll puts a catalog course in My Courses at 0%", async 
   await expect(app.text("By invitation")).toHaveCount(0);
 
   await app.tap("Back");
-  await expect(app.button(/^Spreadsheets, 0% complete/)).toBeVisible();
+  await expect(app.button(/^Spreadsheets, Not started, 0% complete/)).toBeVisible();
   expect((await learner.get("/enrollments")).items).toMatchObject([{ percent: 0, source: "self" }]);
 });

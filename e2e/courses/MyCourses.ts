@@ -19,11 +19,13 @@ export class MyCourses {
 
   /** From the top down, which is not the page's order once rows have been recycled. */
   private firstWords() {
-    return this.app.page.getByRole("button", { name: /% complete/ }).evaluateAll((cards) =>
-      cards
-        .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
-        .map((card) => card.ariaLabel!.split(/[ ,]/)[0]),
-    );
+    return this.app.page
+      .getByRole("button", { name: /% complete/ })
+      .evaluateAll((cards) =>
+        cards
+          .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
+          .map((card) => card.ariaLabel!.split(/[ ,]/)[0]),
+      );
   }
 
   /** Each course is named by the first word of its title. */

@@ -6,14 +6,18 @@ import { MyCourses } from "./MyCourses";
 // Tall enough for every card to be drawn at once.
 const tall = { width: 390, height: 1600 };
 
-test("with the server down, a cold start shows the stored list, and every control works", async ({ app, company, learner }) => {
+test("with the server down, a cold start shows the stored list, and every control works", async ({
+  app,
+  company,
+  learner,
+}) => {
   await makeBusy(company, learner);
   const list = new MyCourses(app);
   await app.page.setViewportSize(tall);
   await app.signIn(learner, "/courses");
   await app.tap(/^Fire safety,/);
-  await app.tap(/^Download (the )?course/);
-  await expect(app.button(/downloaded/i).first()).toBeVisible();
+  await app.tap("Download course");
+  await expect(app.button(/^Downloaded\./)).toBeVisible();
 
   await app.cutOffServer();
   await app.open("/courses");
@@ -21,7 +25,7 @@ test("with the server down, a cold start shows the stored list, and every contro
   await list.expectCourses("Data", "Fire", "Forklift", "Leading", "Sécurité", "Budgets", "Giving");
   await list.expectCounts(7, 3, 1, 3);
   await expect(list.card("Data")).toHaveAccessibleName(
-    "Data protection essentials, 62% complete, 5 of 8 lessons, 15 min left, Overdue by 2 days",
+    "Data protection essentials, Overdue by 2 days, 62% complete, 5 of 8 lessons, 15 min left",
   );
   await expect(list.card("Forklift")).toHaveAccessibleName(/Out of attempts/);
   await expect(list.card("Giving")).toHaveAccessibleName(/Certificate earned/);
@@ -87,7 +91,11 @@ test("with the server down, a cold start shows the stored list, and every contro
   });
 });
 
-test("Back keeps the chip, query and scroll; a restart keeps the chip, sort and layout", async ({ app, company, learner }) => {
+test("Back keeps the chip, query and scroll; a restart keeps the chip, sort and layout", async ({
+  app,
+  company,
+  learner,
+}) => {
   const keys = Array.from({ length: 30 }, (_, n) => `Module ${n + 1}`);
   const courses = Object.fromEntries(keys.map((title, n) => [`m${n}`, { title, lessons: pages(1) }]));
   await publishContent(company, { courses });

@@ -3,7 +3,11 @@ import { publishCourse } from "../../apps/server/src/testing/publishContent";
 import { expect, test } from "../support/test";
 import { MyCourses } from "./MyCourses";
 
-test("a finished lesson moves the card, its chip, the counts, Home and Course Detail at once", async ({ app, company, learner }) => {
+test("a finished lesson moves the card, its chip, the counts, Home and Course Detail at once", async ({
+  app,
+  company,
+  learner,
+}) => {
   await makeBusy(company, learner);
   const list = new MyCourses(app);
   await app.signIn(learner, "/courses");
@@ -20,7 +24,7 @@ test("a finished lesson moves the card, its chip, the counts, Home and Course De
   await expect(app.button(moved)).toBeVisible();
   await list.expectCounts(1, 1, 0, 0);
   await app.openTab("Home");
-  await app.tap(moved);
+  await app.tap(/^Sécurité incendie 1 of 4 lessons.*25%$/);
   await expect(app.text("25%")).toBeVisible();
   await expect(app.button(/^Page 1,.*Completed$/)).toBeVisible();
 
@@ -46,7 +50,7 @@ test("Course Detail tells each lesson's standing, and Home what is due", async (
   await expect(app.text("2 / 3")).toBeVisible();
   await expect(app.button("The exit plan, PDF, 8 pages, Completed")).toBeVisible();
   await expect(app.button("Using an extinguisher, Video, 3 min, stopped at 2:30, In progress")).toBeVisible();
-  await expect(app.button("Knowledge check, Quiz, 1 question, Locked: Finish “The drill” first")).toBeDisabled();
+  await expect(app.button("Knowledge check, Quiz, 1 question, Finish “The drill” first, Locked")).toBeDisabled();
   await expect(app.button("Leave course")).toHaveCount(0);
   await app.expectAccessible();
 });

@@ -10,7 +10,11 @@ export const LONG_TITLE =
 
 /** Lessons `page-1`, `page-2`…, each completed by its "Mark complete" button. */
 export function pages(count: number): TestLesson[] {
-  return Array.from({ length: count }, (_, n) => ({ key: `page-${n + 1}`, title: `Page ${n + 1}`, type: "interactive" }));
+  return Array.from({ length: count }, (_, n) => ({
+    key: `page-${n + 1}`,
+    title: `Page ${n + 1}`,
+    type: "interactive",
+  }));
 }
 
 function content(): TestContent {
@@ -38,7 +42,10 @@ function content(): TestContent {
           { title: "Practice", lessons: practice },
         ],
       },
-      forklift: { title: "Forklift refresher", lessons: [{ key: "test", title: "Test", type: "quiz", maxAttempts: 1 }] },
+      forklift: {
+        title: "Forklift refresher",
+        lessons: [{ key: "test", title: "Test", type: "quiz", maxAttempts: 1 }],
+      },
       feedback: { title: "Giving useful feedback", certificate: "standard", lessons: pages(2), ...cover },
       leading: { title: "Leading a team", lessons: pages(1) },
       budgets: { title: LONG_TITLE, lessons: pages(3) },

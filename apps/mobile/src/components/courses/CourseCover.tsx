@@ -14,13 +14,22 @@ const sizes = {
 interface CourseCoverProps {
   course: Pick<CourseSummary, "title" | "coverUrl">;
   size?: keyof typeof sizes;
+  className?: string;
 }
 
 /** The initials lie under the picture, so they show while it loads and when it cannot. */
-export function CourseCover({ course: { title, coverUrl }, size = "large" }: CourseCoverProps): ReactElement {
+export function CourseCover({
+  course: { title, coverUrl },
+  size = "large",
+  className = "",
+}: CourseCoverProps): ReactElement {
   const { box, text } = sizes[size];
   return (
-    <View aria-hidden className={`items-center justify-center overflow-hidden rounded-xl bg-primary-tint ${box}`}>
+    <View
+      aria-hidden
+      pointerEvents="none"
+      className={`items-center justify-center overflow-hidden rounded-xl bg-primary-tint ${box} ${className}`}
+    >
       <Text variant={text} tone="primary" allowFontScaling={false}>
         {initialsOf(title)}
       </Text>

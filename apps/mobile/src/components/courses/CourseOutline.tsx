@@ -34,7 +34,7 @@ export function CourseOutline({ course, footer, onRefresh }: CourseOutlineProps)
         isFirst={isFirst}
         isLast={isLast}
         onOpen={() => openLesson(course.id, lesson)}
-action={<LessonDownloadButton course={course} lesson={lesson} />}
+        action={<LessonDownloadButton course={course} lesson={lesson} />}
       />
     );
   }

@@ -5,40 +5,43 @@ import { IconButton } from "@/components/common/IconButton";
 import { ProgressBar } from "@/components/common/ProgressBar";
 import { Tappable } from "@/components/common/Tappable";
 import { Text } from "@/components/common/Text";
-import { actionWords, cardSentence, marksOf, progressWords } from "@/format/courses/cardWords";
+import { actionWords, cardSentence, marksOf } from "@/format/courses/cardWords";
 import type { CourseCardProps } from "./CourseCard";
 import { CourseCover } from "./CourseCover";
 import { markLooks } from "./Marks";
 import { StarButton } from "./StarButton";
 
-/** The compact form of a card. It has room for the most pressing mark alone. */
+/** The compact form of a card. */
 export const CourseRow = memo(function CourseRow(props: CourseCardProps): ReactElement {
   const { enrollment, calendar, isOffline, actions } = props;
   const { course, status, percent, lockedReason } = enrollment;
   const marks = marksOf(enrollment, calendar, isOffline);
-  const pressing = marks.find(({ kind }) => kind !== "certificate_offered");
 
   return (
     <View testID="course" className="flex-row items-center border-b border-border">
       <Tappable
         aria-label={cardSentence(enrollment, marks)}
         onPress={() => actions.open(course.id)}
-        className="flex-1 flex-row items-center gap-3 py-2.5 pr-1"
+        className="min-h-16 flex-1 justify-center gap-0.5 py-2 pl-[52px] pr-1"
       >
-        <CourseCover course={course} size="small" />
-        <View className="flex-1 gap-0.5">
-          <Text variant="secondaryStrong" tone={lockedReason ? "muted" : "ink"} numberOfLines={2}>
-            {course.title}
+        <Text variant="secondaryStrong" tone={lockedReason ? "muted" : "ink"} numberOfLines={2}>
+          {course.title}
+        </Text>
+        {marks.length > 0 && (
+          <Text variant="caption" tone="muted" numberOfLines={2}>
+            {marks.map(({ kind, text }, place) => (
+              <Text key={place} variant="caption" tone={markLooks[kind].tone}>
+                {place > 0 ? ` · ${text}` : text}
+              </Text>
+            ))}
           </Text>
-          <View className="flex-row items-end gap-2">
-            <Text variant="caption" tone={pressing ? markLooks[pressing.kind].tone : "muted"} className="flex-1">
-              {pressing?.text ?? progressWords(enrollment).at(-1)}
-            </Text>
-            <Text variant="captionStrong">{`${percent}%`}</Text>
-          </View>
-          <ProgressBar percent={percent} tone={status === "completed" ? "success" : "primary"} />
+        )}
+        <View className="flex-row items-center gap-2">
+          <ProgressBar percent={percent} tone={status === "completed" ? "success" : "primary"} className="flex-1" />
+          <Text variant="captionStrong" className="min-w-9 text-right">{`${percent}%`}</Text>
         </View>
       </Tappable>
+      <CourseCover course={course} size="small" className="absolute left-0" />
       <StarButton enrollment={enrollment} onToggle={actions.toggleStar} />
       {lockedReason ? (
         <View className="w-11 items-center">

@@ -53,7 +53,7 @@ export function LessonRow({
   return (
     <View className={`flex-row items-center gap-1 border-x border-border bg-card px-4 ${edges}`}>
       <Tappable
-        aria-label={[title, ...facts, isLocked ? `Locked: ${lockedReason}` : statusWords[status]].join(", ")}
+        aria-label={[title, ...facts, ...(isLocked ? [lockedReason, "Locked"] : [statusWords[status]])].join(", ")}
         disabled={isLocked}
         onPress={onOpen}
         className={`flex-1 ${rowClass}`}
@@ -66,7 +66,7 @@ export function LessonRow({
         />
       </Tappable>
       {action}
-        <Icon size={22} {...statusLooks[isLocked ? "locked" : status]} />
+      <Icon size={22} {...statusLooks[isLocked ? "locked" : status]} />
     </View>
   );
 }

@@ -9,7 +9,7 @@ import { Text } from "@/components/common/Text";
 import { CourseCover } from "@/components/courses/CourseCover";
 import { CourseMeter } from "@/components/courses/CourseMeter";
 import { lessonIcons } from "@/components/courses/LessonRow";
-import { cardSentence } from "@/format/courses/cardWords";
+
 import { lessonTypeWords, resumeWords } from "@/format/courses/lessonWords";
 import { useCourseActions } from "@/hooks/courses/useCourseActions";
 
@@ -22,7 +22,7 @@ export function ContinueCard({ enrollment }: { enrollment: Enrollment }): ReactE
       <Text variant="overline" tone="muted" heading={2}>
         {status === "in_progress" ? "Continue" : "Up next"}
       </Text>
-      <Tappable aria-label={cardSentence(enrollment, [])} onPress={() => open(course.id)} className="-mt-1 gap-4">
+      <Tappable onPress={() => open(course.id)} className="-mt-1 gap-4">
         <View className="flex-row items-center gap-3">
           <CourseCover course={course} />
           <Text variant="title" numberOfLines={3} className="flex-1">

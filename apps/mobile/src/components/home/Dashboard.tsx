@@ -5,6 +5,7 @@ import { FigureStrip } from "@/components/common/FigureStrip";
 import { Row } from "@/components/common/Row";
 import { ScrollBody } from "@/components/common/ScrollBody";
 import { NoCourses } from "@/components/courses/NoCourses";
+import { UpcomingSessions } from "@/components/sessions/UpcomingSessions";
 import { useHome } from "@/hooks/courses/useHome";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { ContinueCard } from "./ContinueCard";
@@ -21,6 +22,7 @@ export function Dashboard({ entries, onRefresh }: { entries: readonly Entry[]; o
       {home.featured && <ContinueCard enrollment={home.featured} />}
       {hasCourses && <FigureStrip figures={home.figures} />}
       {hasCourses && <Deadlines home={home} />}
+      <UpcomingSessions />
       {hasCourses && (
         <Card variant="rows">
           {home.isOnPath && (

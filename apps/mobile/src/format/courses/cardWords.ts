@@ -70,18 +70,17 @@ export function progressWords({ status, completedLessons, totalLessons, minutesL
   return minutesLeft === 0 ? [done] : [done, `${formatMinutes(minutesLeft)} left`];
 }
 
-/** All that a card shows, for a screen reader to say in one breath. */
+/** All that a card shows, in its order, for a screen reader to say in one breath. */
 export function cardSentence(enrollment: Enrollment, marks: readonly Mark[]): string {
-  const spoken: Partial<Record<MarkKind, string>> = {
-    locked: `Locked: ${enrollment.lockedReason}`,
-    certificate_offered: "Gives a certificate",
-    offline: "Available offline",
-  };
+  const { course, percent, lockedReason, starred } = enrollment;
   return [
-    enrollment.course.title,
-    `${enrollment.percent}% complete`,
+    course.title,
+    ...marks.map(({ text }) => text),
+    `${percent}% complete`,
     ...progressWords(enrollment),
-    ...marks.map(({ kind, text }) => spoken[kind] ?? text),
-    ...(enrollment.starred ? ["Starred"] : []),
-  ].join(", ");
+    lockedReason,
+    starred && "Starred",
+  ]
+    .filter(Boolean)
+    .join(", ");
 }

@@ -9,8 +9,8 @@ const calendar = britishCalendar(Date.parse("2027-01-06T12:00:00Z"), "UTC");
 const longAgo = "2027-01-04T23:59:59Z";
 
 test.each<[Partial<Enrollment>, string]>([
-  [{ minutesLeft: 90 }, "0% complete, 4 lessons, 1 h 30 min, Not started"],
-  [{ lockedReason: "Finish “Basics” first" }, "0% complete, 4 lessons, 40 min, Locked: Finish “Basics” first"],
+  [{ minutesLeft: 90 }, "Not started, 0% complete, 4 lessons, 1 h 30 min"],
+  [{ lockedReason: "Finish “Basics” first" }, "Locked, 0% complete, 4 lessons, 40 min, Finish “Basics” first"],
   [
     {
       status: "in_progress",
@@ -20,7 +20,7 @@ test.each<[Partial<Enrollment>, string]>([
       standing: "out_of_attempts",
       starred: true,
     },
-    "75% complete, 3 of 4 lessons, 40 min left, Overdue by 2 days, Out of attempts, Starred",
+    "Overdue by 2 days, Out of attempts, 75% complete, 3 of 4 lessons, 40 min left, Starred",
   ],
   [
     {
@@ -32,7 +32,7 @@ test.each<[Partial<Enrollment>, string]>([
       completedAt: longAgo,
       certificateId: "c",
     },
-    "100% complete, 4 of 4 lessons, Completed 4 Jan, Certificate earned",
+    "Completed 4 Jan, Certificate earned, 100% complete, 4 of 4 lessons",
   ],
   [
     {
@@ -43,7 +43,7 @@ test.each<[Partial<Enrollment>, string]>([
       completedAt: longAgo,
       hasNewContent: true,
     },
-    "100% complete, 3 of 4 lessons, 5 min left, Completed 4 Jan, New content",
+    "Completed 4 Jan, New content, 100% complete, 3 of 4 lessons, 5 min left",
   ],
 ])("a card is one sentence (%#)", (changes, rest) => {
   const enrollment = enrollmentIn("Fire safety", changes);

@@ -20,7 +20,7 @@ export function CourseDetailScreen({ route }: ScreenProps<"CourseDetail">): Reac
     <Screen>
       <DetailHeader title="Course">
         {enrollment && <StarButton enrollment={enrollment} onToggle={toggleStar} />}
-{query.data && <CourseDownloadButton course={query.data} />}
+        {query.data && <CourseDownloadButton course={query.data} />}
       </DetailHeader>
       <QueryView query={query}>
         {(course) => (

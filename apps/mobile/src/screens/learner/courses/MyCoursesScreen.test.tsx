@@ -25,7 +25,7 @@ const pause = () => act(() => new Promise((resolve) => setTimeout(resolve, 200))
 
 test("chips, search and filters narrow the list with no request", async () => {
   await startAppAs(ana, "/courses");
-  await card(/^Data protection essentials, 62% complete, 5 of 8 lessons, 15 min left, Overdue by 2 days$/);
+  await card(/^Data protection essentials, Overdue by 2 days, 62% complete, 5 of 8 lessons, 15 min left$/);
   await pause();
   network.requests.length = 0;
 
@@ -38,7 +38,7 @@ test("chips, search and filters narrow the list with no request", async () => {
   await tap("Show 0 courses");
   await screen.findByText("No matching courses");
   await tap("Remove filter: Overdue");
-  await card(/^Fire safety, 40% complete/);
+  await card(/^Fire safety, Due tomorrow, Certificate, 40% complete/);
   expect(network.requests).toEqual([]);
 });
 
@@ -50,7 +50,7 @@ test("a cold start draws the stored list and choices while no request has been a
   network.wire = () => new Promise(() => undefined);
   await restartApp("/courses");
   expect(await chip("Completed, 1")).toBeChecked();
-  await card(/^Giving useful feedback, 100% complete/);
+  await card(/^Giving useful feedback, Completed .*, 100% complete/);
   await screen.findByRole("button", { name: "Show as cards" });
 });
 

@@ -6,6 +6,7 @@ import { TabHeader } from "@/components/common/TabHeader";
 import { CatalogButton } from "@/components/courses/CatalogButton";
 import { CourseList } from "@/components/courses/CourseList";
 import { NoCourses } from "@/components/courses/NoCourses";
+import { Bell } from "@/components/notifications/Bell";
 import { useEntries } from "@/hooks/courses/useEntries";
 
 export function MyCoursesScreen(): ReactElement {
@@ -14,6 +15,7 @@ export function MyCoursesScreen(): ReactElement {
     <Screen>
       <TabHeader leadIn="Keep learning," title="My Courses">
         <CatalogButton />
+        <Bell />
       </TabHeader>
       <QueryView query={courses}>
         {(entries) =>
