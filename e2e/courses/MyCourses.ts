@@ -17,6 +17,10 @@ export class MyCourses {
     return this.app.page.getByRole("radio", { name: new RegExp(`^${name},`) });
   }
 
+  sortOption(name: string) {
+    return this.app.page.getByRole("radio", { name: new RegExp(`^${name}`) });
+  }
+
   /** From the top down, which is not the page's order once rows have been recycled. */
   private firstWords() {
     return this.app.page
@@ -47,6 +51,6 @@ export class MyCourses {
 
   async sortBy(name: string) {
     await this.app.tap(/^Sort by/);
-    await this.app.page.getByRole("radio", { name: new RegExp(`^${name}`) }).click();
+    await this.sortOption(name).click();
   }
 }

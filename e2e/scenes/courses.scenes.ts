@@ -1,4 +1,5 @@
 import { makeBusy } from "../../apps/server/src/testing/busyLearner";
+import { enlargeText } from "../support/largeText";
 import { expect, scene } from "../support/scene";
 
 scene("with no courses", async ({ app, learner, shoot }) => {
@@ -22,6 +23,7 @@ scene("with courses", async ({ app, company, learner, shoot }) => {
 
   await app.openTab("My Courses");
   await shoot("list");
+  await app.button(/^Fire safety,/).hover();
   await app.page.mouse.wheel(0, 2000);
   await shoot("list-end");
   await app.tap("Show as compact rows");
@@ -60,16 +62,17 @@ scene("with courses", async ({ app, company, learner, shoot }) => {
   await shoot("list-server-down");
 });
 
-for (const [name, viewport, textSize] of [
-  ["narrow", { width: 320, height: 640 }, "100%"],
-  ["large-text", { width: 390, height: 844 }, "200%"],
+for (const [name, viewport, textScale] of [
+  ["narrow", { width: 320, height: 640 }, 1],
+  ["large-text", { width: 390, height: 844 }, 2],
 ] as const) {
   scene(name, async ({ app, company, learner, shoot }) => {
     const courses = await makeBusy(company, learner);
     await app.page.setViewportSize(viewport);
+    await enlargeText(app.page, textScale);
     const show = async (path: string, words: string) => {
       await app.signIn(learner, path);
-      await app.page.addStyleTag({ content: `html { font-size: ${textSize} }` });
+
       await expect(app.text(words)).toBeVisible();
     };
 

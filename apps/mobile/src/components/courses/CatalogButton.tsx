@@ -5,6 +5,12 @@ import { useAppNavigation } from "@/hooks/useAppNavigation";
 export function CatalogButton(): ReactElement {
   const navigation = useAppNavigation();
   return (
-    <IconButton variant="ring" icon="compass-outline" label="Catalog" onPress={() => navigation.navigate("Catalog")} />
+    <IconButton
+      variant="ring"
+      icon="compass-outline"
+      label="Catalog"
+      className="-mx-1.5"
+      onPress={() => navigation.navigate("Catalog")}
+    />
   );
 }

@@ -6,6 +6,9 @@ import { Text } from "@/components/common/Text";
 import { serverUrl } from "@/format/serverUrl";
 import { useColors } from "@/theme/useColors";
 
+/** A picture stays bright at the top, and darkens to keep the white text readable. */
+const fade = { height: 56, marginTop: 64 };
+
 interface CourseBannerProps {
   title: string;
   summary: string;
@@ -15,7 +18,7 @@ interface CourseBannerProps {
 export function CourseBanner({ title, summary, coverUrl }: CourseBannerProps): ReactElement {
   const colors = useColors();
   return (
-    <View className="min-h-[150px] justify-end gap-1 overflow-hidden rounded-3xl bg-cover-end p-5">
+    <View className="min-h-[150px] justify-end overflow-hidden rounded-3xl bg-cover-end">
       <LinearGradient
         colors={[colors["cover-start"], colors["cover-end"]]}
         start={[0, 0]}
@@ -30,18 +33,20 @@ export function CourseBanner({ title, summary, coverUrl }: CourseBannerProps): R
             accessibilityLabel=""
             style={StyleSheet.absoluteFill}
           />
-          <View className="absolute inset-0 bg-scrim" />
+          <LinearGradient colors={["transparent", colors.scrim]} style={fade} />
         </>
       ) : null}
 
-      <Text variant="hero" tone="on-fill" heading={2}>
-        {title}
-      </Text>
-      {summary ? (
-        <Text variant="secondary" tone="on-fill">
-          {summary}
+      <View className={`gap-1 px-5 pb-5 ${coverUrl ? "bg-scrim" : "pt-5"}`}>
+        <Text variant="hero" tone="on-fill" heading={2}>
+          {title}
         </Text>
-      ) : null}
+        {summary ? (
+          <Text variant="secondary" tone="on-fill">
+            {summary}
+          </Text>
+        ) : null}
+      </View>
     </View>
   );
 }

@@ -27,16 +27,16 @@ export const CourseCard = memo(function CourseCard(props: CourseCardProps): Reac
 
   return (
     <View testID="course" className="rounded-2xl border border-border bg-card">
-      <Tappable aria-label={cardSentence(enrollment, marks)} onPress={open} className="pb-1 pl-[84px] pr-4 pt-[16px]">
-        <View className="min-h-[56px] justify-center gap-1.5">
-          <Text variant="cardTitle" tone={lockedReason ? "muted" : "ink"} numberOfLines={3} className="pr-[32px]">
+      <Tappable aria-label={cardSentence(enrollment, marks)} onPress={open} className="pb-2 pl-[84px] pr-4 pt-4">
+        <View className="min-h-14 justify-center gap-1.5">
+          <Text variant="cardTitle" tone={lockedReason ? "muted" : "ink"} numberOfLines={3} className="pr-8">
             {course.title}
           </Text>
           <Marks marks={marks} />
         </View>
       </Tappable>
       {/* Laid over the button rather than in it, because its initials are no part of the button's name. */}
-      <CourseCover course={course} className="absolute left-[16px] top-[16px]" />
+      <CourseCover course={course} className="absolute left-4 top-4" />
       <View className="flex-row flex-wrap items-center justify-end gap-x-3 gap-y-1 px-4 pb-3">
         {/* A thumb may land here too. A screen reader has heard all this in the card's sentence. */}
         <Pressable aria-hidden accessible={false} tabIndex={-1} onPress={open} className="grow basis-32 gap-1.5 py-2">

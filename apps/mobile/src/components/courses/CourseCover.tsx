@@ -7,8 +7,8 @@ import { initialsOf } from "@/format/initials";
 import { serverUrl } from "@/format/serverUrl";
 
 const sizes = {
-  small: { box: "h-[40px] w-[40px]", text: "secondaryStrong" },
-  large: { box: "h-[56px] w-[56px]", text: "section" },
+  small: { box: "h-10 w-10", text: "secondaryStrong" },
+  large: { box: "h-14 w-14", text: "section" },
 } as const;
 
 interface CourseCoverProps {

@@ -52,7 +52,7 @@ export function CourseListControls({ list }: { list: MyCourses }): ReactElement 
         <Text variant="caption" tone="muted" aria-live="polite" className="flex-1">
           {countOf(shown.length, "course")}
           {overdue > 0 && " · "}
-          {overdue > 0 && <Text variant="captionStrong" tone="danger">{`${formatNumber(overdue)} overdue`}</Text>}
+          {overdue > 0 && <Text variant="captionStrong" tone="danger">{`${formatNumber(overdue)}\u00a0overdue`}</Text>}
         </Text>
         <Tappable
           aria-label={`Sort by: ${sortWords[sort].name}`}

@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { ProgressBar } from "@/components/common/ProgressBar";
 import { Text } from "@/components/common/Text";
 import { progressWords } from "@/format/courses/cardWords";
+import { factLine } from "@/format/courses/factLine";
 
 /** Lessons done, time left and the percent, over the bar. */
 export function CourseMeter({ enrollment }: { enrollment: Enrollment }): ReactElement {
@@ -12,7 +13,7 @@ export function CourseMeter({ enrollment }: { enrollment: Enrollment }): ReactEl
     <View className="gap-1.5">
       <View className="flex-row items-end gap-2">
         <Text variant="caption" tone="muted" className="flex-1">
-          {progressWords(enrollment).join(" · ")}
+          {factLine(progressWords(enrollment))}
         </Text>
         <Text variant="captionStrong">{`${percent}%`}</Text>
       </View>

@@ -5,18 +5,23 @@ import { Card } from "@/components/common/Card";
 import { Notice } from "@/components/common/Notice";
 import { Row } from "@/components/common/Row";
 import { Text } from "@/components/common/Text";
-import { marksOf } from "@/format/courses/cardWords";
+import { marksOf, type MarkKind } from "@/format/courses/cardWords";
 import { countOf, formatMinutes } from "@/format/quantities";
 import { useCalendar } from "@/hooks/courses/useCalendar";
+import { useCourseActions } from "@/hooks/courses/useCourseActions";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { CourseBanner } from "./CourseBanner";
 import { CourseMeter } from "./CourseMeter";
 import { Marks } from "./Marks";
+import { StarButton } from "./StarButton";
+
+const shownInFull: MarkKind[] = ["locked", "certificate_earned"];
 
 /** What stands above a course's lessons. */
 export function CourseOverview({ course }: { course: Course }): ReactElement {
   const { enrollment, lockedReason } = course;
   const calendar = useCalendar();
+  const { toggleStar } = useCourseActions();
   const navigation = useAppNavigation();
   const certificateId = enrollment?.certificateId;
   const lessonCount = course.modules.reduce((sum, { lessons }) => sum + lessons.length, 0);
@@ -26,11 +31,12 @@ export function CourseOverview({ course }: { course: Course }): ReactElement {
       <CourseBanner {...course} />
       {enrollment ? (
         <>
-          <Marks
-            marks={marksOf(enrollment, calendar).filter(
-              ({ kind }) => kind !== "certificate_earned" && kind !== "locked",
-            )}
-          />
+          <View className="-my-2 flex-row items-center">
+            <View className="flex-1 py-2">
+              <Marks marks={marksOf(enrollment, calendar).filter(({ kind }) => !shownInFull.includes(kind))} />
+            </View>
+            <StarButton enrollment={enrollment} onToggle={toggleStar} className="-mr-2" />
+          </View>
           <CourseMeter enrollment={enrollment} />
           {lockedReason ? <Notice tone="muted" icon="lock-closed" title="Locked" message={lockedReason} /> : null}
         </>

@@ -5,13 +5,14 @@ import { Icon, type IconName } from "@/components/common/Icon";
 import { rowClass, RowContent } from "@/components/common/RowContent";
 import { Tappable } from "@/components/common/Tappable";
 import { statusWords } from "@/format/courses/cardWords";
+import { factLine } from "@/format/courses/factLine";
 import { lessonFacts } from "@/format/courses/lessonWords";
 
 export const lessonIcons: Record<LessonType, IconName> = {
   video: "play",
   pdf: "document-text",
   document: "reader",
-  interactive: "hand-left",
+  interactive: "shapes",
   scorm12: "cube",
   scorm2004: "cube",
   quiz: "help-circle",
@@ -61,7 +62,7 @@ export function LessonRow({
         <RowContent
           icon={lessonIcons[type]}
           title={title}
-          detail={[facts.join(" · "), ownReason].filter(Boolean).join("\n")}
+          detail={[factLine(facts), ownReason].filter(Boolean).join("\n")}
           dimmed={isLocked}
         />
       </Tappable>

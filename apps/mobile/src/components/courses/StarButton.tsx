@@ -17,7 +17,7 @@ export function StarButton({ enrollment, onToggle, className = "" }: StarButtonP
       aria-checked={starred}
       aria-label={`Star ${course.title}`}
       onPress={() => onToggle(enrollment)}
-      className={`h-[44px] w-[44px] items-center justify-center ${className}`}
+      className={`h-11 w-11 items-center justify-center ${className}`}
     >
       <Icon name={starred ? "star" : "star-outline"} size={22} tone={starred ? "primary" : "muted"} />
     </Tappable>

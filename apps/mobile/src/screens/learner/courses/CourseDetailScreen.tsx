@@ -5,23 +5,17 @@ import { Screen } from "@/components/common/Screen";
 import { CourseActionBar } from "@/components/courses/CourseActionBar";
 import { CourseOutline } from "@/components/courses/CourseOutline";
 import { LeaveCourseButton } from "@/components/courses/LeaveCourseButton";
-import { StarButton } from "@/components/courses/StarButton";
 import { CourseDownloadButton } from "@/components/offline/CourseDownloadButton";
 import { useCourse } from "@/hooks/courses/useCourse";
-import { useCourseActions } from "@/hooks/courses/useCourseActions";
 import type { ScreenProps } from "@/navigation/routes";
 
 export function CourseDetailScreen({ route }: ScreenProps<"CourseDetail">): ReactElement {
   const query = useCourse(route.params.courseId);
-  const { toggleStar } = useCourseActions();
   const enrollment = query.data?.enrollment;
 
   return (
     <Screen>
-      <DetailHeader title="Course">
-        {enrollment && <StarButton enrollment={enrollment} onToggle={toggleStar} />}
-        {query.data && <CourseDownloadButton course={query.data} />}
-      </DetailHeader>
+      <DetailHeader title="Course">{query.data && <CourseDownloadButton course={query.data} />}</DetailHeader>
       <QueryView query={query}>
         {(course) => (
           <>
