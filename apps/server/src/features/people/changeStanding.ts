@@ -4,8 +4,9 @@ import { ApiError } from "../../platform/errors";
 import type { Admin } from "../../platform/feature";
 import type { Platform } from "../../platform/platform";
 import { revokeSignIns } from "../accounts/revokeSignIns";
-import { users } from "../accounts/tables";
+import { groupMembers, users } from "../accounts/tables";
 import { adminChange } from "../audit/adminChange";
+import { assignToNewMembers } from "../enrollments/groupAssignments";
 
 const actions = { active: "people.reactivate", deactivated: "people.deactivate", removed: "people.remove" };
 
@@ -25,9 +26,19 @@ export function changeStanding(
 
     const changing = people.filter((person) => person.standing !== standing);
     const ids = changing.map(({ id }) => id);
-    if (ids.length > 0) await tx.update(users).set({ standing }).where(inArray(users.id, ids));
-    // Deleted, not just refused, so that a lost phone stays signed out after a reactivation.
-    if (ids.length > 0 && standing !== "active") await revokeSignIns(tx, ids);
-    return { changed: ids.length > 0, emails: changing.map(({ email }) => email).sort() };
+    if (ids.length === 0) return { changed: false, emails: [] };
+    await tx.update(users).set({ standing }).where(inArray(users.id, ids));
+    if (standing === "active") {
+      // They get what their groups were assigned while they were away.
+      await assignToNewMembers(
+        tx,
+        await tx.select().from(groupMembers).where(inArray(groupMembers.userId, ids)),
+        platform.now(),
+      );
+    } else {
+      // Deleted, not just refused, so that a lost phone stays signed out after a reactivation.
+      await revokeSignIns(tx, ids);
+    }
+    return { changed: true, emails: changing.map(({ email }) => email).sort() };
   });
 }
