@@ -2,6 +2,7 @@ import type { AddCommand } from "./command";
 import { assignCommand } from "./commands/assign";
 import { backupCommand } from "./commands/backup";
 import { certificateCommand } from "./commands/certificate";
+import { demoCommand } from "./commands/demo";
 import { moderateCommand } from "./commands/moderate";
 import { peopleCommand } from "./commands/people";
 import { publishCommand } from "./commands/publish";
@@ -19,6 +20,7 @@ export const commands: readonly AddCommand[] = [
   assignCommand,
   backupCommand,
   certificateCommand,
+  demoCommand,
   moderateCommand,
   peopleCommand,
   publishCommand,
