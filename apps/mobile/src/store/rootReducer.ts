@@ -10,6 +10,7 @@ import { installationSlice } from "./installation";
 import type { Keep } from "./keep";
 import { outboxSlice } from "./outbox/slice";
 import { preferencesSlice } from "./preferences";
+import { savedCertificatesSlice } from "./savedCertificates";
 
 // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- RootState is inferred from it
 export function createRootReducer(keepForUser: Keep, keepForDevice: Keep) {
@@ -20,6 +21,7 @@ export function createRootReducer(keepForUser: Keep, keepForDevice: Keep) {
     installation: keepForUser("installation", installationSlice.reducer),
     outbox: keepForUser("outbox", outboxSlice.reducer),
     downloads: keepForUser("downloads", downloadsSlice.reducer, { only: ["lessons", "courses"] }),
+    savedCertificates: keepForUser("savedCertificates", savedCertificatesSlice.reducer, { large: true }),
     ...courseSlices(keepForUser),
     ...quizSlices(keepForUser),
     ...lessonSlices(keepForUser),

@@ -1,3 +1,5 @@
+import { CertificateDetailScreen } from "@/screens/learner/certificates/CertificateDetailScreen";
+import { CertificatesScreen } from "@/screens/learner/certificates/CertificatesScreen";
 import type { Area } from "../area";
 
 export type CertificateRoutes = {
@@ -6,5 +8,12 @@ export type CertificateRoutes = {
 };
 
 export const certificates: Area<CertificateRoutes> = {
-  screens: {},
+  screens: {
+    Certificates: { component: CertificatesScreen, path: "certificates", title: "Certificates" },
+    CertificateDetail: {
+      component: CertificateDetailScreen,
+      path: "certificates/:certificateId",
+      title: "Certificate",
+    },
+  },
 };
