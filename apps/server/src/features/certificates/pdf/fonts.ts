@@ -8,7 +8,7 @@ import fontFiles from "./fontFiles.json";
 export type FontName = keyof typeof fontFiles;
 export type Weight = Extract<FontName, "regular" | "bold">;
 
-const otherScripts: FontName[] = ["arabic", "hebrew", "thai", "chineseAndJapanese", "korean"];
+const otherScripts = Object.keys(fontFiles).filter((name) => name !== "regular" && name !== "bold") as FontName[];
 
 // Read when first needed: most companies never need the large ones.
 const loaded = new Map<FontName, Font>();
