@@ -6,7 +6,7 @@ import { ChipRow } from "../common/ChipRow";
 import { DraftForm } from "../common/DraftForm";
 import { TextField } from "../common/TextField";
 
-export function PostForm({ edited, topic = "General" }: { edited?: Post; topic?: string }): ReactElement {
+export function PostForm({ edited, topic }: { edited?: Post; topic?: string }): ReactElement {
   const draft = usePostDraft(edited, topic);
   const chips = useTopics().map((name) => ({ value: name, label: name }));
   const topicField = draft.field("topic");

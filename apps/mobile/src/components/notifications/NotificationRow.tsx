@@ -18,7 +18,7 @@ export function NotificationRow({ notification, onPress }: NotificationRowProps)
   return (
     <Card
       onPress={onPress}
-      spokenLabel={`${read ? "" : "Unread. "}${title}. ${body} ${time}`}
+      spokenLabel={`${read ? "" : "Unread. "}${title}, ${time}. ${body}`}
       className="flex-row gap-3 overflow-hidden"
     >
       {!read && <View className="absolute bottom-0 left-0 top-0 w-1 bg-primary" />}

@@ -4,6 +4,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { formatNumber } from "@/format/quantities";
 import { useDates } from "@/hooks/useDates";
+import { useUser } from "@/hooks/useUser";
 import { Card } from "../common/Card";
 import { Pill } from "../common/Pill";
 import { Row } from "../common/Row";
@@ -14,6 +15,7 @@ import { bookingPill, hoursInWords, modeLooks, seatsInWords } from "./sessionWor
 /** What, when and where, and how many seats are left. */
 export function SessionFacts({ session }: { session: Session }): ReactElement {
   const dates = useDates();
+  const { timezone } = useUser();
   const { title, courseTitle, mode, startAt, venueName, venueAddress, meetingUrl, enrolledCount, capacity } = session;
   const booking = bookingPill(session);
   const noLink = hasSeat(session.myStatus) ? "Not published yet" : "Shown once you have a seat";
@@ -37,6 +39,7 @@ export function SessionFacts({ session }: { session: Session }): ReactElement {
             <Text variant="secondary" tone="muted">
               {hoursInWords(session, dates)}
             </Text>
+            <Text variant="caption" tone="muted">{`Your time zone, ${timezone.replaceAll("_", " ")}`}</Text>
           </View>
         </View>
         <View className="flex-row flex-wrap gap-2">

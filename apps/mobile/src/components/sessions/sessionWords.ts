@@ -17,8 +17,7 @@ const statusPills: Partial<Record<SeatStatus, PillProps>> = {
 };
 
 export function bookingPill({ myStatus, waitlistPlace }: Session): PillProps | undefined {
-  if (myStatus === "waitlisted")
-    return { label: `No. ${waitlistPlace} on the waitlist`, tone: "warning", icon: "hourglass" };
+  if (myStatus === "waitlisted") return { label: `Waitlist no. ${waitlistPlace}`, tone: "warning", icon: "hourglass" };
   return myStatus ? statusPills[myStatus] : undefined;
 }
 
@@ -26,8 +25,8 @@ export function seatsInWords(session: Session): string {
   return seatsLeft(session) === 0 ? "Full" : `${countOf(seatsLeft(session), "seat")} left`;
 }
 
-/** 9:00 – 10:30 CET. The end names its day only when that is another. */
+/** 9:00 – 10:30. The end names its day only when that is another. */
 export function hoursInWords({ startAt, endAt }: Session, dates: DateFormats): string {
   const endDay = dates.date(startAt) === dates.date(endAt) ? "" : `${dates.weekdayAndDate(endAt)}, `;
-  return `${dates.time(startAt)} – ${endDay}${dates.timeWithZone(endAt)}`;
+  return `${dates.time(startAt)} – ${endDay}${dates.time(endAt)}`;
 }

@@ -15,17 +15,20 @@ import { useAppNavigation } from "../useAppNavigation";
 import { useDraft, type Draft } from "../useDraft";
 
 /** A new post waits in the Outbox; an edit needs the server at once. */
-export function usePostDraft(edited: Post | undefined, topic: string): Draft<PostText> {
+export function usePostDraft(edited: Post | undefined, topic: string | undefined): Draft<PostText> {
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
   const [id] = useState(newId);
   const [edit] = communityApi.useEditWritingMutation();
-  return useDraft(postText, edited ?? { topic, title: "", body: "" }, async (text) => {
+  return useDraft(postText, edited ?? { topic: topic ?? "General", title: "", body: "" }, async (text) => {
     if (edited) {
       await edit({ kind: "post", id: edited.id, text }).unwrap();
       return navigation.goBack;
     }
-    dispatch(enqueue("post", { ...text, id, writtenAt: new Date().toISOString() }, `Post “${text.title}”`));
+    dispatch(
+      enqueue("post", { ...text, id, writtenAt: new Date().toISOString() }, `Post “${text.title}”: ${text.body}`),
+    );
+    // The feed drops a filter that would hide the new post.
     return () =>
       navigation.popTo("Tabs", { screen: "Community", params: { topic: text.topic === topic ? topic : undefined } });
   });
@@ -45,7 +48,7 @@ export function useCommentDraft(
       return navigation.goBack;
     }
     const queued = { ...text, id, postId: post.id, parentId, writtenAt: new Date().toISOString() };
-    dispatch(enqueue("comment", queued, `Comment on “${post.title}”`));
+    dispatch(enqueue("comment", queued, `Comment “${text.body}”`));
     return () => navigation.popTo("PostDetail", { postId: post.id, commentId: id });
   });
 }

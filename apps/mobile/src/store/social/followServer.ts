@@ -31,10 +31,9 @@ export const followServer =
     let hasLiveCount = false;
     const refresh = (...tags: LiveTag[]): void => void dispatch(api.util.invalidateTags(tags as "Progress"[]));
 
-    function arrive(notification: Notification): void {
+    function alertOnce(notification: Notification): void {
       if (known.has(notification.id)) return;
       known.add(notification.id);
-      refresh(...outdatedBy[notification.kind]);
       const isMuted = getState().inbox.preferences?.[notification.kind] === false;
       if (!notification.read && !isMuted) alert(notification);
     }
@@ -46,7 +45,7 @@ export const followServer =
       if (!hasLiveCount) dispatch(unreadCounted(reply.data.unreadCount));
       // What was there before the app opened is the bell's to tell.
       for (const notification of [...reply.data.items].reverse()) {
-        if (hasLooked) arrive(notification);
+        if (hasLooked) alertOnce(notification);
         else known.add(notification.id);
       }
       hasLooked = true;
@@ -55,7 +54,8 @@ export const followServer =
     function onEvent(event: LiveEvent): void {
       switch (event.type) {
         case "notification":
-          return arrive(event.notification);
+          refresh(...outdatedBy[event.notification.kind]);
+          return alertOnce(event.notification);
         case "unread_count":
           hasLiveCount = true;
           dispatch(unreadCounted(event.unreadCount));

@@ -67,7 +67,7 @@ test("a reply below the third level attaches at the third, and tells the person 
   expect(fourth).toMatchObject({ depth: 2, parentId: second.id });
   expect(await bodies()).toEqual(["0 a", "1 b", "2 c", "2 d", "0 later"]);
   expect((await cy.get("/notifications")).items).toMatchObject([
-    { kind: "reply", title: "Ben Okafor replied to your comment", body: "d", deepLink: `/posts/${second.postId}` },
+    { kind: "reply", title: "Reply to your comment from Ben Okafor", body: "d", deepLink: `/posts/${second.postId}` },
   ]);
   expect((await ana.get("/notifications")).items.map(({ body }: any) => body)).toEqual(["d", "c", "a"]);
 });
