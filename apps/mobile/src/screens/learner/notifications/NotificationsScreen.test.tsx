@@ -52,7 +52,7 @@ test("what came during a break alerts once, and what came before it not again", 
   await tap(/^Notifications/);
   expect(await screen.findAllByRole("button", { name: /^Unread/ })).toHaveLength(3);
   await tap("Mark all as read");
-  await waitFor(() => expect(screen.queryAllByRole("button", { name: /^Unread/ })).toEqual([]));
+  await waitFor(() => expect(screen.queryAllByRole("button", { name: /^Unread/ }).length).toBe(0));
   expect(alerts).toHaveBeenCalledTimes(2);
 });
 
