@@ -43,6 +43,7 @@ export const progressReportQuery = z.object({
   cursor: z.string().max(300).optional(),
   course: z.string().max(300).optional(),
   group: z.string().max(300).optional(),
+  email: z.string().trim().max(300).optional(),
 });
 export type ProgressReportQuery = z.infer<typeof progressReportQuery>;
 

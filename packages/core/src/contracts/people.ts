@@ -52,7 +52,10 @@ export type ImportedPassword = z.infer<typeof importedPassword>;
 export const standings = ["active", "deactivated", "removed"] as const;
 export type Standing = (typeof standings)[number];
 
-export const standingChange = z.object({ emails: z.array(email).min(1).max(1_000), standing: z.enum(standings) });
+export const standingChange = z.object({
+  emails: z.array(email).min(1, "Name at least one person").max(1_000, "Name at most 1,000 people at a time"),
+  standing: z.enum(standings),
+});
 export type StandingChange = z.infer<typeof standingChange>;
 
 export const standingReport = z.object({ changed: z.boolean(), emails: z.array(z.string()) });

@@ -1,5 +1,6 @@
 import type { ProgressReportRow } from "@companion/core/contracts/assigning";
 import { dayIn, type Day } from "@companion/core/time/zones";
+import { UsageError } from "../../platform/errors";
 import { commandGroup, tenantCommand, type AddCommand, type TenantOptions } from "../command";
 import { printReport, type ReportColumns } from "../printReport";
 
@@ -51,4 +52,17 @@ export const reportProgressCommand: AddCommand = (program) => {
         columns,
       }),
     );
+
+  tenantCommand(commandGroup(program, "people"), {
+    usage: "transcript [email]",
+    summary: "One person's record in every course, also after they have left",
+    example: "people transcript ana@example.com --tenant acme > ana.csv",
+    changesData: false,
+  })
+    .option("--email <address>", "the same as naming the address")
+    .action((named: string | undefined, options: TenantOptions & { email?: string }) => {
+      const email = named ?? options.email;
+      if (!email) throw new UsageError("Name the person by their email.");
+      return printReport(options, { path: "/reports/progress", query: { email }, columns });
+    });
 };

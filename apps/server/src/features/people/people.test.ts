@@ -116,6 +116,31 @@ describe("leaving", () => {
     expect((await (await signIn(server, ana.email)).get("/enrollments")).items).toHaveLength(1);
   });
 
+  test("someone back from deactivation gets what their group was assigned meanwhile", async () => {
+    const company = await server.company();
+    await publishCourse(company, "fire", { lessons: [{ key: "q", type: "quiz" }] });
+    const { email } = await company.addPerson({ groups: ["Yard"] });
+    await company.admin.put("/people/standing", { emails: [email], standing: "deactivated" });
+    await company.admin.post("/assign", { courses: ["fire"], groups: ["Yard"] });
+    await company.admin.put("/people/standing", { emails: [email], standing: "active" });
+    expect((await (await signIn(server, email)).get("/enrollments")).items).toHaveLength(1);
+  });
+
+  test("a transcript holds one person's records, also after they have left", async () => {
+    const [company, other] = [await server.company(), await server.company()];
+    const { lessons } = await publishCourse(company, "fire", { lessons: [{ key: "page", type: "interactive" }] });
+    const [ana, ben] = [await company.addPerson(), await company.addPerson()];
+    await company.admin.post("/assign", { courses: ["fire"], emails: [ana.email, ben.email] });
+    await ana.put("/progress", { lessonId: lessons.page, deviceId: "phone", clientSeq: 1, status: "completed" });
+    await people(company, "remove", ana.email);
+
+    const { stdout } = await people(company, "transcript", ana.email.toUpperCase());
+    expect(stdout.trim().split("\r\n").slice(1)).toEqual([
+      expect.stringContaining(`${ana.email},Ana Silva,removed,fire,fire,Completed,100`),
+    ]);
+    expect(await people(other, "transcript", ana.email)).toMatchObject({ exitCode: 1, stdout: "" });
+  });
+
   test("someone removed has no tenant, and another tenant cannot remove them", async () => {
     const [company, other] = [await server.company(), await server.company()];
     const ana = await company.addPerson();

@@ -1,11 +1,14 @@
 import { createHash, randomUUID } from "node:crypto";
+import { readdirSync, readFileSync } from "node:fs";
 import { DAY_MS } from "@companion/core/time/zones";
 import { eq } from "drizzle-orm";
 import { describe, expect, test } from "vitest";
+import { readQuestionBank } from "../../formats/questions/readQuestionBank";
 import type { Company, Person } from "../../testing/company";
 import { contentFiles, inFolder, type TestContent, type TestLesson } from "../../testing/contentFolder";
 import { publishContent, publishCourse } from "../../testing/publishContent";
 import { samplePdf, samplePicture, sampleScorm, sampleVideo, zipOf } from "../../testing/samples";
+import { sharedCases } from "../../testing/sharedCases";
 import { startTestServer } from "../../testing/testServer";
 import { auditLog } from "../audit/tables";
 import { files } from "../files/tables";
@@ -113,6 +116,27 @@ describe("a first publish", () => {
     const both = await Promise.all([publishContent(company, everything), publishContent(company, everything)]);
     expect(both.map(({ report }) => report.changed).sort()).toEqual([false, true]);
     expect(both[0].courses.safety!.lessons).toEqual(both[1].courses.safety!.lessons);
+  });
+});
+
+describe("question banks that other people wrote", () => {
+  test("are published with their pictures, and every question that can be kept", async ({ skip }) => {
+    skip(sharedCases.absent, sharedCases.whySkipped);
+    const names = readdirSync(sharedCases.path("questions")).filter((name) => /\.(gift|txt|aiken|xml)$/.test(name));
+    const banks = Object.fromEntries(names.map((name) => [name, readFileSync(sharedCases.path("questions", name))]));
+    const company = await server.company();
+    const lessons = names.map((name): TestLesson => ({ key: name, type: "quiz", questions: name }));
+    const content = { courses: { c: { selfEnroll: true, files: banks, lessons } } };
+    await expect(publishContent(company, content)).rejects.toThrow("--skip-unsupported");
+
+    const { courses, report } = await publishContent(company, content, { skipUnsupported: true });
+    const learner = await company.addPerson();
+    await learner.post("/enrollments", { courseId: courses.c!.id });
+    const kept = await Promise.all(
+      names.map(async (name) => (await readQuestionBank(banks[name]!, name)).questions.length),
+    );
+    expect((await lessonsOf(learner, courses.c!.id)).map((lesson: any) => lesson.questionCount)).toEqual(kept);
+    expect(report.newFiles.count).toBeGreaterThan(0);
   });
 });
 

@@ -46,18 +46,26 @@ const rowFields = {
 /** A row for each enrollment, a page of people at a time, in the order of their emails. */
 export async function reportProgress(
   { tenantId }: Admin,
-  { course, group, cursor = "" }: ProgressReportQuery,
+  { course, group, email, cursor = "" }: ProgressReportQuery,
   { db, now }: Platform,
 ): Promise<Page<ProgressReportRow>> {
   const [courseId] = await idsNamed(db, tenantId, "course", course === undefined ? [] : [course]);
   const [groupId] = await idsNamed(db, tenantId, "group", group === undefined ? [] : [group]);
+  const [personId] = await idsNamed(db, tenantId, "person", email === undefined ? [] : [email]);
   const membership = and(eq(groupMembers.userId, users.id), eq(groupMembers.groupId, groupId ?? ""));
   const inGroup = groupId ? exists(db.select().from(groupMembers).where(membership)) : undefined;
   const pageSize = courseId ? PEOPLE_PER_PAGE.oneCourse : PEOPLE_PER_PAGE.allCourses;
   const people = await db
     .select({ id: users.id, email: users.email })
     .from(users)
-    .where(and(eq(users.tenantId, tenantId), gt(users.email, cursor), inGroup))
+    .where(
+      and(
+        eq(users.tenantId, tenantId),
+        gt(users.email, cursor),
+        inGroup,
+        personId ? eq(users.id, personId) : undefined,
+      ),
+    )
     .orderBy(users.email)
     .limit(pageSize);
 

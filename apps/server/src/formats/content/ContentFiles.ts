@@ -19,6 +19,7 @@ export type LocalFile = PublishedFile & ({ purpose: "lesson"; path: string } | {
 /** The files that a content folder names. None may lie outside it, by `..` or by a link. */
 export class ContentFiles {
   readonly byHash = new Map<string, LocalFile>();
+  private readonly readings = new Map<string, Promise<unknown>>();
 
   constructor(
     private readonly root: string,
@@ -38,6 +39,13 @@ export class ContentFiles {
     if (details.size > maxBytes)
       throw new UnreadableFile(`The file is larger than the limit of ${sizeInWords(maxBytes)}.`);
     return { path, shownAs: relative(this.root, written).replaceAll(sep, "/"), size: details.size };
+  }
+
+  /** Reads a file once for each use, however many lessons name it. */
+  once<Facts>(use: string, file: FoundFile, read: (path: string) => Promise<Facts>): Promise<Facts> {
+    const job = `${use} ${file.path}`;
+    if (!this.readings.has(job)) this.readings.set(job, read(file.path));
+    return this.readings.get(job) as Promise<Facts>;
   }
 
   async addLessonFile(file: FoundFile): Promise<PublishedFile> {

@@ -30,11 +30,17 @@ export function courseFaults(lessons: LessonOutline[], publishedTypes: Record<st
   const faults: CourseFault[] = [];
   const places = new Map(lessons.map(({ key }, index) => [key, index] as const).reverse());
   const typesBefore = new Map(Object.entries(publishedTypes));
+  const dropped = new Map(
+    [...typesBefore.keys()].filter((key) => !places.has(key)).map((key) => [key.toLowerCase(), key]),
+  );
   lessons.forEach(({ key, type, after }, lesson) => {
     const fault = (field: keyof LessonOutline, reason: string): unknown =>
       faults.push({ at: { lesson, field }, reason });
     if (key && places.get(key) !== lesson) fault("key", `An earlier lesson already has the key "${key}".`);
     if (after && !places.has(after)) fault("after", `after: This course has no lesson "${after}".`);
+    const oldSpelling = !typesBefore.has(key) && dropped.get(key.toLowerCase());
+    if (oldSpelling)
+      fault("key", `"${key}" was published as "${oldSpelling}". Spell it so, or learners lose their progress.`);
     const before = typesBefore.get(key) ?? type;
     if (before !== type && [before, type].some((each) => MARKED_TYPES.includes(each))) {
       fault(

@@ -96,6 +96,28 @@ describe("what is read", () => {
     ]);
   });
 
+  test("keywords may be spelt as people say them", async () => {
+    const question = "{ type: True/False, prompt: Why, correct: Yes }";
+    const choice =
+      "{ type: Single, prompt: Which, options: [type, b], correct: b, optionFeedback: { type: Not This } }";
+    const { lessons } = await read({
+      ...courseWith(
+        `{ key: q, title: Q, type: Quiz, showAnswers: When finished, questions: [${question}, ${choice}] }`,
+        "{ key: s, title: S, type: SCORM 1.2, file: s.zip }",
+      ),
+      "courses/c/s.zip": sampleScorm(),
+    });
+    expect(lessons).toMatchObject([
+      {
+        quiz: {
+          settings: { showAnswers: "when_finished" },
+          questions: [{ type: "true_false", correct: true }, { optionFeedback: { type: "Not This" } }],
+        },
+      },
+      { type: "scorm12" },
+    ]);
+  });
+
   test("a file saved by Notepad reads the same", async () => {
     const text = courseWith("{ key: a, title: Sécurité, type: assignment, brief: Élève }")["courses/c/course.yaml"];
     const { lessons } = await read({
@@ -136,7 +158,7 @@ describe("what is refused", () => {
     ["title: A\nmodules:\n\t- title: M\n", /:3: This is not valid YAML.*[Tt]ab/],
     ["title: *bold*\n", /:1: Put "\*bold\*" in quotes/],
     ["title: !urgent\n", /:1: .*starts with !/],
-    ["", /:1: Expected fields/],
+    ["", /:1: Expected a set of fields/],
     ["title: A\nmodules: [{ title: Empty }]\n", /:2: A course needs at least one lesson/],
   ])("%j", async (text, fault) => {
     expect((await read({ "courses/c/course.yaml": text })).faults).toEqual([expect.stringMatching(fault)]);
@@ -176,6 +198,12 @@ describe("what is refused", () => {
     const { faults } = await readData({ paths: [{ key: "new", courses: ["z", "x"] }] }, before);
     expect(faults).toEqual([expect.stringMatching(/^paths.yaml:3: The paths old and new lock each other/)]);
     expect((await readData({ paths: [{ key: "old", courses: ["z", "x"] }] }, before)).faults).toEqual([]);
+  });
+
+  test("a published key in another letter case, which would cost learners their progress", async () => {
+    const before = { published: { ...published, courses: [{ key: "c", lessonTypes: { check: "quiz" } }] } };
+    const { faults } = await readData({ courses: { c: { lessons: [{ key: "Check", type: "quiz" }] } } }, before);
+    expect(faults).toEqual([expect.stringContaining('"Check" was published as "check"')]);
   });
 
   test("an unknown instructor or certificate", async () => {

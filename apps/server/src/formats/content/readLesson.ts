@@ -30,7 +30,10 @@ export async function readLesson(reading: Reading, course: CourseFacts, field: F
   ): Promise<(Facts & { file: PublishedFile }) | null> {
     return fileField.attempt(async () => {
       const found = await reading.files.find(fileField.text() ?? "", field.file);
-      return { ...(await inspect(found.path)), file: await reading.files.addLessonFile(found) };
+      return reading.files.once(field.at("type").text() ?? "", found, async (path) => ({
+        ...(await inspect(path)),
+        file: await reading.files.addLessonFile(found),
+      }));
     });
   }
 

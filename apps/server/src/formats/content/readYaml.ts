@@ -17,8 +17,13 @@ const TEXT_FIELDS = new Set([
   "right",
 ]);
 
+const KEYWORD_FIELDS = new Set(["type", "mode", "showAnswers"]);
+/** Their keys are options, not fields. */
+const MAPS_OF_TEXT = new Set(["optionFeedback", "optionImages"]);
+
 const syntaxAdvice: Partial<Record<YAMLError["code"], string>> = {
   BLOCK_AS_IMPLICIT_KEY: 'Check the indentation, and put text that holds ": " in quotes.',
+  MULTILINE_IMPLICIT_KEY: "A field's name needs a colon and an ordinary space after it.",
   TAG_RESOLVE_FAILED: "Put text that starts with ! in quotes.",
 };
 
@@ -26,18 +31,21 @@ const syntaxAdvice: Partial<Record<YAMLError["code"], string>> = {
 export function readYaml(bytes: Uint8Array, file: string, findings: Findings): Field | null {
   const lines = new LineCounter();
   const options = { schema: "failsafe", merge: true, resolveKnownTags: false, prettyErrors: false } as const;
-  const document = parseDocument(readText(bytes), { ...options, lineCounter: lines, logLevel: "error" });
+  const text = readText(bytes);
+  const document = parseDocument(text, { ...options, lineCounter: lines, logLevel: "error" });
   const fieldAt = (offset = 0, value?: unknown): Field =>
     new Field({ file, lines, findings }, value, document.contents, offset);
 
   // One slip sets off many complaints on the lines after it, so only the first is worth reading.
   const slip = document.errors[0] ?? document.warnings[0];
   if (slip) {
-    fieldAt(slip.pos[0]).fault(`This is not valid YAML: ${slip.message}. ${syntaxAdvice[slip.code] ?? ""}`.trim());
+    const tabbed = /^ *\t/.test(text.slice(text.lastIndexOf("\n", slip.pos[0]) + 1));
+    const advice = tabbed ? "Indent with spaces, not tabs." : (syntaxAdvice[slip.code] ?? "");
+    fieldAt(slip.pos[0]).fault(`This is not valid YAML: ${slip.message}. ${advice}`.trim());
     return null;
   }
 
-  dropBlankFields(document);
+  tidyFields(document);
   visit(document, {
     Scalar(_, { type, comment, value, range }) {
       if (type !== "PLAIN" || !comment || !/^[^\s#]/.test(comment)) return;
@@ -56,12 +64,22 @@ export function readYaml(bytes: Uint8Array, file: string, findings: Findings): F
   }
 }
 
-function dropBlankFields(document: Document): void {
+/** Leaves out blank fields, and spells keywords one way: `In person` is `in_person`, and `SCORM 1.2` is `scorm12`. */
+function tidyFields(document: Document): void {
   visit(document, {
     Pair(_, { key, value }) {
-      if (!isScalar(key) || !isScalar(value) || value.type !== "PLAIN") return;
-      const isNull = ["null", "~"].includes(String(value.source)) && !TEXT_FIELDS.has(String(key.value));
-      return value.source === "" || isNull ? visit.REMOVE : undefined;
+      if (!isScalar(key)) return;
+      const name = String(key.value);
+      if (!isScalar(value)) return MAPS_OF_TEXT.has(name) ? visit.SKIP : undefined;
+      if (KEYWORD_FIELDS.has(name)) {
+        value.value = String(value.value)
+          .trim()
+          .toLowerCase()
+          .replace(/[ .]+(?=\d)/g, "")
+          .replace(/[ /-]+/g, "_");
+      }
+      const isNull = ["null", "~"].includes(String(value.source)) && !TEXT_FIELDS.has(name);
+      return value.type === "PLAIN" && (value.source === "" || isNull) ? visit.REMOVE : undefined;
     },
   });
 }

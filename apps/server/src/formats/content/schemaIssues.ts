@@ -1,7 +1,11 @@
 // Puts what a schema found in an author's words.
 import { z } from "zod";
 
-const shapes: Record<string, string> = { array: "a list", object: "fields such as title: …", string: "text" };
+const shapes: Record<string, string> = {
+  array: "a list",
+  object: "a set of fields, each written as name: value",
+  string: "text",
+};
 
 /** Stands in for zod's own wording, wherever a schema gives none. */
 export function explainIssue(issue: z.core.$ZodRawIssue): string | undefined {
