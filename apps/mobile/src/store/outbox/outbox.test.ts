@@ -142,6 +142,20 @@ test("after a 401 the items wait for their own user, and no other", async () => 
   expect(await onServer("plan")).toMatchObject({ status: "completed" });
 });
 
+test("a store restored from an older backup is not taken for a stale one", async () => {
+  const backup = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+  read("plan", 1);
+  read("plan", 1);
+  await device.flush();
+  await device.stop();
+
+  await AsyncStorage.multiSet(backup as [string, string][]);
+  await device.start();
+  read("plan", 2);
+  await device.flush();
+  expect(await onServer("plan")).toMatchObject({ lastPage: 2 });
+});
+
 test("a thousand items survive a crash, and leave in batches", async () => {
   setOnline(false);
   for (let days = 0; days < 1_000; days++)

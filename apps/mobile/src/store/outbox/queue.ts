@@ -10,8 +10,14 @@ interface Stamp {
   occurredAt: string;
 }
 
+/**
+ * `clientSeq` only ever rises, and keeps up with the clock, so that a store restored from a backup or
+ * open in a second browser tab does not count from a number that the server has passed.
+ */
 function stampFor(state: RootState): Stamp {
-  return { deviceId: selectDeviceId(state), clientSeq: state.outbox.lastSeq + 1, occurredAt: new Date().toISOString() };
+  const now = new Date();
+  const clientSeq = Math.max(state.outbox.lastSeq + 1, now.getTime());
+  return { deviceId: selectDeviceId(state), clientSeq, occurredAt: now.toISOString() };
 }
 
 /**
