@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { ActivityIndicator, View } from "react-native";
+import { shadows } from "@/theme/shadows";
 import type { TextTone } from "@/theme/tones";
 import { useColors } from "@/theme/useColors";
 import { Icon, type IconName } from "./Icon";
@@ -7,11 +8,11 @@ import { Tappable } from "./Tappable";
 import { Text } from "./Text";
 
 const variants = {
-  filled: { box: "bg-primary-fill shadow-sm", tone: "on-fill" },
+  filled: { box: "bg-primary-fill", tone: "on-fill" },
   outlined: { box: "border border-border", tone: "ink" },
   soft: { box: "bg-primary-tint", tone: "primary" },
   plain: { box: "", tone: "primary" },
-  danger: { box: "bg-danger-fill shadow-sm", tone: "on-fill" },
+  danger: { box: "bg-danger-fill", tone: "on-fill" },
   softDanger: { box: "bg-danger-tint", tone: "danger" },
 } satisfies Record<string, { box: string; tone: TextTone }>;
 
@@ -47,6 +48,7 @@ export function Button(props: ButtonProps): ReactElement {
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={onPress}
+      style={tone === "on-fill" ? shadows.button : undefined}
       className={`items-center justify-center py-1.5 ${box} ${size.box} ${disabled ? "opacity-50" : ""} ${className}`}
     >
       <View className={`max-w-full flex-row items-center gap-2 ${busy ? "opacity-0" : ""}`}>

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 import { ScrollView, View } from "react-native";
+import { shadows } from "@/theme/shadows";
 import { Overlay } from "./Overlay";
 import { Text } from "./Text";
 
@@ -16,7 +17,10 @@ export function Dialog({ open, title, onClose, children, actions }: DialogProps)
   if (!open) return null;
   return (
     <Overlay label={title} onClose={onClose} className="justify-center px-5 pb-12">
-      <View className="w-full max-w-[340px] shrink gap-5 rounded-2xl border border-border bg-page p-6 shadow-lg">
+      <View
+        style={shadows.overlay}
+        className="w-full max-w-[340px] shrink gap-5 rounded-2xl border border-border bg-page p-6"
+      >
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-2">
           <Text variant="title" heading={2}>
             {title}

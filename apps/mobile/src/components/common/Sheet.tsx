@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { shadows } from "@/theme/shadows";
 import { IconButton } from "./IconButton";
 import { Overlay } from "./Overlay";
 import { Text } from "./Text";
@@ -21,8 +22,8 @@ export function Sheet({ open, title, onClose, children, actions }: SheetProps): 
   return (
     <Overlay label={title} onClose={onClose} className="justify-end">
       <View
-        style={{ paddingBottom: bottom + 16 }}
-        className="w-full max-w-readable shrink rounded-t-[32px] bg-page pt-3 shadow-lg"
+        style={{ ...shadows.overlay, paddingBottom: bottom + 16 }}
+        className="w-full max-w-readable shrink rounded-t-[32px] bg-page pt-3"
       >
         <View className="h-1.5 w-12 self-center rounded-full bg-border" />
         <View className="flex-row items-center py-1 pl-6 pr-3">
