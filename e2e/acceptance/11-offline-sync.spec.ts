@@ -17,13 +17,14 @@ test("a downloaded PDF lesson completed in airplane mode syncs on reconnect", as
   await app.tap("Download course");
   await expect(app.button("Downloaded. Open Downloads")).toBeVisible();
 
+  const pdf = app.page.getByRole("document", { name: "The exit plan" });
   await app.goOffline();
   await app.tap(/^The exit plan,/);
-  await expect(app.text("Page 1 of 3")).toBeVisible();
+  await expect(pdf).toHaveText("Page 1 of 3");
   await app.tap("Next page");
-  await expect(app.text("Page 2 of 3")).toBeVisible();
+  await expect(pdf).toHaveText("Page 2 of 3");
   await app.tap("Next page");
-  await expect(app.text("Page 3 of 3")).toBeVisible();
+  await expect(pdf).toHaveText("Page 3 of 3");
   await app.tap(/^(Back|Close)$/);
   await expect(app.text("50%")).toBeVisible();
 

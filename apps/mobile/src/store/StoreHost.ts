@@ -42,9 +42,12 @@ export class StoreHost {
   private async open(signedIn: SignedIn | null, sessionExpired: boolean): Promise<void> {
     const whileOpen = (change: () => Promise<void>): Promise<void> =>
       this.inTurn(async () => (this.current === opened ? change() : undefined));
+    // In a browser, another tab may have signed someone else in since.
+    const ifStillStored = async (change: () => Promise<void>): Promise<void> =>
+      (await readCredentials())?.token === signedIn?.token ? change() : undefined;
     const switchTo = (next: SignedIn | null, expired = false): Promise<void> =>
       whileOpen(async () => {
-        await (next ? saveCredentials(next) : forgetCredentials());
+        await (next ? saveCredentials(next) : ifStillStored(forgetCredentials));
         await this.close();
         await this.open(next, expired);
       });
@@ -59,7 +62,7 @@ export class StoreHost {
     });
     if (signedIn) {
       const effect = ({ payload: user }: PayloadAction<SignedIn["user"]>): Promise<void> =>
-        whileOpen(() => saveCredentials({ token: signedIn.token, user }));
+        whileOpen(() => ifStillStored(() => saveCredentials({ token: signedIn.token, user })));
       opened.store.dispatch(addListener({ actionCreator: profileChanged, effect }));
     }
     this.current = opened;

@@ -24,3 +24,6 @@ beforeEach(async () => {
   await AsyncStorage.clear();
   Paths.document.list().forEach((entry) => entry.delete());
 });
+
+// A store that has just closed still has a frame to draw and a write to finish.
+afterAll(() => new Promise((resolve) => setTimeout(resolve, 50)));

@@ -24,14 +24,7 @@ export function Overlay({ label, onClose, className, children }: OverlayProps): 
       supportedOrientations={["portrait", "landscape"]}
     >
       <ThemeScope className="flex-1">
-        <Pressable
-          aria-hidden
-          accessible={false}
-          tabIndex={-1}
-          onPress={onClose}
-          className="absolute inset-0 bg-scrim"
-        />
-        <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" className="flex-1">
+        <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" className="z-10 flex-1">
           <View
             onAccessibilityEscape={onClose}
             style={{ marginTop: top + 24 }}
@@ -41,6 +34,14 @@ export function Overlay({ label, onClose, className, children }: OverlayProps): 
             {children}
           </View>
         </KeyboardAvoidingView>
+        {/* Last, so that a browser gives the first focus to the content. */}
+        <Pressable
+          aria-hidden
+          accessible={false}
+          tabIndex={-1}
+          onPress={onClose}
+          className="absolute inset-0 bg-scrim"
+        />
       </ThemeScope>
     </Modal>
   );

@@ -32,6 +32,9 @@ function drawToast({ type, text1, isVisible, onPress }: ToastConfigParams<unknow
 
 const config: ToastConfig = { success: drawToast, error: drawToast, info: drawToast };
 
+/** A toast sits under the header, so that it never covers Back. */
+const HEADER_HEIGHT = 72;
+
 export function ToastHost(): ReactElement {
-  return <Toast config={config} topOffset={useSafeAreaInsets().top + 12} />;
+  return <Toast config={config} topOffset={useSafeAreaInsets().top + HEADER_HEIGHT} />;
 }

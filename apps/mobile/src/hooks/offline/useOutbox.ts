@@ -31,7 +31,7 @@ export function useOutbox(): Outbox {
 
   async function discard({ id, label }: RefusedItem): Promise<void> {
     const message = `${label} will be lost.`;
-    if (await confirm({ title: "Discard this change?", message, confirmLabel: "Discard", destructive: true })) {
+    if (await confirm({ title: "Discard this change?", message, confirmLabel: "Discard it", destructive: true })) {
       dispatch(itemDiscarded(id));
     }
   }

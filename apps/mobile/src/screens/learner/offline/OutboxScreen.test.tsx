@@ -25,7 +25,7 @@ test("the mark counts what waits, then what was refused, until it is discarded",
   await screen.findByText("Couldn’t sync");
 
   await tap("Discard Progress in “The plan”");
-  await tap("Discard");
+  await tap("Discard it");
   expect(await screen.findByText("Everything is synced")).toBeOnTheScreen();
 });
 
