@@ -17,6 +17,12 @@ scene("sign-in", async ({ app, learner, shoot }) => {
   await expect(app.text("Check your email")).toBeVisible();
   await shoot("link-sent");
 
+  await app.goOffline();
+  await app.tap("Sign in");
+  await expect(app.button("Retry")).toBeVisible();
+  await shoot("unreachable");
+  await app.goOnline();
+
   await app.signIn(learner, "/no/such/page");
   await expect(app.text("This link leads nowhere")).toBeVisible();
   await shoot("not-found");

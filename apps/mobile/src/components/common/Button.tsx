@@ -12,6 +12,8 @@ const variants = {
   outlined: { box: "border border-border", tone: "ink" },
   soft: { box: "bg-primary-tint", tone: "primary" },
   plain: { box: "", tone: "primary" },
+  /** For a tinted ground, where blue text alone would be too faint. */
+  card: { box: "bg-card", tone: "primary" },
   danger: { box: "bg-danger-fill", tone: "on-fill" },
   softDanger: { box: "bg-danger-tint", tone: "danger" },
 } satisfies Record<string, { box: string; tone: TextTone }>;

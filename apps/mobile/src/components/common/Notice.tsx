@@ -39,7 +39,7 @@ export function Notice({ message, title, tone = "primary", icon, action, classNa
         {title ? <Text variant="secondaryStrong">{title}</Text> : null}
         <Text variant="secondary">{message}</Text>
       </View>
-      {action && <Button variant="plain" size="small" {...action} />}
+      {action && <Button variant="card" size="small" className="my-1" {...action} />}
     </View>
   );
 }

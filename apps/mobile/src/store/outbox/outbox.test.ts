@@ -156,7 +156,7 @@ test("a store restored from an older backup is not taken for a stale one", async
   expect(await onServer("plan")).toMatchObject({ lastPage: 2 });
 });
 
-test("a thousand items survive a crash, and leave in batches", async () => {
+test("a thousand items survive a crash, and leave in order and in batches", async () => {
   setOnline(false);
   for (let days = 0; days < 1_000; days++)
     read("plan", 2, new Date(Date.UTC(2024, 0, days)).toISOString().slice(0, 10));
@@ -165,11 +165,16 @@ test("a thousand items survive a crash, and leave in batches", async () => {
 
   const lengths = new Set<number>();
   device.store.subscribe(() => lengths.add(device.outbox.waiting.length));
-  setOnline(true);
+  const queued = device.outbox.waiting.map(({ payload }: any) => payload.day);
+  const sent: string[] = [];
+  network.wire = (request, deliver) => {
+    sent.push(JSON.parse(request.data).day);
+    return answering(200)(request, deliver);
+  };
   expect(await device.flush()).toBe(true);
-  expect(network.requests.filter((request) => request === "PUT /progress")).toHaveLength(1_000);
+  expect(sent).toEqual(queued);
   expect(lengths.size).toBeLessThan(500);
-}, 180_000);
+});
 
 test("an Outbox too long for one Android row is kept in a file", async () => {
   setOnline(false);
