@@ -1,13 +1,13 @@
 import { randomUUID } from "node:crypto";
 import { MAX_COMMENTS, placeReply } from "@companion/core/community/threads";
 import { DELETED_TEXT, type Comment, type CommentText, type NewComment } from "@companion/core/contracts/community";
-import { and, eq, sql } from "drizzle-orm";
+import { eq, sql } from "drizzle-orm";
 import type { Tx } from "../../platform/database/database";
 import { ApiError, notFound } from "../../platform/errors";
 import type { Caller } from "../../platform/feature";
 import type { Platform } from "../../platform/platform";
 import { notify, preview, rewordNotifications, withdrawNotifications } from "../notifications/notify";
-import { lockComment, lockPost, ownedBy, type CommentRow } from "./locking";
+import { findComment, lockComment, lockPost, ownedBy, type CommentRow } from "./locking";
 import { isGone, readComment } from "./reading";
 import { comments, posts, reports } from "./tables";
 
@@ -21,11 +21,8 @@ async function recount(tx: Tx, postId: string, change: 1 | -1): Promise<void> {
 }
 
 async function commentIn(tx: Tx, postId: string, id: string): Promise<CommentRow> {
-  const [comment] = await tx
-    .select()
-    .from(comments)
-    .where(and(eq(comments.id, id), eq(comments.postId, postId)));
-  if (!comment) throw notFound("comment");
+  const comment = await findComment(tx, id);
+  if (comment?.postId !== postId) throw notFound("comment");
   return comment;
 }
 
@@ -33,14 +30,14 @@ export function addComment(caller: Caller, postId: string, given: NewComment, pl
   const { id = randomUUID(), parentId, body } = given;
   return platform.transaction(async (tx) => {
     const post = await lockPost(tx, caller.tenantId, postId);
-    const answered = parentId ? await commentIn(tx, postId, parentId) : undefined;
+    const answered = parentId ? await commentIn(tx, post.id, parentId) : undefined;
     const added = await tx
       .insert(comments)
       .values({ id, postId, body, authorId: caller.id, ...placeReply(answered) })
       .onConflictDoNothing()
       .returning({ id: comments.id });
     const isReplay = added.length === 0;
-    if (isReplay) return readComment(tx, ownedBy(caller, await commentIn(tx, postId, id)).id);
+    if (isReplay) return readComment(tx, ownedBy(caller, await commentIn(tx, post.id, id)).id);
 
     if (isGone(post)) throw notFound("post");
     if (post.commentCount >= MAX_COMMENTS) {

@@ -9,7 +9,7 @@ import type { Platform } from "../../platform/platform";
 import { users } from "../accounts/tables";
 import { adminChange } from "../audit/adminChange";
 import { eraseComment } from "./comments";
-import { lockComment, lockPost } from "./locking";
+import { findComment, lockComment, lockPost } from "./locking";
 import { erasePost } from "./posts";
 import { comments, posts, reports } from "./tables";
 
@@ -73,7 +73,7 @@ export async function listReported({ tenantId }: Admin, { db }: Platform): Promi
 /** Removes a post or comment, reported or not, or keeps it and clears its reports. */
 export function moderate(admin: Admin, id: string, { verdict }: Moderation, platform: Platform): Promise<Moderated> {
   return adminChange(admin, { action: `community.${verdict}`, details: { id } }, platform, async (tx) => {
-    const kind = (await tx.$count(comments, eq(comments.id, id))) > 0 ? "comment" : "post";
+    const kind = (await findComment(tx, id)) ? "comment" : "post";
     const target = await lockTarget(tx, admin.tenantId, { kind, id });
     if (verdict === "dismiss") {
       const cleared = await tx.delete(reports).where(eq(reports.targetId, id)).returning({ id: reports.targetId });

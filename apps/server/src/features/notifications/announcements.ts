@@ -51,19 +51,18 @@ export function announce(
   return platform.transaction(async (tx) => {
     const [course] = await taughtCourses(tx, caller, eq(courses.id, courseId));
     if (!course) throw notFound("course");
-    const added = await tx
+    const [added] = await tx
       .insert(announcements)
       .values({ id, courseId, authorId: caller.id, title, body })
       .onConflictDoNothing()
-      .returning({ id: announcements.id });
-    if (added.length > 0) {
-      await notifyCourse(tx, courseId, {
-        kind: "announcement",
-        title,
-        body: `${course.title}: ${preview(body)}`,
-        deepLink: `/announcements/${id}`,
-      });
-    }
-    return showAnnouncement(caller, id, tx);
+      .returning();
+    if (!added) return showAnnouncement(caller, id, tx);
+    await notifyCourse(tx, courseId, {
+      kind: "announcement",
+      title,
+      body: `${course.title}: ${preview(body)}`,
+      deepLink: `/announcements/${id}`,
+    });
+    return { ...added, courseTitle: course.title, authorName: caller.displayName };
   });
 }
