@@ -1,5 +1,6 @@
 import { publishContent } from "../../apps/server/src/testing/publishContent";
 import { hoursAhead, sampleSession } from "../../apps/server/src/testing/sampleSession";
+import { enlargeText } from "../support/largeText";
 import { expect, scene } from "../support/scene";
 
 const safety = { title: "Fire safety", lessons: [{ key: "plan", type: "pdf" as const }] };
@@ -70,6 +71,17 @@ scene("sessions", async ({ app, company, learner, shoot }) => {
   await app.tap("Send");
   await expect(app.text(/^Announcement$/)).toBeVisible();
   await shoot("announcement");
+
+  await app.page.setViewportSize({ width: 320, height: 640 });
+  await enlargeText(app.page);
+  await app.open(`/sessions/${virtual.id}/roster`);
+  await expect(app.text("Not marked")).toBeVisible();
+  await shoot("large-text-roster");
+  await app.signIn(learner, "/sessions");
+  await expect(app.button(/warden/)).toBeVisible();
+  await shoot("large-text-sessions");
+  await app.tap(/warden/);
+  await shoot("large-text-session");
 });
 
 scene("community", async ({ app, company, learner, shoot }) => {
@@ -121,4 +133,17 @@ scene("community", async ({ app, company, learner, shoot }) => {
   await app.tap("Post");
   await expect(app.text("Waiting to send")).toBeVisible();
   await shoot("community-pending");
+
+  await app.goOnline();
+  await app.page.setViewportSize({ width: 320, height: 640 });
+  await enlargeText(app.page);
+  for (const [name, path, words] of [
+    ["community", "/community", "Ladder checks"],
+    ["post", `/posts/${post.id}`, "Which exit"],
+    ["notifications", "/notifications", "New signs"],
+  ] as const) {
+    await app.open(path);
+    await expect(app.text(words)).toBeVisible();
+    await shoot(`large-text-${name}`);
+  }
 });
