@@ -62,3 +62,27 @@ test("a long post is refused and kept; offline, it waits through a restart and a
   await app.tap("Delete");
   await expect(app.text("No posts yet")).toBeVisible();
 });
+
+test("the feed pages as it scrolls, and a new comment at the end of a long thread comes into view", async ({
+  learner,
+  app,
+}) => {
+  const oldest = await learner.post("/posts", { topic: "Safety", title: "The oldest", body: "First." });
+  for (let n = 0; n < 55; n++) {
+    await learner.post("/posts", { topic: "Safety", title: `Post ${n}`, body: "More." });
+    await learner.post(`/posts/${oldest.id}/comments`, { body: `Comment ${n}` });
+  }
+  await app.signIn(learner, "/community");
+  await app.button(/Post 54/).hover();
+  await expect(async () => {
+    await app.page.mouse.wheel(0, 5_000);
+    await expect(app.button(/The oldest/)).toBeInViewport({ timeout: 300 });
+  }).toPass();
+
+  await app.tap(/The oldest/);
+  await app.tap("Add a comment");
+  await field(app, "Your comment").fill("The last word");
+  await app.tap("Send");
+  await expect(app.button("Add a comment")).toBeVisible();
+  await expect(app.text("The last word")).toBeInViewport();
+});

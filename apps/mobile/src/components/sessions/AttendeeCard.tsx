@@ -36,7 +36,7 @@ export function AttendeeCard({ attendee, onMark }: AttendeeCardProps): ReactElem
         {isWaiting && <Pill label="Waitlist" tone="warning" icon="hourglass" />}
       </View>
       {!isWaiting && (
-        <View className="flex-row gap-2">
+        <View className="flex-row flex-wrap gap-2">
           {marks.map(({ status, label, icon, tone, look }) => {
             const isOn = attendee.status === status;
             return (
@@ -46,7 +46,7 @@ export function AttendeeCard({ attendee, onMark }: AttendeeCardProps): ReactElem
                 aria-checked={isOn}
                 aria-label={`${label}: ${attendee.displayName}`}
                 onPress={() => onMark(isOn ? "enrolled" : status)}
-                className={`min-h-11 flex-1 flex-row items-center justify-center gap-2 rounded-lg border ${isOn ? look : "border-border"}`}
+                className={`min-h-11 grow flex-row items-center justify-center gap-2 rounded-lg border px-3 ${isOn ? look : "border-border"}`}
               >
                 <Icon name={isOn ? icon : "ellipse-outline"} size={18} tone={isOn ? tone : "muted"} />
                 <Text variant="secondaryStrong" tone={isOn ? tone : "ink"} className="shrink">
