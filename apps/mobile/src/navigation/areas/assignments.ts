@@ -1,3 +1,4 @@
+import { AssignmentDetailScreen } from "@/screens/learner/assignments/AssignmentDetailScreen";
 import type { Area } from "../area";
 
 export type AssignmentRoutes = {
@@ -5,5 +6,5 @@ export type AssignmentRoutes = {
 };
 
 export const assignments: Area<AssignmentRoutes> = {
-  screens: {},
+  screens: { AssignmentDetail: { component: AssignmentDetailScreen, path: "assignments/:assignmentId", title: "Assignment" } },
 };

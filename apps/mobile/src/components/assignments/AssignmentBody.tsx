@@ -1,0 +1,81 @@
+import { isHandedIn, isPastDue, withdrawRefusal } from "@companion/core/assignments/submissionRules";
+import type { Assignment } from "@companion/core/contracts/assignments";
+import type { ReactElement } from "react";
+import { useAttaching } from "@/hooks/assignments/useAttaching";
+import { useSubmission } from "@/hooks/assignments/useSubmission";
+import type { RequestError } from "@/hooks/requestErrors";
+import { useDates } from "@/hooks/useDates";
+import { useIsOnline } from "@/hooks/useIsOnline";
+import { ActionBar } from "../common/ActionBar";
+import { Button } from "../common/Button";
+import { GroupLabel } from "../common/GroupLabel";
+import { Notice } from "../common/Notice";
+import { ScrollBody } from "../common/ScrollBody";
+import { Text } from "../common/Text";
+import { AssignmentHead } from "./AssignmentHead";
+import { AttachControls } from "./AttachControls";
+import { GradeCard } from "./GradeCard";
+import { SubmissionFiles } from "./SubmissionFiles";
+
+function Obstacle({ isOnline, failure }: { isOnline: boolean; failure: RequestError | null }): ReactElement | null {
+  if (!isOnline || failure?.status === 0) {
+    const message = "Your files are kept. Connect to change or submit them.";
+    return <Notice tone="warning" icon="cloud-offline" title="Connection needed" message={message} className="m-4" />;
+  }
+  return failure && <Notice tone="danger" message={failure.message} className="m-4" />;
+}
+
+export function AssignmentBody({ assignment, onRefresh }: { assignment: Assignment; onRefresh(): unknown }): ReactElement {
+  const { id, brief, maxFiles, allowLate, serverTime, submission } = assignment;
+  const attaching = useAttaching(assignment);
+  const { busyWith, failure, submit, withdraw, remove } = useSubmission(id);
+  const isOnline = useIsOnline();
+  const dates = useDates();
+
+  // The server's clock decides what is late, so the phone's is not asked.
+  const now = new Date(serverTime);
+  const files = submission?.files ?? [];
+  const isOpen = !isHandedIn(submission?.status);
+  const isOverdue = isOpen && isPastDue(assignment, now);
+  const isFull = files.length + attaching.pending.length >= maxFiles;
+  const disabled = !isOnline || busyWith !== null || attaching.isUploading;
+
+  return (
+    <>
+      <ScrollBody onRefresh={onRefresh}>
+        <AssignmentHead assignment={assignment} isOverdue={isOverdue} />
+        {isOverdue && (
+          <Notice tone="muted" message={allowLate ? "You can still submit. It will be marked late." : "Late work is not accepted."} />
+        )}
+        <GradeCard assignment={assignment} />
+        <GroupLabel title="Brief" />
+        <Text selectable>{brief}</Text>
+        <GroupLabel title="Your files" detail={isOpen ? `${files.length} / ${maxFiles}` : undefined} />
+        <SubmissionFiles files={files} editing={isOpen ? { attaching, disabled, remove } : undefined} />
+        {isOpen && <AttachControls attaching={attaching} maxFiles={maxFiles} disabled={disabled || isFull} />}
+        {submission?.submittedAt && (
+          <Text variant="caption" tone="muted" className="text-center">
+            {`Handed in ${dates.dateAndTime(submission.submittedAt)}.${submission.grade === null ? " Awaiting grading." : ""}`}
+          </Text>
+        )}
+      </ScrollBody>
+      <Obstacle isOnline={isOnline} failure={failure} />
+      {isOpen && (
+        <ActionBar>
+          <Button
+            label="Submit"
+            className="flex-1"
+            busy={busyWith === "submit"}
+            disabled={disabled || files.length === 0}
+            onPress={() => submit(attaching.pending.map(({ file }) => file.name))}
+          />
+        </ActionBar>
+      )}
+      {!withdrawRefusal(assignment, submission?.status, now) && (
+        <ActionBar>
+          <Button label="Withdraw submission" variant="outlined" className="flex-1" busy={busyWith === "withdraw"} disabled={!isOnline} onPress={withdraw} />
+        </ActionBar>
+      )}
+    </>
+  );
+}

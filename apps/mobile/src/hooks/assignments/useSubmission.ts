@@ -1,0 +1,58 @@
+import { useState } from "react";
+import { changeSubmission, detachFile } from "@/services/assignments";
+import { useAppDispatch } from "@/store/hooks";
+import { asRequestError, type RequestError } from "../requestErrors";
+import { toast } from "../toast";
+import { useConfirm } from "../useConfirm";
+
+type Action = "submit" | "withdraw" | "remove";
+
+export interface SubmissionActions {
+  busyWith: Action | null;
+  failure: RequestError | null;
+  /** Asks first if some picked files never arrived, and so would be missing. */
+  submit(missingNames: string[]): Promise<void>;
+  withdraw(): Promise<void>;
+  remove(key: string): Promise<void>;
+}
+
+export function useSubmission(id: string): SubmissionActions {
+  const dispatch = useAppDispatch();
+  const confirm = useConfirm();
+  const [busyWith, setBusyWith] = useState<Action | null>(null);
+  const [failure, setFailure] = useState<RequestError | null>(null);
+
+  async function run(action: Action, request: Promise<unknown>, success?: string): Promise<void> {
+    setBusyWith(action);
+    setFailure(null);
+    await request.then(
+      () => success && toast.success(success),
+      (error: unknown) => setFailure(asRequestError(error)),
+    );
+    setBusyWith(null);
+  }
+
+  return {
+    busyWith,
+    failure,
+    async submit(missingNames) {
+      const question = {
+        title: "Submit without every file?",
+        message: `These did not upload: ${missingNames.join(", ")}.`,
+        confirmLabel: "Submit anyway",
+      };
+      if (missingNames.length > 0 && !(await confirm(question))) return;
+      await run("submit", dispatch(changeSubmission(id, { action: "submit" })), "Your work is submitted.");
+    },
+    async withdraw() {
+      const question = {
+        title: "Withdraw your work?",
+        message: "Your files stay, but nobody grades them until you submit again.",
+        confirmLabel: "Withdraw",
+        destructive: true,
+      };
+      if (await confirm(question)) await run("withdraw", dispatch(changeSubmission(id, { action: "withdraw" })));
+    },
+    remove: (key) => run("remove", dispatch(detachFile(id, key))),
+  };
+}
