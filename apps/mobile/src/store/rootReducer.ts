@@ -5,6 +5,7 @@ import { courseSlices } from "./areas/courses";
 import { lessonSlices } from "./areas/lessons";
 import { quizSlices } from "./areas/quizzes";
 import { socialSlices } from "./areas/social";
+import { assignmentDeadlinesSlice } from "./assignmentDeadlines";
 import { downloadsSlice } from "./downloads/slice";
 import { installationSlice } from "./installation";
 import type { Keep } from "./keep";
@@ -22,6 +23,7 @@ export function createRootReducer(keepForUser: Keep, keepForDevice: Keep) {
     outbox: keepForUser("outbox", outboxSlice.reducer),
     downloads: keepForUser("downloads", downloadsSlice.reducer, { only: ["lessons", "courses"] }),
     savedCertificates: keepForUser("savedCertificates", savedCertificatesSlice.reducer, { large: true }),
+    assignmentDeadlines: keepForUser("assignmentDeadlines", assignmentDeadlinesSlice.reducer),
     ...courseSlices(keepForUser),
     ...quizSlices(keepForUser),
     ...lessonSlices(keepForUser),

@@ -1,15 +1,21 @@
 import type { UploadedFile } from "@companion/core/contracts/assignments";
+import type { ApiClient } from "./apiClient";
 import type { Company, Person } from "./company";
 import { publishCourse } from "./publishContent";
 
-/** The body is written out by hand, since the phone tests have no FormData of Node's. */
-export function sendUpload(person: Person, name: string, content: Uint8Array | string = "My work", query = "") {
+/** Written out by hand, since the phone tests have no FormData of Node's. */
+export function multipartOf(name: string, content: Uint8Array | string) {
   const opening = `--cut\r\nContent-Disposition: form-data; name="file"; filename="${name}"\r\n\r\n`;
   const body = Buffer.concat([opening, content, "\r\n--cut--\r\n"].map((part) => Buffer.from(part)));
-  return person.send("POST", `/uploads${query}`, body, { "content-type": "multipart/form-data; boundary=cut" });
+  return { body, headers: { "content-type": "multipart/form-data; boundary=cut" } };
 }
 
-export async function upload(person: Person, name: string, content?: Uint8Array | string): Promise<UploadedFile> {
+export function sendUpload(person: ApiClient, name: string, content: Uint8Array | string = "My work", query = "") {
+  const { body, headers } = multipartOf(name, content);
+  return person.send("POST", `/uploads${query}`, body, headers);
+}
+
+export async function upload(person: ApiClient, name: string, content?: Uint8Array | string): Promise<UploadedFile> {
   const { status, text, body } = await sendUpload(person, name, content);
   if (status !== 200) throw new Error(`Uploading ${name} answered ${status}: ${text}`);
   return body;

@@ -25,7 +25,13 @@ function Obstacle({ isOnline, failure }: { isOnline: boolean; failure: RequestEr
   return failure && <Notice tone="danger" message={failure.message} className="m-4" />;
 }
 
-export function AssignmentBody({ assignment, onRefresh }: { assignment: Assignment; onRefresh(): unknown }): ReactElement {
+export function AssignmentBody({
+  assignment,
+  onRefresh,
+}: {
+  assignment: Assignment;
+  onRefresh(): unknown;
+}): ReactElement {
   const { id, brief, maxFiles, allowLate, serverTime, submission } = assignment;
   const attaching = useAttaching(assignment);
   const { busyWith, failure, submit, withdraw, remove } = useSubmission(id);
@@ -45,7 +51,10 @@ export function AssignmentBody({ assignment, onRefresh }: { assignment: Assignme
       <ScrollBody onRefresh={onRefresh}>
         <AssignmentHead assignment={assignment} isOverdue={isOverdue} />
         {isOverdue && (
-          <Notice tone="muted" message={allowLate ? "You can still submit. It will be marked late." : "Late work is not accepted."} />
+          <Notice
+            tone="muted"
+            message={allowLate ? "You can still submit. It will be marked late." : "Late work is not accepted."}
+          />
         )}
         <GradeCard assignment={assignment} />
         <GroupLabel title="Brief" />
@@ -73,7 +82,14 @@ export function AssignmentBody({ assignment, onRefresh }: { assignment: Assignme
       )}
       {!withdrawRefusal(assignment, submission?.status, now) && (
         <ActionBar>
-          <Button label="Withdraw submission" variant="outlined" className="flex-1" busy={busyWith === "withdraw"} disabled={!isOnline} onPress={withdraw} />
+          <Button
+            label="Withdraw submission"
+            variant="outlined"
+            className="flex-1"
+            busy={busyWith === "withdraw"}
+            disabled={!isOnline}
+            onPress={withdraw}
+          />
         </ActionBar>
       )}
     </>

@@ -17,7 +17,13 @@ const statusPills: Record<SubmissionStatus | "none", PillProps> = {
   graded: { label: "Graded", tone: "success", icon: "checkmark-circle" },
 };
 
-export function AssignmentHead({ assignment, isOverdue }: { assignment: Assignment; isOverdue: boolean }): ReactElement {
+export function AssignmentHead({
+  assignment,
+  isOverdue,
+}: {
+  assignment: Assignment;
+  isOverdue: boolean;
+}): ReactElement {
   const { title, courseTitle, maxScore, dueAt, submission } = assignment;
   const dates = useDates();
   const due = dueAt && `${isOverdue ? "Was due" : "Due"} ${dates.dateAndTime(dueAt)}`;

@@ -28,8 +28,20 @@ export function AttachControls({ attaching, maxFiles, disabled }: AttachControls
         />
       )}
       <View className="flex-row flex-wrap gap-3">
-        <Button {...look} icon="images" label="Gallery" spokenLabel="Attach from gallery" onPress={() => pick("gallery")} />
-        <Button {...look} icon="folder-open" label="Documents" spokenLabel="Attach from documents" onPress={() => pick("documents")} />
+        <Button
+          {...look}
+          icon="images"
+          label="Gallery"
+          spokenLabel="Attach from gallery"
+          onPress={() => pick("gallery")}
+        />
+        <Button
+          {...look}
+          icon="folder-open"
+          label="Documents"
+          spokenLabel="Attach from documents"
+          onPress={() => pick("documents")}
+        />
       </View>
       <Text variant="caption" tone="muted" className="text-center">
         {`Up to ${countOf(maxFiles, "file")} of ${formatBytes(limits.uploadBytes)}${maxFiles > 1 ? " each" : ""}.`}

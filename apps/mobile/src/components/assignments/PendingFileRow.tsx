@@ -17,7 +17,14 @@ export function PendingFileRow({ pending, canRetry, onRetry, onDrop }: PendingFi
   if (failure !== null) {
     const actions = (
       <>
-        <IconButton variant="plain" icon="refresh" tone="primary" label={`Retry ${file.name}`} disabled={!canRetry} onPress={onRetry} />
+        <IconButton
+          variant="plain"
+          icon="refresh"
+          tone="primary"
+          label={`Retry ${file.name}`}
+          disabled={!canRetry}
+          onPress={onRetry}
+        />
         <IconButton variant="plain" icon="close" label={`Remove ${file.name}`} onPress={onDrop} />
       </>
     );

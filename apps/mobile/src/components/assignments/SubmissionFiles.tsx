@@ -30,7 +30,13 @@ export function SubmissionFiles({ files, editing }: SubmissionFilesProps): React
           trailing={editing && false}
           action={
             editing && (
-              <IconButton variant="plain" icon="trash-outline" label={`Remove ${name}`} disabled={editing.disabled} onPress={() => editing.remove(key)} />
+              <IconButton
+                variant="plain"
+                icon="trash-outline"
+                label={`Remove ${name}`}
+                disabled={editing.disabled}
+                onPress={() => editing.remove(key)}
+              />
             )
           }
         />

@@ -1,12 +1,14 @@
 import { assignmentsApi } from "@/services/assignments";
-import type { Deadline } from "../courses/deadline";
+import { useAppSelector } from "@/store/hooks";
+import type { Deadline } from "../courses/useHome";
 import { useAppNavigation } from "../useAppNavigation";
 
 /** For Home: work not handed in that is due within the week, or overdue and still accepted. */
 export function useAssignmentDeadlines(): Deadline[] {
   const navigation = useAppNavigation();
-  const { data } = assignmentsApi.useAssignmentDeadlinesQuery();
-  return (data?.items ?? []).map(({ id, title, courseTitle, dueAt }) => ({
+  assignmentsApi.useAssignmentDeadlinesQuery();
+  const items = useAppSelector((state) => state.assignmentDeadlines.items);
+  return items.map(({ id, title, courseTitle, dueAt }) => ({
     id,
     kind: "assignment",
     title,

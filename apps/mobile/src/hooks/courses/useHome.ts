@@ -6,6 +6,7 @@ import { dueMark, statusWords, type Mark } from "@/format/courses/cardWords";
 import { formatNumber } from "@/format/quantities";
 import { choicesChanged, everything } from "@/store/courses/choices";
 import { useAppDispatch } from "@/store/hooks";
+import { useAssignmentDeadlines } from "../assignments/useAssignmentDeadlines";
 import { useAppNavigation } from "../useAppNavigation";
 import { useCalendar } from "./useCalendar";
 
@@ -35,6 +36,7 @@ export function useHome(entries: readonly Entry[]): Home {
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
   const { featured, due } = agendaOf(entries, calendar);
+  const assignments = useAssignmentDeadlines();
 
   const courses = due.slice(0, COURSES_SHOWN).map(({ id, course, percent, dueAt }): Deadline => ({
     id,
@@ -51,8 +53,10 @@ export function useHome(entries: readonly Entry[]): Home {
       label: statusWords[status],
       value: formatNumber(entries.filter(({ enrollment }) => enrollment.status === status).length),
     })),
-    deadlines: courses.map((deadline) => ({ ...deadline, mark: dueMark(deadline.due, calendar) })),
-    deadlineCount: due.length,
+    deadlines: [...courses, ...assignments]
+      .sort((one, other) => one.due - other.due)
+      .map((deadline) => ({ ...deadline, mark: dueMark(deadline.due, calendar) })),
+    deadlineCount: due.length + assignments.length,
     isOnPath: entries.some(({ enrollment }) => enrollment.inPath),
     showDueCourses() {
       dispatch(choicesChanged({ ...everything, filters: ["overdue", "due_soon"] }));

@@ -6,5 +6,7 @@ export type AssignmentRoutes = {
 };
 
 export const assignments: Area<AssignmentRoutes> = {
-  screens: { AssignmentDetail: { component: AssignmentDetailScreen, path: "assignments/:assignmentId", title: "Assignment" } },
+  screens: {
+    AssignmentDetail: { component: AssignmentDetailScreen, path: "assignments/:assignmentId", title: "Assignment" },
+  },
 };
