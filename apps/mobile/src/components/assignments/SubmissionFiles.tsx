@@ -25,7 +25,7 @@ export function SubmissionFiles({ files, editing }: SubmissionFilesProps): React
           icon={/^(image|video)\//.test(mime) ? "image" : "document"}
           title={name}
           detail={formatBytes(size)}
-          spokenLabel={`Open ${name}`}
+          spokenLabel={`Open ${name}, ${formatBytes(size)}`}
           onPress={() => openFile(key)}
           trailing={editing && false}
           action={

@@ -1,4 +1,5 @@
 import { readdirSync } from "node:fs";
+import { Readable } from "node:stream";
 import { limits } from "@companion/core/limits";
 import { DAY_MS } from "@companion/core/time/zones";
 import { expect, test } from "vitest";
@@ -15,11 +16,7 @@ const linkStatus = async (person: Person, { key }: { key: string }) =>
   (await person.send("GET", `/files/${key}`)).status;
 const startingWith = (signature: string) => Buffer.concat([Buffer.from(signature, "latin1"), Buffer.alloc(200)]);
 
-async function storedCount() {
-  let count = 0;
-  for await (const _ of server.platform.storage.list("files/")) count += 1;
-  return count;
-}
+const storedCount = async () => (await Readable.from(server.platform.storage.list("files/")).toArray()).length;
 
 test("an upload gives its key, name, size and type", async () => {
   const form = new FormData();

@@ -1,4 +1,3 @@
-import { notFound } from "../../platform/errors";
 import type { Caller } from "../../platform/feature";
 import type { Platform } from "../../platform/platform";
 import { openLesson } from "../access/lessonAccess";
