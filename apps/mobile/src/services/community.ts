@@ -14,7 +14,7 @@ const pathOf = ({ kind, id }: Writing): string => `/${kind}s/${encodeURIComponen
 /** New posts and comments go through the Outbox instead. */
 export const communityApi = api.enhanceEndpoints({ addTagTypes: ["Community"] }).injectEndpoints({
   endpoints: (build) => ({
-    topics: build.query<List<Topic>, void>({ query: () => "/topics", providesTags: ["Community"] }),
+    topics: build.query<List<Topic>, undefined>({ query: () => "/topics", providesTags: ["Community"] }),
     /** A null topic means all of them. */
     feed: build.infiniteQuery<FeedPage, string | null, string>({
       infiniteQueryOptions: byCursor,

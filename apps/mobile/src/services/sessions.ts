@@ -12,7 +12,7 @@ const pathOf = (sessionId: string): string => `/sessions/${encodeURIComponent(se
 
 export const sessionsApi = api.enhanceEndpoints({ addTagTypes: ["Sessions", "Roster"] }).injectEndpoints({
   endpoints: (build) => ({
-    sessions: build.query<List<Session>, void>({ query: () => "/sessions", providesTags: ["Sessions"] }),
+    sessions: build.query<List<Session>, undefined>({ query: () => "/sessions", providesTags: ["Sessions"] }),
     session: build.query<SessionDetail, string>({ query: pathOf, providesTags: ["Sessions"] }),
     changeBooking: build.mutation<SessionEnrollment, { sessionId: string; wanted: boolean }>({
       query: ({ sessionId, wanted }) => ({
@@ -22,7 +22,7 @@ export const sessionsApi = api.enhanceEndpoints({ addTagTypes: ["Sessions", "Ros
       }),
       invalidatesTags: ["Sessions"],
     }),
-    ledSessions: build.query<List<Session>, void>({ query: () => "/teaching/sessions" }),
+    ledSessions: build.query<List<Session>, undefined>({ query: () => "/teaching/sessions" }),
     roster: build.query<Roster, string>({ query: (id) => `${pathOf(id)}/roster`, providesTags: ["Roster"] }),
     markAttendance: build.mutation<OkReply, AttendanceMark & { sessionId: string; userId: string }>({
       query: ({ sessionId, userId, status }) => ({

@@ -12,7 +12,7 @@ const selectQueuedPosts = pendingPayloadsSelector("post");
 
 /** The names of the topics in use, busiest first. */
 export function useTopics(): string[] {
-  useRefetchOnReturn(communityApi.useTopicsQuery().refetch);
+  useRefetchOnReturn(communityApi.useTopicsQuery(undefined).refetch);
   return useAppSelector(({ savedCommunity }) => savedCommunity.topics).map(({ name }) => name);
 }
 

@@ -17,7 +17,7 @@ export function useAnnouncement(id: string): Loadable<Announcement> {
 }
 
 export function useTaughtCourses(): Loadable<List<TaughtCourse>> {
-  return notificationsApi.useTaughtCoursesQuery();
+  return notificationsApi.useTaughtCoursesQuery(undefined);
 }
 
 export function useAnnouncementDraft(courseId = ""): Draft<z.infer<typeof announcementForm>> {

@@ -10,7 +10,7 @@ interface AlertPreferences {
 }
 
 export function useAlertPreferences(): AlertPreferences {
-  notificationsApi.useAlertPreferencesQuery();
+  notificationsApi.useAlertPreferencesQuery(undefined);
   const saved = useAppSelector(({ inbox }) => inbox.preferences);
   const [save, saving] = notificationsApi.useChangeAlertPreferencesMutation();
   return {

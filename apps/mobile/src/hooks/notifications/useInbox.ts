@@ -16,7 +16,7 @@ interface Inbox {
 export function useInbox(): Inbox {
   const dates = useDates();
   const saved = useAppSelector(({ inbox }) => inbox.newest);
-  const list = usePagedList(notificationsApi.useInboxInfiniteQuery(), saved);
+  const list = usePagedList(notificationsApi.useInboxInfiniteQuery(undefined), saved);
   const [markAllRead] = notificationsApi.useMarkAllReadMutation();
 
   const days = list.data?.map(({ createdAt }) => dates.day(createdAt)) ?? [];
@@ -24,5 +24,5 @@ export function useInbox(): Inbox {
     const day = days[index];
     return day && days.indexOf(day) === index ? [day, notification] : [notification];
   });
-  return { rows: { ...list, data }, markAllRead: () => void markAllRead().unwrap().catch(toastFailure) };
+  return { rows: { ...list, data }, markAllRead: () => void markAllRead(undefined).unwrap().catch(toastFailure) };
 }

@@ -11,7 +11,7 @@ import { useOpenNotification } from "./useOpenNotification";
 export function useLiveAlerts(): void {
   const dispatch = useAppDispatch();
   const open = useOpenNotification();
-  notificationsApi.useAlertPreferencesQuery();
+  notificationsApi.useAlertPreferencesQuery(undefined);
   const show = useEffectEvent((message: Notification) => toast.info(message.title, () => open(message)));
 
   useEffect(() => {

@@ -7,7 +7,7 @@ import { useNow } from "../useNow";
 
 /** Under their headings: what is still to come, soonest first, then the past, latest first. */
 export function useLedSessions(): Loadable<(Session | string)[]> {
-  const query = sessionsApi.useLedSessionsQuery();
+  const query = sessionsApi.useLedSessionsQuery(undefined);
   const now = useNow();
   const groups = query.data && {
     Upcoming: query.data.items.filter((session) => !hasEnded(session, now)),

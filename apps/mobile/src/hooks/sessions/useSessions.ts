@@ -8,7 +8,7 @@ import { useRefetchOnReturn } from "../useRefetchOnReturn";
 
 /** Sessions that have not ended, soonest first. */
 export function useSessions(): Loadable<Session[]> {
-  const { error, isFetching, refetch } = sessionsApi.useSessionsQuery();
+  const { error, isFetching, refetch } = sessionsApi.useSessionsQuery(undefined);
   useRefetchOnReturn(refetch);
   const now = useNow();
   const saved = useAppSelector(({ savedSessions }) => savedSessions.items);
