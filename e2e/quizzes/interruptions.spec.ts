@@ -4,7 +4,8 @@ import { expect, test } from "../support/test";
 import { answerField, assignQuiz, expectSaved, flag, heading, option, pick, questions } from "./takingQuizzes";
 
 const timer = (app: App) => app.page.getByRole("timer");
-const optionOrder = (app: App) => app.page.getByRole("checkbox").allInnerTexts();
+const optionOrder = (app: App) =>
+  app.page.getByRole("checkbox").evaluateAll((options) => options.map((each) => each.ariaLabel));
 
 test("an attempt resumes after a kill, on another phone and after a 401", async ({ app, newApp, company, learner }) => {
   const quiz = { shuffle: true, maxAttempts: 1, timeLimitSec: 1200, questions: [questions.multiple] };

@@ -6,7 +6,14 @@ import type {
   SaveAnswersRequest,
 } from "@companion/core/contracts/quizzes";
 import { selectDeviceId } from "@/store/installation";
-import { attemptClosed, draftSaved, saveFailed, selectDraft, unsentAnswers } from "@/store/quizzes/drafts";
+import {
+  attemptClosed,
+  draftSaved,
+  saveFailed,
+  selectDraft,
+  submittingChanged,
+  unsentAnswers,
+} from "@/store/quizzes/drafts";
 import { selectPapers } from "@/store/quizzes/papers";
 import { clockRead, selectClock, serverNow } from "@/store/quizzes/serverClock";
 import type { AppThunk } from "@/store/types";
@@ -38,10 +45,15 @@ export const submitAttempt =
   async (dispatch, getState, { client }) => {
     const draft = selectDraft(getState(), attemptId);
     const answers = draft ? unsentAnswers(draft) : [];
-    const { data: result } = await client.post<AttemptResult>(`/attempts/${attemptId}/submit`, { answers });
-    dispatch(api.util.invalidateTags(["Progress"]));
-    dispatch(cached(result));
-    dispatch(attemptClosed(attemptId));
+    dispatch(submittingChanged(attemptId));
+    try {
+      const { data: result } = await client.post<AttemptResult>(`/attempts/${attemptId}/submit`, { answers });
+      dispatch(api.util.invalidateTags(["Progress"]));
+      dispatch(cached(result));
+      dispatch(attemptClosed(attemptId));
+    } finally {
+      dispatch(submittingChanged(null));
+    }
   };
 
 /** Sends the unsent edits, and learns the deadline and the server's time. Resolves to whether that worked. */

@@ -5,7 +5,7 @@ import { serverClockSlice } from "../quizzes/serverClock";
 
 export const quizSlices = (keep: Keep) =>
   ({
-    quizDrafts: keep("quizDrafts", draftsSlice.reducer, { large: true }),
+    quizDrafts: keep("quizDrafts", draftsSlice.reducer, { only: ["byAttempt"], large: true }),
     quizPapers: keep("quizPapers", papersSlice.reducer, { large: true }),
     serverClock: keep("serverClock", serverClockSlice.reducer, { only: ["server", "wall"] }),
   }) as const;

@@ -36,7 +36,7 @@ export function unsentAnswers({ answers, savedRevision }: Draft): Answer[] {
 
 export const draftsSlice = createSlice({
   name: "quizDrafts",
-  initialState: { byAttempt: {} as Record<string, Draft> },
+  initialState: { byAttempt: {} as Record<string, Draft>, submittingId: null as string | null },
   reducers: {
     /** The server's copy wins, but for what it cannot have known: edits that were unsent when it was asked. */
     attemptOpened({ byAttempt }, action: PayloadAction<{ attempt: OpenAttempt; savedWhenAsked: number }>) {
@@ -80,6 +80,10 @@ export const draftsSlice = createSlice({
       const draft = byAttempt[payload.attemptId];
       if (draft) draft.failure = payload.failure;
     },
+    /** A submit carries the unsent answers itself, so saves pause while one is on its way. */
+    submittingChanged(state, { payload: attemptId }: PayloadAction<string | null>) {
+      state.submittingId = attemptId;
+    },
     attemptClosed(state, { payload: attemptId }: PayloadAction<string>) {
       const { [attemptId]: closed, ...others } = state.byAttempt;
       state.byAttempt = others;
@@ -87,11 +91,21 @@ export const draftsSlice = createSlice({
   },
   selectors: {
     selectDraft: ({ byAttempt }, attemptId: string): Draft | undefined => byAttempt[attemptId],
-    selectUnsentAttemptIds: ({ byAttempt }): string[] =>
-      Object.entries(byAttempt).flatMap(([attemptId, draft]) => (hasUnsent(draft) ? attemptId : [])),
+    selectUnsentAttemptIds: ({ byAttempt, submittingId }): string[] =>
+      Object.entries(byAttempt).flatMap(([attemptId, draft]) =>
+        hasUnsent(draft) && attemptId !== submittingId ? attemptId : [],
+      ),
   },
 });
 
-export const { attemptOpened, answered, flagToggled, pageTurned, draftSaved, saveFailed, attemptClosed } =
-  draftsSlice.actions;
+export const {
+  attemptOpened,
+  answered,
+  flagToggled,
+  pageTurned,
+  draftSaved,
+  saveFailed,
+  submittingChanged,
+  attemptClosed,
+} = draftsSlice.actions;
 export const { selectDraft, selectUnsentAttemptIds } = draftsSlice.selectors;

@@ -19,17 +19,12 @@ function pillOf({ status, passed, percent }: AttemptSummary): PillProps {
 export function AttemptRow({ attempt, onPress }: { attempt: AttemptSummary; onPress(): void }): ReactElement {
   const dates = useDates();
   const { number, startedAt, submittedAt, deadlineAt, counts } = attempt;
-  const pill = pillOf(attempt);
   const taken = submittedAt && formatSeconds((Date.parse(submittedAt) - Date.parse(startedAt)) / 1000);
   const ends = deadlineAt && `ends at ${dates.time(deadlineAt)}`;
   const detail = [dates.day(startedAt), taken ?? ends, !counts && "not counted"].filter(Boolean).join(" · ");
 
   return (
-    <Card
-      onPress={onPress}
-      spokenLabel={`Attempt ${number}, ${pill.label}, ${detail}`}
-      className="flex-row items-center gap-2"
-    >
+    <Card onPress={onPress} className="flex-row items-center gap-2">
       <View className="flex-1 flex-row flex-wrap items-center justify-between gap-2">
         <View className="max-w-full">
           <Text variant="cardTitle">Attempt {number}</Text>
@@ -37,7 +32,7 @@ export function AttemptRow({ attempt, onPress }: { attempt: AttemptSummary; onPr
             {detail}
           </Text>
         </View>
-        <Pill {...pill} />
+        <Pill {...pillOf(attempt)} />
       </View>
       <Icon name="chevron-forward" size={18} tone="muted" />
     </Card>

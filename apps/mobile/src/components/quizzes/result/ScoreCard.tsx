@@ -1,6 +1,6 @@
 import type { AttemptResult } from "@companion/core/contracts/quizzes";
 import { useEffect, useRef, type ReactElement } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { moveFocus } from "@/device/moveFocus";
 import { Card } from "../../common/Card";
 import { Pill } from "../../common/Pill";
@@ -8,28 +8,34 @@ import { Text } from "../../common/Text";
 import { ScoreRing } from "./ScoreRing";
 import { changeOf, verdictOf } from "./wording";
 
+/** Narrower than this, at normal text size, the verdict goes under the ring. */
+const SIDE_BY_SIDE_WIDTH = 360;
+
 export function ScoreCard({ result }: { result: AttemptResult }): ReactElement {
   const { title, tone, points, detail } = verdictOf(result);
   const change = changeOf(result);
+  const { width, fontScale } = useWindowDimensions();
+  const isStacked = width / fontScale < SIDE_BY_SIDE_WIDTH;
+  const align = isStacked ? "text-center" : "";
   const verdict = useRef<View>(null);
   useEffect(() => {
     if (verdict.current) moveFocus(verdict.current);
   }, []);
 
   return (
-    <Card variant="hero" className="flex-row flex-wrap items-center justify-center gap-4">
+    <Card variant="hero" className={`items-center gap-4 ${isStacked ? "" : "flex-row"}`}>
       <ScoreRing
         percent={result.percent}
         passPercent={result.passPercent}
         possiblePercent={result.highestPossible?.percent}
         tone={tone}
       />
-      <View ref={verdict} accessible className="min-w-40 flex-1 items-start gap-0.5">
-        <Text variant="hero" heading={2}>
+      <View ref={verdict} accessible className={`gap-0.5 ${isStacked ? "items-center" : "flex-1 items-start"}`}>
+        <Text variant="hero" heading={2} className={align}>
           {title}
         </Text>
-        <Text>{points}</Text>
-        <Text variant="secondary" tone="muted" className="mb-1">
+        <Text className={align}>{points}</Text>
+        <Text variant="secondary" tone="muted" className={`mb-1 ${align}`}>
           {detail}
         </Text>
         {change && <Pill {...change} />}
