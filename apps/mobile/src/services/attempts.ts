@@ -20,6 +20,9 @@ import type { AppThunk } from "@/store/types";
 import { api, asRequestError } from "./api";
 import { attemptReceived, quizzesApi } from "./quizzes";
 
+/** The screens underneath refresh after this, so that the score is drawn first. */
+const SCORE_FIRST_MS = 150;
+
 /** Lets the next screen draw from this reply, with no request of its own. */
 const cached = (attempt: Attempt): ReturnType<typeof quizzesApi.util.upsertQueryEntries> =>
   quizzesApi.util.upsertQueryEntries([{ endpointName: "attempt", arg: attempt.id, value: attempt }]);
@@ -42,15 +45,15 @@ export const startAttempt =
 /** Hands in whatever is still unsent. It is safe to repeat, and to call on an attempt that is over. */
 export const submitAttempt =
   (attemptId: string): AppThunk<Promise<void>> =>
-  async (dispatch, getState, { client }) => {
+  async (dispatch, getState, { client, closed }) => {
     const draft = selectDraft(getState(), attemptId);
     const answers = draft ? unsentAnswers(draft) : [];
     dispatch(submittingChanged(attemptId));
     try {
       const { data: result } = await client.post<AttemptResult>(`/attempts/${attemptId}/submit`, { answers });
-      dispatch(api.util.invalidateTags(["Progress"]));
       dispatch(cached(result));
       dispatch(attemptClosed(attemptId));
+      setTimeout(() => closed.aborted || dispatch(api.util.invalidateTags(["Progress"])), SCORE_FIRST_MS);
     } finally {
       dispatch(submittingChanged(null));
     }

@@ -1,5 +1,5 @@
 import type { AttemptResult, Outcome } from "@companion/core/contracts/quizzes";
-import { useState, type ReactElement } from "react";
+import { useDeferredValue, useState, type ReactElement } from "react";
 import { View } from "react-native";
 import { Button } from "../../common/Button";
 import { ChipRow } from "../../common/ChipRow";
@@ -35,9 +35,12 @@ export function ResultList({ result, onReview, onPractise, onRefresh }: ResultLi
   }));
   const note = rightAnswersNote[result.rightAnswers];
 
+  // The score is painted first, and the questions a moment later.
+  const isScoreDrawn = useDeferredValue(true, false);
+
   return (
     <List
-      data={under(filter)}
+      data={isScoreDrawn ? under(filter) : []}
       keyExtractor={({ question }) => question.id}
       renderItem={({ item }) => <MarkedCard {...item} onReview={onReview} />}
       onRefresh={onRefresh}
@@ -63,9 +66,11 @@ export function ResultList({ result, onReview, onPractise, onRefresh }: ResultLi
         </View>
       }
       ListEmptyComponent={
-        <Text tone="muted" className="py-8 text-center">
-          {filter === "Missed" ? "You missed nothing." : "No question is wholly correct."}
-        </Text>
+        filter === "All" ? null : (
+          <Text tone="muted" className="py-8 text-center">
+            {filter === "Missed" ? "You missed nothing." : "No question is wholly correct."}
+          </Text>
+        )
       }
     />
   );

@@ -105,9 +105,10 @@ test("the result is drawn from the submit's own reply, which is safe to ask for 
 });
 
 test("a result says so when answers arrived too late to count", async () => {
-  const { ana, onServer } = await startQuiz({ questions: [single] });
+  const { ana, onServer } = await startQuiz({ timeLimitSec: 8, questions: [single] });
   setOnline(false);
   await tap("The fire service", "radio");
+  await screen.findByText("Time is up");
   await ana.post(`/attempts/${(await onServer()).id}/submit`, {});
   setOnline(true);
 

@@ -9,7 +9,7 @@ import { useOpenPaper } from "@/hooks/quizzes/useOpenPaper";
 import { useConfirm } from "@/hooks/useConfirm";
 import type { ScreenProps } from "@/navigation/routes";
 
-export function QuizRunnerScreen({ navigation, route }: ScreenProps<"QuizRunner">): ReactElement {
+export function QuizRunnerScreen({ navigation, route }: ScreenProps<"QuizRunner">): ReactElement | null {
   const { attemptId } = route.params;
   const paper = useOpenPaper(attemptId);
   const { isOver, isTimed } = paper;
@@ -24,6 +24,7 @@ export function QuizRunnerScreen({ navigation, route }: ScreenProps<"QuizRunner"
   useEffect(() => {
     if (isOver) navigation.replace("QuizResult", { attemptId });
   }, [isOver, navigation, attemptId]);
+  if (isOver) return null;
 
   return (
     <Screen>
