@@ -18,8 +18,7 @@ import { magicLinkPage } from "./magicLinkPage";
 import { requestMagicLink, signInWithMagicLink } from "./magicLinks";
 import { changePassword, changeProfile, showProfile } from "./profile";
 import { signInWithPassword, signOut } from "./signIn";
-
-const timeZones = ["UTC", ...Intl.supportedValuesOf("timeZone")];
+import { timeZones } from "./timeZones";
 
 export const publicRoutes: Routes = (app, platform) => {
   app.addHook("onRequest", app.rateLimit());

@@ -1,6 +1,4 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
-import { Avatar } from "@/components/common/Avatar";
 import { Button } from "@/components/common/Button";
 import { Card } from "@/components/common/Card";
 import { ChipRow } from "@/components/common/ChipRow";
@@ -9,8 +7,8 @@ import { GroupLabel } from "@/components/common/GroupLabel";
 import { Row } from "@/components/common/Row";
 import { Screen } from "@/components/common/Screen";
 import { ScrollBody } from "@/components/common/ScrollBody";
-import { Text } from "@/components/common/Text";
 import { NotificationToggles } from "@/components/notifications/NotificationToggles";
+import { Portrait } from "@/components/profile/Portrait";
 import { zoneName } from "@/format/zoneName";
 import { useSignOut } from "@/hooks/useSignOut";
 import { useThemeChoice } from "@/hooks/useThemeChoice";
@@ -24,7 +22,7 @@ const themes = [
 ] as const;
 
 export function ProfileScreen({ navigation: { navigate } }: ScreenProps<"Profile">): ReactElement {
-  const { displayName, email, avatarUrl, role, timezone, hasPassword } = useUser();
+  const { displayName, role, timezone, hasPassword } = useUser();
   const [theme, chooseTheme] = useThemeChoice();
   const signOut = useSignOut();
 
@@ -32,15 +30,7 @@ export function ProfileScreen({ navigation: { navigate } }: ScreenProps<"Profile
     <Screen>
       <DetailHeader title="Profile" />
       <ScrollBody>
-        <View className="items-center pb-2">
-          <Avatar name={displayName} url={avatarUrl} size="large" />
-          <Text variant="hero" className="mt-3 text-center">
-            {displayName}
-          </Text>
-          <Text variant="secondary" tone="muted" className="max-w-full text-center">
-            {email}
-          </Text>
-        </View>
+        <Portrait />
 
         {role === "instructor" && (
           <>
