@@ -1,4 +1,11 @@
-import type { Course, Enrollment, Lesson } from "@companion/core/contracts/courses";
+import assert from "node:assert/strict";
+import {
+  course as courseContract,
+  enrollment,
+  type Course,
+  type Enrollment,
+  type Lesson,
+} from "@companion/core/contracts/courses";
 import type { LessonProgress, ProgressSave } from "@companion/core/contracts/progress";
 import type { ApiClient } from "./apiClient";
 import type { Company, Person } from "./company";
@@ -24,8 +31,14 @@ export async function finish(learner: ApiClient, ...lessonIds: (string | undefin
   for (const lessonId of lessonIds) await save(learner, lessonId, { status: "completed" });
 }
 
+/** The server does not check these two replies against their contracts, so every test that reads one does. */
+function asInContract<Reply>(contract: { parse(reply: unknown): Reply }, reply: Reply): Reply {
+  assert.deepEqual(reply, contract.parse(reply));
+  return reply;
+}
+
 export async function cardsOf(learner: ApiClient): Promise<Enrollment[]> {
-  return (await learner.get("/enrollments")).items;
+  return (await learner.get("/enrollments")).items.map((card: Enrollment) => asInContract(enrollment, card));
 }
 
 export async function cardIn(learner: ApiClient, course: { id: string } | undefined): Promise<Enrollment | undefined> {
@@ -33,7 +46,8 @@ export async function cardIn(learner: ApiClient, course: { id: string } | undefi
 }
 
 export async function lessonsIn(learner: ApiClient, course: { id: string } | undefined): Promise<Lesson[]> {
-  return (await learner.get<Course>(`/courses/${course!.id}`)).modules.flatMap((module) => module.lessons);
+  const reply = await learner.get<Course>(`/courses/${course!.id}`);
+  return asInContract(courseContract, reply).modules.flatMap((module) => module.lessons);
 }
 
 /** Publishes a course and assigns it to these people. */

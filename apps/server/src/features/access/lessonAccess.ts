@@ -1,30 +1,30 @@
-import type { StudiedLesson } from "@companion/core/courses/courseProgress";
+import type { Lesson } from "@companion/core/contracts/courses";
 import { pathLock, prerequisiteLock } from "@companion/core/courses/locks";
 import type { Db } from "../../platform/database/database";
 import { ApiError, notFound } from "../../platform/errors";
 import type { Caller } from "../../platform/feature";
-import { stateOf } from "./lessonRecords";
+import { studied } from "./lessonRecords";
 import { readStudy, type Study } from "./readStudy";
 
-export interface EnrolledLesson extends StudiedLesson {
+export interface EnrolledLesson extends Lesson {
   courseId: string;
-  lockedReason: string | null;
   /** What this was read from. */
   study: Study;
 }
 
-function studied(study: Study, lessonId: string | null): StudiedLesson | undefined {
+function lessonIn(study: Study, lessonId: string | null): Lesson | undefined {
   const lesson = study.lessons.find(({ id }) => id === lessonId);
-  return lesson && { ...lesson, ...stateOf(study.records.find((record) => record.lessonId === lessonId)) };
+  const record = study.records.find((candidate) => candidate.lessonId === lessonId);
+  return lesson && studied(lesson, record);
 }
 
 /** Throws 404 unless the lesson is live and the learner is enrolled in its course. */
 export function enrolledLessonIn(study: Study | undefined, lessonId: string): EnrolledLesson {
-  const lesson = study && studied(study, lessonId.toLowerCase());
+  const lesson = study && lessonIn(study, lessonId.toLowerCase());
   if (!lesson || study.enrollment.status === "withdrawn") throw notFound("lesson");
   const lockedReason =
     pathLock(study.enrollment.status, study.waitingFor).lockedReason ??
-    prerequisiteLock(lesson.status, studied(study, lesson.prerequisiteLessonId));
+    prerequisiteLock(lesson.status, lessonIn(study, lesson.prerequisiteLessonId));
   return { ...lesson, courseId: study.enrollment.courseId, lockedReason, study };
 }
 

@@ -1,33 +1,43 @@
-import type { LessonContent, LessonState } from "@companion/core/contracts/courses";
-import type { StudiedLesson } from "@companion/core/courses/courseProgress";
+import type { Lesson, LessonState } from "@companion/core/contracts/courses";
 import { untouchedLesson } from "@companion/core/progress/place";
 import { sql } from "drizzle-orm";
-import { courses } from "../courses/tables";
-import { enrollments } from "../enrollments/tables";
 import { lessonProgress } from "../progress/tables";
 
 export type LessonRecord = Omit<typeof lessonProgress.$inferSelect, "enrollmentId" | "userId">;
 
-/** Everything that the learner has done in the selected enrollment's course, as one value. */
-export const lessonRecords = sql<LessonRecord[] | null>`(
-  select json_agg(record) from (
+/** Everything that the learner has done in the course of the row `enrollment`, as one JSON value. */
+export const lessonRecords = sql`(
+  select coalesce(json_agg(record), '[]') from (
     select id, lesson_id "lessonId", status, completed_at "completedAt", furthest_position_sec "furthestPositionSec",
       furthest_page "furthestPage", watched, resume_points "resumePoints", best_percent "bestPercent", standing,
       time_spent_sec "timeSpentSec", client_seq "clientSeq", updated_at "updatedAt"
-    from ${lessonProgress} where enrollment_id = ${enrollments.id}
+    from ${lessonProgress} where enrollment_id = enrollment.id
   ) record)`;
 
-export const estimatedMinutes = sql<number>`coalesce(${courses.estimatedMinutes}, ${courses.totalMinutes})`;
+/** Of the row `course`. */
+export const estimatedMinutes = sql`coalesce(course.estimated_minutes, course.total_minutes)`;
 
-export function stateOf(record: LessonRecord | undefined): LessonState {
-  if (!record) return untouchedLesson;
-  const { status, furthestPositionSec, furthestPage, watched, bestPercent, standing, resumePoints } = record;
-  const { lastPositionSec, lastPage, stoppedAt } = resumePoints[0] ?? untouchedLesson;
-  const furthest = { furthestPositionSec, furthestPage, watched };
-  return { status, lastPositionSec, lastPage, stoppedAt, bestPercent, standing, ...furthest };
+export function stateOf(record: LessonRecord): LessonState {
+  const point = record.resumePoints[0] ?? untouchedLesson;
+  return {
+    status: record.status,
+    furthestPositionSec: record.furthestPositionSec,
+    furthestPage: record.furthestPage,
+    watched: record.watched,
+    bestPercent: record.bestPercent,
+    standing: record.standing,
+    lastPositionSec: point.lastPositionSec,
+    lastPage: point.lastPage,
+    stoppedAt: point.stoppedAt,
+  };
 }
 
-export function studiedLessons(lessons: readonly LessonContent[], records: readonly LessonRecord[]): StudiedLesson[] {
+export function studied(lesson: Lesson, record: LessonRecord | undefined): Lesson {
+  // A clone and an assignment are many times quicker in V8 than two spreads.
+  return record ? Object.assign({ ...lesson }, stateOf(record)) : lesson;
+}
+
+export function studiedLessons(lessons: readonly Lesson[], records: readonly LessonRecord[]): Lesson[] {
   const byLesson = new Map(records.map((record) => [record.lessonId, record]));
-  return lessons.map((lesson) => ({ ...lesson, ...stateOf(byLesson.get(lesson.id)) }));
+  return lessons.map((lesson) => studied(lesson, byLesson.get(lesson.id)));
 }

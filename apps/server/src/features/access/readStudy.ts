@@ -1,12 +1,14 @@
-import type { CourseName, LessonContent } from "@companion/core/contracts/courses";
+import type { CourseName, Lesson } from "@companion/core/contracts/courses";
 import type { DeviceTime } from "@companion/core/progress/timeSpent";
 import type { Day } from "@companion/core/time/zones";
-import { and, eq, sql } from "drizzle-orm";
-import { prepared, type Db } from "../../platform/database/database";
+import { sql } from "drizzle-orm";
+import type { Db } from "../../platform/database/database";
+import { preparedSql } from "../../platform/database/preparedSql";
 import { courses, lessons } from "../courses/tables";
 import { enrollments } from "../enrollments/tables";
 import { lessonDays } from "../progress/tables";
 import { estimatedMinutes, lessonRecords, type LessonRecord } from "./lessonRecords";
+import { outlineWithId } from "./outlines";
 import { pathLinks } from "./pathLinks";
 
 type EnrollmentRow = typeof enrollments.$inferSelect;
@@ -23,7 +25,7 @@ export interface Study {
     EnrollmentRow,
     "id" | "userId" | "courseId" | "status" | "revision" | "completedAt" | "lastLessonId" | "lastOpenedAt"
   >;
-  lessons: LessonContent[];
+  lessons: Lesson[];
   estimatedMinutes: number;
   records: LessonRecord[];
   waitingFor: CourseName[];
@@ -31,41 +33,33 @@ export interface Study {
   time: LessonDay | null;
 }
 
-const { id, userId, courseId, status, revision, completedAt, lastLessonId, lastOpenedAt } = enrollments;
+interface StudyOf {
+  userId: string;
+  lessonId: string;
+  day?: Day | null;
+}
 
-const studyOfLesson = prepared((db) =>
-  db
-    .select({
-      enrollment: { id, userId, courseId, status, revision, completedAt, lastLessonId, lastOpenedAt },
-      outline: courses.outline,
-      estimatedMinutes,
-      records: lessonRecords,
-      waitingFor: pathLinks.waitingFor,
-      time: { day: lessonDays.day, seconds: lessonDays.seconds, devices: lessonDays.devices },
-    })
-    .from(lessons)
-    .innerJoin(courses, eq(courses.id, lessons.courseId))
-    .innerJoin(enrollments, and(eq(courseId, courses.id), eq(userId, sql.placeholder("userId"))))
-    .leftJoin(pathLinks, eq(pathLinks.courseId, courses.id))
-    .leftJoin(
-      lessonDays,
-      and(
-        eq(lessonDays.userId, userId),
-        eq(lessonDays.day, sql.placeholder("day")),
-        eq(lessonDays.lessonId, lessons.id),
-      ),
-    )
-    .where(eq(lessons.id, sql.placeholder("lessonId")))
-    .prepare("study_of_lesson"),
+const studyOfLesson = preparedSql<StudyOf, Omit<Study, "lessons"> & { outlineId: string }>(
+  "study_of_lesson",
+  sql`select
+        json_build_object('id', enrollment.id, 'userId', enrollment.user_id, 'courseId', course.id,
+          'status', enrollment.status, 'revision', enrollment.revision, 'completedAt', enrollment.completed_at,
+          'lastLessonId', enrollment.last_lesson_id, 'lastOpenedAt', enrollment.last_opened_at) as enrollment,
+        course.outline_id "outlineId", ${estimatedMinutes} "estimatedMinutes", ${lessonRecords} as records,
+        coalesce(case when enrollment.status = 'not_started'
+          then (select waiting_for from ${pathLinks} link where link.course_id = course.id) end, '[]') "waitingFor",
+        (select json_build_object('day', day, 'seconds', seconds, 'devices', devices) from ${lessonDays}
+         where user_id = enrollment.user_id and day = ${sql.placeholder("day")} and lesson_id = lesson.id) as time
+      from ${lessons} lesson
+      join ${courses} course on course.id = lesson.course_id
+      join ${enrollments} enrollment on enrollment.course_id = course.id
+      where lesson.id = ${sql.placeholder("lessonId")} and enrollment.user_id = ${sql.placeholder("userId")}`,
 );
 
 /** In one statement. It checks nothing: the enrollment may be withdrawn, and the lesson archived or locked. */
-export async function readStudy(
-  db: Db,
-  of: { userId: string; lessonId: string; day?: Day },
-): Promise<Study | undefined> {
-  const [row] = await studyOfLesson(db).execute({ userId: of.userId, lessonId: of.lessonId, day: of.day ?? null });
+export async function readStudy(db: Db, of: StudyOf): Promise<Study | undefined> {
+  const [row] = await studyOfLesson(db, { userId: of.userId, lessonId: of.lessonId, day: of.day ?? null });
   if (!row) return undefined;
-  const { outline, records, waitingFor, ...rest } = row;
-  return { ...rest, lessons: outline.lessons, records: records ?? [], waitingFor: waitingFor ?? [] };
+  const outline = await outlineWithId(db, row.outlineId);
+  return outline ? Object.assign(row, { lessons: outline.lessons }) : readStudy(db, of);
 }

@@ -2,6 +2,7 @@ import { idParams, listOf } from "@companion/core/contracts/common";
 import { catalogCourse, course, lessonHome } from "@companion/core/contracts/courses";
 import type { Feature, Routes } from "../../platform/feature";
 import { withEtag } from "../../platform/http/etag";
+import { asBuilt } from "../../platform/http/writtenReplies";
 import { enrolledLesson } from "../access/lessonAccess";
 import { showCatalog } from "./showCatalog";
 import { showCourse } from "./showCourse";
@@ -13,7 +14,7 @@ const routes: Routes = (app, platform) => {
 
   app.get(
     "/courses/:id",
-    { schema: { params: idParams, response: { 200: course } }, onSend: withEtag },
+    { schema: { params: idParams, response: { 200: course } }, serializerCompiler: asBuilt, onSend: withEtag },
     ({ caller, params }) => showCourse(caller, params.id, platform),
   );
 

@@ -1,27 +1,23 @@
 import type { List } from "@companion/core/contracts/common";
 import type { CatalogCourse } from "@companion/core/contracts/courses";
-import { and, eq, sql } from "drizzle-orm";
-import { prepared } from "../../platform/database/database";
+import { sql } from "drizzle-orm";
+import { preparedSql } from "../../platform/database/preparedSql";
 import type { Caller } from "../../platform/feature";
 import type { Platform } from "../../platform/platform";
-import { cardJoins, courseSummaryFields } from "../enrollments/cards";
+import { courseSummary } from "../enrollments/cards";
 import { enrollments } from "../enrollments/tables";
 import { courses } from "./tables";
 
-const catalogOfTenant = prepared((db) =>
-  db
-    .select({
-      ...courseSummaryFields,
-      totalLessons: courses.totalLessons,
-      enrolled: sql<boolean>`${enrollments.id} is not null`,
-    })
-    .from(courses)
-    .leftJoin(enrollments, cardJoins.enrollment)
-    .where(and(eq(courses.tenantId, sql.placeholder("tenantId")), courses.selfEnroll))
-    .orderBy(courses.title, courses.id)
-    .prepare("catalog_of_tenant"),
+const catalogOfTenant = preparedSql<{ userId: string; tenantId: string }, CatalogCourse>(
+  "catalog_of_tenant",
+  sql`select ${courseSummary}, course.total_lessons "totalLessons", enrollment.id is not null as enrolled
+      from ${courses} course
+      left join ${enrollments} enrollment on enrollment.course_id = course.id
+        and enrollment.user_id = ${sql.placeholder("userId")} and enrollment.status <> 'withdrawn'
+      where course.tenant_id = ${sql.placeholder("tenantId")} and course.self_enroll
+      order by course.title, course.id`,
 );
 
 export async function showCatalog(caller: Caller, { db }: Platform): Promise<List<CatalogCourse>> {
-  return { items: await catalogOfTenant(db).execute({ userId: caller.id, tenantId: caller.tenantId }) };
+  return { items: await catalogOfTenant(db, { userId: caller.id, tenantId: caller.tenantId }) };
 }

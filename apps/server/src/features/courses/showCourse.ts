@@ -1,26 +1,32 @@
-import type { Course, CourseModule, Lesson } from "@companion/core/contracts/courses";
+import type { Course, CourseModule, CourseSummary, Enrollment, Lesson } from "@companion/core/contracts/courses";
 import { ENROLL_FIRST, lessonLocks } from "@companion/core/courses/locks";
-import { and, eq, sql } from "drizzle-orm";
-import { prepared } from "../../platform/database/database";
+import { sql } from "drizzle-orm";
+import { preparedSql } from "../../platform/database/preparedSql";
 import { notFound } from "../../platform/errors";
 import type { Caller } from "../../platform/feature";
 import type { Platform } from "../../platform/platform";
 import { lessonRecords, studiedLessons, type LessonRecord } from "../access/lessonRecords";
-import { pathLinks } from "../access/pathLinks";
-import { certificates } from "../certificates/tables";
-import { cardFields, cardJoins, cardOf } from "../enrollments/cards";
-import { enrollments } from "../enrollments/tables";
+import { outlineWithId } from "../access/outlines";
+import { cards, courseSummary, withLock } from "../enrollments/cards";
 import { courses, type Outline } from "./tables";
 
-const courseOfLearner = prepared((db) =>
-  db
-    .select({ ...cardFields, outline: courses.outline, records: lessonRecords })
-    .from(courses)
-    .leftJoin(enrollments, cardJoins.enrollment)
-    .leftJoin(certificates, cardJoins.certificate)
-    .leftJoin(pathLinks, cardJoins.pathLinks)
-    .where(and(eq(courses.id, sql.placeholder("courseId")), eq(courses.tenantId, sql.placeholder("tenantId"))))
-    .prepare("course_of_learner"),
+interface CourseRow {
+  summary: CourseSummary;
+  outlineId: string;
+  card: Enrollment | null;
+  records: LessonRecord[];
+}
+
+const courseId = sql.placeholder("courseId");
+
+const courseOfLearner = preparedSql<{ courseId: string; userId: string; tenantId: string }, CourseRow>(
+  "course_of_learner",
+  sql`select row_to_json(shown) as summary, course.outline_id "outlineId", row_to_json(enrollment) as card,
+        ${lessonRecords} as records
+      from ${courses} course
+      cross join lateral (select ${courseSummary}) shown
+      left join ${cards} enrollment on enrollment."courseId" = ${courseId}
+      where course.id = ${courseId} and course.tenant_id = ${sql.placeholder("tenantId")}`,
 );
 
 function modulesOf(outline: Outline, records: LessonRecord[], courseLockedReason: string | null): CourseModule[] {
@@ -29,18 +35,19 @@ function modulesOf(outline: Outline, records: LessonRecord[], courseLockedReason
   const modules = new Map(outline.modules.map((module) => [module.id, { ...module, lessons: [] as Lesson[] }]));
   for (const lesson of lessons) {
     const lockedReason = lockOf(lesson);
-    const contentUrl = lockedReason === null ? lesson.contentUrl : null;
-    modules.get(lesson.moduleId)?.lessons.push({ ...lesson, lockedReason, contentUrl });
+    modules.get(lesson.moduleId)?.lessons.push(lockedReason ? { ...lesson, lockedReason, contentUrl: null } : lesson);
   }
   return [...modules.values()];
 }
 
 /** A course that the caller is enrolled in, or could enroll in. */
-export async function showCourse(caller: Caller, courseId: string, { db }: Platform): Promise<Course> {
-  const [row] = await courseOfLearner(db).execute({ courseId, userId: caller.id, tenantId: caller.tenantId });
-  if (!row || !(row.enrollment || row.course.selfEnroll)) throw notFound("course");
+export async function showCourse(caller: Caller, id: string, platform: Platform): Promise<Course> {
+  const [row] = await courseOfLearner(platform.db, { courseId: id, userId: caller.id, tenantId: caller.tenantId });
+  if (!row || !(row.card || row.summary.selfEnroll)) throw notFound("course");
+  const outline = await outlineWithId(platform.db, row.outlineId);
+  if (!outline) return showCourse(caller, id, platform);
 
-  const enrollment = row.enrollment && cardOf({ ...row, enrollment: row.enrollment });
+  const enrollment = row.card && withLock(row.card);
   const lockedReason = enrollment ? enrollment.lockedReason : ENROLL_FIRST;
-  return { ...row.course, enrollment, lockedReason, modules: modulesOf(row.outline, row.records ?? [], lockedReason) };
+  return { ...row.summary, enrollment, lockedReason, modules: modulesOf(outline, row.records, lockedReason) };
 }

@@ -1,4 +1,4 @@
-import { lessonTypes, type CourseModule, type LessonContent } from "@companion/core/contracts/courses";
+import { lessonTypes, type CourseModule, type Lesson, type LessonContent } from "@companion/core/contracts/courses";
 import {
   bigint,
   boolean,
@@ -15,10 +15,10 @@ import {
 import { createdAt, primaryId } from "../../platform/database/columns";
 import { tenants, users } from "../accounts/tables";
 
-/** A course's live modules and lessons, in order. */
+/** A course's live modules and lessons, in order, as they are for someone who has opened none. */
 export interface Outline {
   modules: Omit<CourseModule, "lessons">[];
-  lessons: LessonContent[];
+  lessons: Lesson[];
 }
 
 export const certificateTemplates = pgTable(
@@ -54,8 +54,9 @@ export const courses = pgTable(
     /** The author's estimate. Null leaves it to the sum of the lessons. */
     estimatedMinutes: integer(),
     createdAt: createdAt(),
-    /** These three are compiled at each publishing, so that a request reads one row and not every lesson. */
+    /** These four are compiled at each publishing, so that a request reads one row and not every lesson. */
     outline: json().$type<Outline>().notNull().default({ modules: [], lessons: [] }),
+    outlineId: uuid().notNull().defaultRandom().unique(),
     totalLessons: integer().notNull().default(0),
     totalMinutes: integer().notNull().default(0),
   },

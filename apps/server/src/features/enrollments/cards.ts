@@ -1,74 +1,67 @@
+// The database writes cards as JSON itself: reading a long list into objects took five times as long as finding it.
 import type { Enrollment } from "@companion/core/contracts/courses";
 import { pathLock } from "@companion/core/courses/locks";
-import { and, eq, getTableColumns, ne, sql, type SQL } from "drizzle-orm";
-import type { SelectResultFields } from "drizzle-orm/query-builders/select.types";
-import { prepared, type Db } from "../../platform/database/database";
+import { sql, type SQL } from "drizzle-orm";
+import { onlyRow, type Db } from "../../platform/database/database";
+import { preparedSql } from "../../platform/database/preparedSql";
 import { estimatedMinutes } from "../access/lessonRecords";
 import { pathLinks } from "../access/pathLinks";
 import { certificates } from "../certificates/tables";
 import { courses } from "../courses/tables";
 import { enrollments } from "./tables";
 
-export const courseSummaryFields = {
-  id: courses.id,
-  title: courses.title,
-  summary: courses.summary,
-  coverUrl: courses.coverUrl,
-  selfEnroll: courses.selfEnroll,
-  estimatedMinutes,
-  givesCertificate: sql<boolean>`${courses.certificateTemplateId} is not null`,
-};
+const userId = sql.placeholder("userId");
 
-const { revision, dueRule, ...enrollmentFields } = getTableColumns(enrollments);
+const iso = (column: string): SQL => sql.raw(`to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`);
 
-export const cardFields = {
-  enrollment: enrollmentFields,
-  course: courseSummaryFields,
-  certificateId: certificates.id,
-  inPath: sql<boolean>`${pathLinks.courseId} is not null`,
-  waitingFor: pathLinks.waitingFor,
-};
+/** The columns of a CourseSummary, of the row `course`. */
+export const courseSummary = sql`course.id, course.title, course.summary, course.cover_url "coverUrl",
+  course.self_enroll "selfEnroll", ${estimatedMinutes} "estimatedMinutes",
+  course.certificate_template_id is not null "givesCertificate"`;
 
-/** How the tables of a card meet, for the learner `userId`. */
-export const cardJoins = {
-  enrollment: and(
-    eq(enrollments.courseId, courses.id),
-    eq(enrollments.userId, sql.placeholder("userId")),
-    ne(enrollments.status, sql`'withdrawn'`),
-  ),
-  certificate: and(
-    eq(certificates.userId, sql.placeholder("userId")),
-    eq(certificates.courseId, courses.id),
-    sql`not ${certificates.revoked}`,
-  ),
-  pathLinks: eq(pathLinks.courseId, courses.id),
-};
+/** The enrollments of the learner `userId`, as the contract has them but for `withLock`. */
+export const cards = sql`(
+  select enrollment.id, enrollment.user_id "userId", course.id "courseId", source, starred, status, percent,
+    completed_lessons "completedLessons", enrollment.total_lessons "totalLessons", minutes_left "minutesLeft",
+    standing, has_new_content "hasNewContent", next_lesson "nextLesson", last_lesson_id "lastLessonId",
+    ${iso("enrolled_at")} "enrolledAt", ${iso("due_at")} "dueAt",
+    ${iso("completed_at")} "completedAt", ${iso("last_opened_at")} "lastOpenedAt",
+    certificate.id "certificateId", link.course_id is not null "inPath",
+    coalesce(link.waiting_for, '[]') "lockedBy", null "lockedReason", shown as course
+  from ${enrollments} enrollment
+  join ${courses} course on course.id = enrollment.course_id
+  cross join lateral (select ${courseSummary}) shown
+  left join ${certificates} certificate
+    on certificate.user_id = ${userId} and certificate.course_id = course.id and not certificate.revoked
+  left join ${pathLinks} link on link.course_id = course.id
+  where enrollment.user_id = ${userId} and status <> 'withdrawn')`;
 
-type CardRow = Omit<SelectResultFields<typeof cardFields>, "certificateId"> & Pick<Enrollment, "certificateId">;
-
-export function cardOf({ enrollment, course, certificateId, inPath, waitingFor }: CardRow): Enrollment {
-  const status = enrollment.status as Enrollment["status"];
-  return { ...enrollment, ...pathLock(status, waitingFor ?? []), status, course, certificateId, inPath };
+/** The database names a card's unfinished predecessors, and the rule says whether they lock it. */
+export function withLock(card: Enrollment): Enrollment {
+  return Object.assign(card, pathLock(card.status, card.lockedBy));
 }
 
-function cardsWhere(name: string, condition?: SQL): (db: Db, values: Record<string, string>) => Promise<Enrollment[]> {
-  const statement = prepared((db) =>
-    db
-      .select(cardFields)
-      .from(courses)
-      .innerJoin(enrollments, cardJoins.enrollment)
-      .leftJoin(certificates, cardJoins.certificate)
-      .leftJoin(pathLinks, cardJoins.pathLinks)
-      .where(condition)
-      // Any fixed order will do: the app sorts for itself, and the list's ETag has to hold.
-      .orderBy(enrollments.courseId)
-      .prepare(name),
-  );
-  return async (db, values) => (await statement(db).execute(values)).map(cardOf);
+// Any fixed order will do: the app sorts for itself, and the list's ETag has to hold.
+const cardList = preparedSql<{ userId: string }, { plain: string | null; waiting: Enrollment[] | null }>(
+  "card_list",
+  sql`select string_agg(row_to_json(card)::text, ',') filter (where "lockedBy" = '[]') as plain,
+        json_agg(card) filter (where "lockedBy" <> '[]') as waiting
+      from (select * from ${cards} unordered order by "courseId") card`,
+);
+
+/** The JSON of every enrollment of a learner. Only the cards that wait on a path are parsed on the way. */
+export async function cardListJson(db: Db, learnerId: string): Promise<string> {
+  const { plain, waiting } = onlyRow(await cardList(db, { userId: learnerId }));
+  const parts = [...(plain ? [plain] : []), ...(waiting ?? []).map((card) => JSON.stringify(withLock(card)))];
+  return `{"items":[${parts.join(",")}]}`;
 }
 
-/** Each takes `{ userId }` and is one statement. */
-export const allCards = cardsWhere("all_cards");
-export const cardsOnPaths = cardsWhere("cards_on_paths", cardFields.inPath);
-/** This one also takes `courseId`. */
-export const cardsOfCourse = cardsWhere("cards_of_course", eq(courses.id, sql.placeholder("courseId")));
+const oneCard = preparedSql<{ userId: string; courseId: string }, { card: Enrollment }>(
+  "one_card",
+  sql`select row_to_json(card) as card from ${cards} card where "courseId" = ${sql.placeholder("courseId")}`,
+);
+
+export async function cardOfCourse(db: Db, learnerId: string, courseId: string): Promise<Enrollment | undefined> {
+  const [row] = await oneCard(db, { userId: learnerId, courseId });
+  return row && withLock(row.card);
+}

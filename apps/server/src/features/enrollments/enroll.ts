@@ -1,14 +1,12 @@
 import type { EnrollmentSource } from "@companion/core/contracts/courses";
-import { limits } from "@companion/core/limits";
 import { sql, type SQL } from "drizzle-orm";
 import { rowsOf, type Tx } from "../../platform/database/database";
-import { ApiError } from "../../platform/errors";
-import { users } from "../accounts/tables";
-import { courses } from "../courses/tables";
+import { preparedSql } from "../../platform/database/preparedSql";
 import { startingFigures } from "../progress/courseFigures";
 import { holdCourse, recompute, type CourseContent } from "../progress/recomputeEnrollments";
 import { coursesChanged } from "../progress/storeWrite";
 import type { Seat } from "./dueDates";
+import { refuseTooMany } from "./refuseTooMany";
 import { enrollments } from "./tables";
 
 export interface Terms {
@@ -36,9 +34,13 @@ const weakerThan: Record<EnrollmentSource, EnrollmentSource[]> = {
   assigned: ["self", "path"],
 };
 
+function columnsOf(seats: readonly Seat[]): { userIds: string[]; dueAts: (string | null)[] } {
+  return { userIds: seats.map(({ userId }) => userId), dueAts: seats.map(({ dueAt }) => dueAt) };
+}
+
 /** The seats as the table `seat(user_id, due_at)`. */
 export function seatRows(seats: readonly Seat[]): SQL {
-  const [userIds, dueAts] = [seats.map(({ userId }) => userId), seats.map(({ dueAt }) => dueAt)];
+  const { userIds, dueAts } = columnsOf(seats);
   return sql`unnest(${sql.param(userIds)}::uuid[], ${sql.param(dueAts)}::timestamptz[]) as seat(user_id, due_at)`;
 }
 
@@ -48,37 +50,32 @@ export function takesDueDate({ dueRule, keepEarlierDue }: Terms): SQL {
   return sql`seat.due_at is not null and held.due_rule is distinct from ${dueRule}`;
 }
 
-function insertNew(
+const param = sql.placeholder;
+
+const insertNew = preparedSql<object, Touched>(
+  "insert_enrollments",
+  sql`insert into ${enrollments}
+        (user_id, due_at, course_id, source, due_rule, enrolled_at, total_lessons, minutes_left, next_lesson)
+      select seat.*, ${param("courseId")}, ${param("source")}, ${param("dueRule")}, ${param("enrolledAt")},
+        ${param("totalLessons")}, ${param("minutesLeft")}, ${param("nextLesson")}
+      from unnest(${param("userIds")}::uuid[], ${param("dueAts")}::timestamptz[]) as seat
+      on conflict (user_id, course_id) do nothing
+      returning id, user_id "userId"`,
+);
+
+/** Enrolls those who never were, and returns their ids. */
+async function addNew(
   tx: Tx,
   course: CourseContent,
   seats: readonly Seat[],
   source: EnrollmentSource,
   { now, dueRule }: Terms,
-): Promise<Touched[]> {
+): Promise<Set<string>> {
   const { totalLessons, minutesLeft, nextLesson } = startingFigures(course);
-  return rowsOf(
-    tx,
-    sql`insert into ${enrollments}
-          (user_id, due_at, course_id, source, due_rule, enrolled_at, total_lessons, minutes_left, next_lesson)
-        select seat.*, ${course.id}, ${source}, ${dueRule}, ${now.toISOString()}, ${totalLessons}, ${minutesLeft},
-          ${JSON.stringify(nextLesson)}
-        from ${seatRows(seats)}
-        on conflict (user_id, course_id) do nothing
-        returning id, user_id "userId"`,
-  );
-}
-
-async function refuseTooMany(tx: Tx, courseId: string, userIds: readonly string[]): Promise<void> {
-  const limit = limits.enrollmentsOfLearner;
-  const [over] = await rowsOf<{ email: string }>(
-    tx,
-    sql`select email from ${users} learner
-        where (select count(*) from ${courses} where tenant_id = (select tenant_id from ${courses} where id = ${courseId})) > ${limit}
-          and id = any(${sql.param(userIds)}::uuid[])
-          and (select count(*) from ${enrollments} where user_id = learner.id and status <> 'withdrawn') > ${limit}
-        limit 1`,
-  );
-  if (over) throw new ApiError(409, "too_many_enrollments", `${over.email} is at the limit of ${limit} enrollments.`);
+  const figures = { totalLessons, minutesLeft, nextLesson: JSON.stringify(nextLesson) };
+  const terms = { courseId: course.id, source, dueRule, enrolledAt: now.toISOString() };
+  const added = await insertNew(tx, { ...columnsOf(seats), ...terms, ...figures });
+  return new Set(added.map(({ userId }) => userId));
 }
 
 /** The one way into a course, for any number of people. Whoever was enrolled before finds their progress again. */
@@ -90,7 +87,7 @@ export async function enroll(
   terms: Terms,
 ): Promise<Enrolled> {
   const course = await holdCourse(tx, courseId);
-  const inserted = new Set((await insertNew(tx, course, seats, source, terms)).map(({ userId }) => userId));
+  const inserted = await addNew(tx, course, seats, source, terms);
   const others = seats.filter(({ userId }) => !inserted.has(userId));
 
   const update = async (changes: SQL, when: SQL): Promise<Touched[]> => {
@@ -112,7 +109,7 @@ export async function enroll(
 
   const added = [...inserted, ...revived.map(({ userId }) => userId)];
   const updated = new Set([...promoted, ...rescheduled].map(({ userId }) => userId));
-  if (added.length > 0) await refuseTooMany(tx, courseId, added);
+  if (added.length > 0) await refuseTooMany(tx, added);
   tx.emit(coursesChanged([...added, ...updated]));
   return { added: added.length, updated: updated.size };
 }

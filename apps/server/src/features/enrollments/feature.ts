@@ -3,8 +3,9 @@ import { idParams, listOf, ok, okReply } from "@companion/core/contracts/common"
 import { enrollment, enrollRequest, starChange } from "@companion/core/contracts/courses";
 import type { Feature, Routes } from "../../platform/feature";
 import { withEtag } from "../../platform/http/etag";
+import { sendJson } from "../../platform/http/writtenReplies";
 import { assign } from "./assign";
-import { allCards } from "./cards";
+import { cardListJson } from "./cards";
 import { leaveCourse, selfEnroll, starCourse } from "./ownEnrollments";
 import { unassign } from "./unassign";
 
@@ -12,7 +13,7 @@ const routes: Routes = (app, platform) => {
   app.get(
     "/enrollments",
     { schema: { response: { 200: listOf(enrollment) } }, onSend: withEtag },
-    async ({ caller }) => ({ items: await allCards(platform.db, { userId: caller.id }) }),
+    async ({ caller }, reply) => sendJson(reply, await cardListJson(platform.db, caller.id)),
   );
 
   app.post("/enrollments", { schema: { body: enrollRequest, response: { 200: enrollment } } }, ({ caller, body }) =>

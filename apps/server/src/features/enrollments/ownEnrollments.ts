@@ -1,10 +1,11 @@
 import type { Enrollment } from "@companion/core/contracts/courses";
-import { and, eq, type SQL } from "drizzle-orm";
+import { and, eq, sql, type SQL } from "drizzle-orm";
+import { prepared } from "../../platform/database/database";
 import { ApiError, notFound } from "../../platform/errors";
 import type { Caller } from "../../platform/feature";
 import type { Platform } from "../../platform/platform";
 import { courses } from "../courses/tables";
-import { cardsOfCourse } from "./cards";
+import { cardOfCourse } from "./cards";
 import { enroll } from "./enroll";
 import { enrollments } from "./tables";
 import { withdraw } from "./withdraw";
@@ -13,14 +14,27 @@ function own(caller: Caller, id: string): SQL | undefined {
   return and(eq(enrollments.id, id), eq(enrollments.userId, caller.id));
 }
 
+const inCatalog = prepared((db) =>
+  db
+    .select({ id: courses.id })
+    .from(courses)
+    .where(
+      and(
+        eq(courses.id, sql.placeholder("courseId")),
+        eq(courses.tenantId, sql.placeholder("tenantId")),
+        courses.selfEnroll,
+      ),
+    )
+    .prepare("in_catalog"),
+);
+
 export function selfEnroll(caller: Caller, courseId: string, platform: Platform): Promise<Enrollment> {
   return platform.transaction(async (tx) => {
-    const ofCaller = { userId: caller.id, courseId };
-    const inCatalog = and(eq(courses.id, courseId), eq(courses.tenantId, caller.tenantId), courses.selfEnroll);
-    if ((await tx.$count(courses, inCatalog)) > 0) {
+    const [open] = await inCatalog(tx).execute({ courseId, tenantId: caller.tenantId });
+    if (open) {
       await enroll(tx, courseId, [{ userId: caller.id, dueAt: null }], "self", { now: platform.now(), dueRule: null });
     }
-    const [card] = await cardsOfCourse(tx, ofCaller);
+    const card = await cardOfCourse(tx, caller.id, courseId);
     if (!card) throw notFound("course");
     return card;
   });

@@ -1,44 +1,51 @@
 import type { List } from "@companion/core/contracts/common";
 import type { LearningPath } from "@companion/core/contracts/paths";
-import { eq, sql } from "drizzle-orm";
-import { prepared } from "../../platform/database/database";
+import { sql, type SQL } from "drizzle-orm";
+import type { Db } from "../../platform/database/database";
+import { preparedSql } from "../../platform/database/preparedSql";
 import { notFound } from "../../platform/errors";
 import type { Caller } from "../../platform/feature";
 import type { Platform } from "../../platform/platform";
-import { cardsOnPaths } from "../enrollments/cards";
+import { cards, withLock } from "../enrollments/cards";
 import { pathEnrollments, paths, pathSteps } from "./tables";
 
-const pathsOfLearner = prepared((db) =>
-  db
-    .select({
-      id: paths.id,
-      title: paths.title,
-      summary: paths.summary,
-      dueAt: pathEnrollments.dueAt,
-      courseIds: sql<
-        string[]
-      >`(select json_agg(course_id order by "order") from ${pathSteps} where path_id = ${paths.id})`,
-    })
-    .from(pathEnrollments)
-    .innerJoin(paths, eq(paths.id, pathEnrollments.pathId))
-    .where(eq(pathEnrollments.userId, sql.placeholder("userId")))
-    .orderBy(paths.title, paths.id)
-    .prepare("paths_of_learner"),
-);
+type PathRow = Omit<LearningPath, "courseIds" | "completedSteps">;
 
-export async function showPaths(caller: Caller, { db }: Platform): Promise<List<LearningPath>> {
-  const learner = { userId: caller.id };
-  const [joined, cards] = await Promise.all([pathsOfLearner(db).execute(learner), cardsOnPaths(db, learner)]);
-  const byCourse = new Map(cards.map((card) => [card.courseId, card]));
-  const items = joined.map((path) => {
-    const steps = path.courseIds.flatMap((courseId) => byCourse.get(courseId) ?? []);
-    return { ...path, steps, completedSteps: steps.filter(({ status }) => status === "completed").length };
-  });
-  return { items };
+function completePath(path: PathRow): LearningPath {
+  const steps = path.steps.map(withLock);
+  return {
+    ...path,
+    dueAt: path.dueAt && new Date(path.dueAt).toISOString(),
+    courseIds: steps.map(({ courseId }) => courseId),
+    completedSteps: steps.filter(({ status }) => status === "completed").length,
+    steps,
+  };
 }
 
-export async function showPath(caller: Caller, pathId: string, platform: Platform): Promise<LearningPath> {
-  const path = (await showPaths(caller, platform)).items.find(({ id }) => id === pathId.toLowerCase());
+function pathsWhere(name: string, condition: SQL): (db: Db, values: object) => Promise<LearningPath[]> {
+  const read = preparedSql<object, PathRow>(
+    name,
+    sql`select path.id, path.title, path.summary, to_json(joined.due_at) "dueAt",
+          json_agg(card order by step."order") as steps
+        from ${pathEnrollments} joined
+        join ${paths} path on path.id = joined.path_id
+        join ${pathSteps} step on step.path_id = path.id
+        join ${cards} card on card."courseId" = step.course_id
+        where joined.user_id = ${sql.placeholder("userId")} and ${condition}
+        group by path.id, joined.due_at order by path.title, path.id`,
+  );
+  return async (db, values) => (await read(db, values)).map(completePath);
+}
+
+const allPaths = pathsWhere("all_paths", sql`true`);
+const onePath = pathsWhere("one_path", sql`path.id = ${sql.placeholder("pathId")}`);
+
+export async function showPaths(caller: Caller, { db }: Platform): Promise<List<LearningPath>> {
+  return { items: await allPaths(db, { userId: caller.id }) };
+}
+
+export async function showPath(caller: Caller, pathId: string, { db }: Platform): Promise<LearningPath> {
+  const [path] = await onePath(db, { userId: caller.id, pathId });
   if (!path) throw notFound("learning path");
   return path;
 }

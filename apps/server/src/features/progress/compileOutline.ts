@@ -1,3 +1,5 @@
+import { randomUUID } from "node:crypto";
+import { untouchedLesson } from "@companion/core/progress/place";
 import { lessonMinutes, totalMinutes } from "@companion/core/courses/minutes";
 import { and, eq, getTableColumns } from "drizzle-orm";
 import type { Tx } from "../../platform/database/database";
@@ -29,11 +31,13 @@ export async function compileOutline(tx: Tx, courseId: string): Promise<void> {
     lessons: rows.map(({ module, lesson, ...activity }) => ({
       ...lesson,
       ...activity,
+      ...untouchedLesson,
       minutes: lessonMinutes({ ...lesson, ...activity }),
+      lockedReason: null,
     })),
   };
   await tx
     .update(courses)
-    .set({ outline, totalLessons: rows.length, totalMinutes: totalMinutes(outline.lessons) })
+    .set({ outline, outlineId: randomUUID(), totalLessons: rows.length, totalMinutes: totalMinutes(outline.lessons) })
     .where(eq(courses.id, courseId));
 }

@@ -15,13 +15,13 @@ export function courseFigures(
   const history = { completedAt, lastLessonId };
   const progress = courseProgressOf(studiedLessons(lessons, records), estimatedMinutes, history);
   const justCompleted = progress.status === "completed" && completedAt === null;
-  return { ...progress, lastLessonId, completedAt: justCompleted ? completedAtIfDone() : completedAt };
+  return Object.assign(progress, { lastLessonId, completedAt: justCompleted ? completedAtIfDone() : completedAt });
 }
 
 /** The figures of someone who has opened nothing. */
 export function startingFigures(course: Pick<Study, "lessons" | "estimatedMinutes">): CourseProgress {
   const history = { completedAt: null, lastLessonId: null };
-  return courseProgressOf(studiedLessons(course.lessons, []), course.estimatedMinutes, history);
+  return courseProgressOf(course.lessons, course.estimatedMinutes, history);
 }
 
 /** The columns of JSON figures, for `json_to_record(…) as figures(…)`. */

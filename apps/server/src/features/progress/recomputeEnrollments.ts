@@ -1,7 +1,11 @@
+import assert from "node:assert";
+import type { EnrollmentHistory } from "@companion/core/courses/courseProgress";
 import { and, eq, isNotNull, isNull, ne, sql } from "drizzle-orm";
 import { chunks } from "../../platform/chunks";
 import { onlyRow, rowsOf, type Tx } from "../../platform/database/database";
+import { preparedSql } from "../../platform/database/preparedSql";
 import { estimatedMinutes, lessonRecords } from "../access/lessonRecords";
+import { outlineWithId } from "../access/outlines";
 import type { Study } from "../access/readStudy";
 import { courses } from "../courses/tables";
 import { enrollments } from "../enrollments/tables";
@@ -15,32 +19,42 @@ export type CourseContent = Pick<Study, "lessons" | "estimatedMinutes"> & { id: 
 /** Bounds the memory of a batch, and how long it keeps other requests waiting. */
 const LESSONS_PER_BATCH = 10_000;
 
+const heldCourse = preparedSql<{ id: string }, { outlineId: string; estimatedMinutes: number }>(
+  "held_course",
+  sql`select outline_id "outlineId", ${estimatedMinutes} "estimatedMinutes" from ${courses} course
+      where id = ${sql.placeholder("id")} for share`,
+);
+
 /** The course as published. It cannot be published again until this transaction ends. */
 export async function holdCourse(tx: Tx, id: string): Promise<CourseContent> {
-  const selection = { outline: courses.outline, estimatedMinutes };
-  const course = onlyRow(await tx.select(selection).from(courses).where(eq(courses.id, id)).for("share"));
-  return { id, lessons: course.outline.lessons, estimatedMinutes: course.estimatedMinutes };
+  const course = onlyRow(await heldCourse(tx, { id }));
+  const outline = await outlineWithId(tx, course.outlineId);
+  assert(outline, "A held course keeps its outline.");
+  return { id, lessons: outline.lessons, estimatedMinutes: course.estimatedMinutes };
 }
 
 /** Derives the figures of enrollments that this transaction has locked. Returns how many it completed. */
 export async function recompute(tx: Tx, course: CourseContent, ids: readonly string[], now: Date): Promise<number> {
   const completers: string[] = [];
-  const { id, userId, completedAt, lastLessonId } = enrollments;
-  for (const batch of chunks(ids, Math.ceil(LESSONS_PER_BATCH / (course.lessons.length + 10)))) {
-    const rows = await tx
-      .select({ id, userId, completedAt, lastLessonId, records: lessonRecords })
-      .from(enrollments)
-      .innerJoin(courses, eq(courses.id, enrollments.courseId))
-      .where(sql`${id} = any(${sql.param(batch)}::uuid[])`);
+  const { lessons, estimatedMinutes: estimate } = course;
+  for (const batch of chunks(ids, Math.ceil(LESSONS_PER_BATCH / (lessons.length + 10)))) {
+    const inBatch = sql`enrollment.id = any(${sql.param(batch)}::uuid[])`;
+    const rows = await rowsOf<EnrollmentHistory & Pick<Study, "records"> & { id: string; userId: string }>(
+      tx,
+      sql`select id, user_id "userId", to_json(completed_at) "completedAt", last_lesson_id "lastLessonId",
+            ${lessonRecords} as records
+          from ${enrollments} enrollment where ${inBatch}`,
+    );
     const figures = rows.map((row) => {
-      const derived = courseFigures({ ...course, records: row.records ?? [] }, row, () => now.toISOString());
+      const study = { lessons, estimatedMinutes: estimate, records: row.records };
+      const derived = courseFigures(study, row, () => now.toISOString());
       if (derived.completedAt !== row.completedAt) completers.push(row.userId);
-      return { ...derived, id: row.id };
+      return Object.assign(derived, { id: row.id });
     });
     await tx.execute(sql`
-      update ${enrollments} set ${storeFigures}
+      update ${enrollments} enrollment set ${storeFigures}
       from json_to_recordset(${JSON.stringify(figures)}::json) as figures(id uuid, ${figureColumns})
-      where ${id} = figures.id and ${id} = any(${sql.param(batch)}::uuid[])`);
+      where enrollment.id = figures.id and ${inBatch}`);
   }
   if (completers.length > 0) await onCourseCompleted(tx, course.id, completers);
   return completers.length;

@@ -30,7 +30,7 @@ function mergedTime(lesson: EnrolledLesson, save: ProgressSave, day: Day | undef
 function merge(lesson: EnrolledLesson, before: LessonRecord, save: ProgressSave, now: Date, day?: Day): LessonChange {
   const { deviceId, clientSeq } = save;
   const openedAt = momentOfSave(save.occurredAt, now);
-  const { status, furthestPositionSec, furthestPage, watched } = advance(lesson, lesson, save);
+  const { status, furthestPositionSec, furthestPage, watched } = advance(lesson, stateOf(before), save);
   const point = resumePointOf(lesson, save, openedAt);
   const time = mergedTime(lesson, save, day);
   const record: LessonRecord = {
@@ -56,7 +56,9 @@ async function store(write: LessonWrite, platform: Platform): Promise<boolean> {
 
 function asProgress(record: LessonRecord, userId: string): LessonProgress {
   const completedAt = record.completedAt && new Date(record.completedAt).toISOString();
-  return { ...record, ...stateOf(record), userId, completedAt, updatedAt: new Date(record.updatedAt).toISOString() };
+  const { id, lessonId, timeSpentSec, clientSeq } = record;
+  const updatedAt = new Date(record.updatedAt).toISOString();
+  return Object.assign(stateOf(record), { id, userId, lessonId, timeSpentSec, clientSeq, completedAt, updatedAt });
 }
 
 export async function saveProgress(caller: Caller, save: ProgressSave, platform: Platform): Promise<LessonProgress> {

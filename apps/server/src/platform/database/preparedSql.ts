@@ -1,0 +1,13 @@
+import type { SQL } from "drizzle-orm";
+import { PgDialect } from "drizzle-orm/pg-core";
+import { drizzleOptions, prepared, type Db } from "./database";
+
+/** `prepared` for SQL that the query builder cannot say. Rows come as the driver read them. */
+export function preparedSql<Values extends object, Row>(
+  name: string,
+  statement: SQL,
+): (db: Db, values: Values) => Promise<Row[]> {
+  const query = new PgDialect(drizzleOptions).sqlToQuery(statement);
+  const on = prepared((db) => db._.session.prepareQuery(query, undefined, name, false));
+  return async (db, values) => ((await on(db).execute(values as Record<string, unknown>)) as { rows: Row[] }).rows;
+}

@@ -1,0 +1,13 @@
+import type { FastifyReply } from "fastify";
+import type { FastifySerializerCompiler } from "fastify/types/schema";
+
+/**
+ * A `serializerCompiler` for the busiest routes, whose replies hold their contract's fields and no others. It skips
+ * the check against the contract, which costs as much as the query; their tests make that check instead.
+ */
+export const asBuilt: FastifySerializerCompiler<unknown> = () => (reply) => JSON.stringify(reply);
+
+/** The same for a reply that the database has already written as JSON. */
+export function sendJson(reply: FastifyReply, json: string): FastifyReply {
+  return reply.type("application/json; charset=utf-8").send(json);
+}
