@@ -21,7 +21,7 @@ test("Certificate: finishing the last lesson gives one, its PDF downloads, and V
   await app.signIn(learner, `/courses/${courses.fire!.id}`);
   await app.tap(/^The exit plan,/);
   await app.tap("Next page");
-  await expect(app.text("Page 2 of 2")).toBeVisible();
+  await expect(app.page.getByRole("document", { name: "The exit plan" })).toContainText("Page 2 of 2");
   await app.tap("Back");
   await app.tap(/^Certificate earned/);
   await expect(app.page.getByRole("document", { name: "Certificate for Fire safety" })).toContainText("Ana Silva");
@@ -30,7 +30,7 @@ test("Certificate: finishing the last lesson gives one, its PDF downloads, and V
   const [certificate] = (await learner.get("/certificates")).items;
   expect(hash("sha256", await readFile(await download.path()))).toBe(certificate.sha256);
 
-  const [verify] = await Promise.all([app.page.context().waitForEvent("page"), app.tap("Verify")]);
+  const [verify] = await Promise.all([app.page.context().waitForEvent("page"), app.tap(/^Verify/)]);
   await expect(verify.getByRole("heading")).toHaveText("Valid");
   expect(await accessibilityFaults(verify)).toEqual([]);
 

@@ -190,7 +190,7 @@ CREATE TABLE "courses" (
 	"certificate_template_id" uuid,
 	"estimated_minutes" integer,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
-	"outline" json DEFAULT '{"modules":[],"lessons":[]}'::json NOT NULL,
+	"outline_id" uuid,
 	"total_lessons" integer DEFAULT 0 NOT NULL,
 	"total_minutes" integer DEFAULT 0 NOT NULL,
 	CONSTRAINT "courses_tenantId_key_unique" UNIQUE("tenant_id","key")
@@ -222,6 +222,13 @@ CREATE TABLE "modules" (
 	"title" text NOT NULL,
 	"order" integer NOT NULL,
 	CONSTRAINT "modules_courseId_order_unique" UNIQUE("course_id","order")
+);
+--> statement-breakpoint
+CREATE TABLE "outlines" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"course_id" uuid NOT NULL,
+	"outline" json NOT NULL,
+	CONSTRAINT "outlines_courseId_unique" UNIQUE("course_id")
 );
 --> statement-breakpoint
 CREATE TABLE "enrollments" (
@@ -506,6 +513,7 @@ ALTER TABLE "courses" ADD CONSTRAINT "courses_certificate_template_id_certificat
 ALTER TABLE "lessons" ADD CONSTRAINT "lessons_course_id_courses_id_fk" FOREIGN KEY ("course_id") REFERENCES "public"."courses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "lessons" ADD CONSTRAINT "lessons_module_id_modules_id_fk" FOREIGN KEY ("module_id") REFERENCES "public"."modules"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "modules" ADD CONSTRAINT "modules_course_id_courses_id_fk" FOREIGN KEY ("course_id") REFERENCES "public"."courses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "outlines" ADD CONSTRAINT "outlines_course_id_courses_id_fk" FOREIGN KEY ("course_id") REFERENCES "public"."courses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "enrollments" ADD CONSTRAINT "enrollments_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "enrollments" ADD CONSTRAINT "enrollments_course_id_courses_id_fk" FOREIGN KEY ("course_id") REFERENCES "public"."courses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "group_assignments" ADD CONSTRAINT "group_assignments_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint

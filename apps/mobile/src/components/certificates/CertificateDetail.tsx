@@ -46,7 +46,6 @@ export function CertificateDetail({ certificate }: { certificate: Certificate })
             tone={revoked ? "muted" : "success"}
             title="Verify"
             detail="Open the public page that anyone can check"
-            spokenLabel="Verify"
             trailing={<Icon name="open-outline" size={18} tone="muted" />}
             onPress={verify}
           />

@@ -1,7 +1,8 @@
+import assert from "node:assert";
 import { eq } from "drizzle-orm";
 import { LRUCache } from "lru-cache";
 import type { Db } from "../../platform/database/database";
-import { courses, type Outline } from "../courses/tables";
+import { outlines, type Outline } from "../courses/tables";
 
 const CACHED_LESSONS = 20_000;
 
@@ -13,9 +14,10 @@ const cache = new LRUCache<string, Outline>({
 
 /** Shared between requests, so never to be changed. Undefined if the course was published again since `id` was read. */
 export async function outlineWithId(db: Db, id: string): Promise<Outline | undefined> {
+  assert(id, "A course has an outline from its first publishing on.");
   const cached = cache.get(id);
   if (cached) return cached;
-  const [course] = await db.select({ outline: courses.outline }).from(courses).where(eq(courses.outlineId, id));
-  if (course) cache.set(id, course.outline);
-  return course?.outline;
+  const [stored] = await db.select().from(outlines).where(eq(outlines.id, id));
+  if (stored) cache.set(id, stored.outline);
+  return stored?.outline;
 }

@@ -54,14 +54,23 @@ export const courses = pgTable(
     /** The author's estimate. Null leaves it to the sum of the lessons. */
     estimatedMinutes: integer(),
     createdAt: createdAt(),
-    /** These four are compiled at each publishing, so that a request reads one row and not every lesson. */
-    outline: json().$type<Outline>().notNull().default({ modules: [], lessons: [] }),
-    outlineId: uuid().notNull().defaultRandom().unique(),
+    /** These three are set whenever the outline is compiled. */
+    outlineId: uuid(),
     totalLessons: integer().notNull().default(0),
     totalMinutes: integer().notNull().default(0),
   },
   (table) => [unique().on(table.tenantId, table.key)],
 );
+
+/** Compiled at each publishing, under a new id, so that no request has to gather a course's lessons. */
+export const outlines = pgTable("outlines", {
+  id: primaryId(),
+  courseId: uuid()
+    .notNull()
+    .unique()
+    .references(() => courses.id),
+  outline: json().$type<Outline>().notNull(),
+});
 
 /** A module has no key: it is known by its place. One that holds no live lesson is never shown. */
 export const modules = pgTable(

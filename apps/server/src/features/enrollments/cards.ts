@@ -1,4 +1,4 @@
-// The database writes cards as JSON itself: reading a long list into objects took five times as long as finding it.
+// The database writes cards as JSON itself: reading a long list into objects costs more than finding it.
 import type { Enrollment } from "@companion/core/contracts/courses";
 import { pathLock } from "@companion/core/courses/locks";
 import { sql, type SQL } from "drizzle-orm";

@@ -25,20 +25,25 @@ function completePath(path: PathRow): LearningPath {
 function pathsWhere(name: string, condition: SQL): (db: Db, values: object) => Promise<LearningPath[]> {
   const read = preparedSql<object, PathRow>(
     name,
-    sql`select path.id, path.title, path.summary, to_json(joined.due_at) "dueAt",
+    // Materialized, or the planner may gather the learner's path links anew for every step.
+    sql`with step as (
+          select path_id, course_id, "order", due_at from ${pathEnrollments} join ${pathSteps} using (path_id)
+          where user_id = ${sql.placeholder("userId")} and ${condition}
+        ), card as materialized (
+          select * from ${cards} card where "courseId" = any(array(select course_id from step))
+        )
+        select path.id, path.title, path.summary, to_json(step.due_at) "dueAt",
           json_agg(card order by step."order") as steps
-        from ${pathEnrollments} joined
-        join ${paths} path on path.id = joined.path_id
-        join ${pathSteps} step on step.path_id = path.id
-        join ${cards} card on card."courseId" = step.course_id
-        where joined.user_id = ${sql.placeholder("userId")} and ${condition}
-        group by path.id, joined.due_at order by path.title, path.id`,
+        from step
+        join card on card."courseId" = step.course_id
+        join ${paths} path on path.id = step.path_id
+        group by path.id, step.due_at order by path.title, path.id`,
   );
   return async (db, values) => (await read(db, values)).map(completePath);
 }
 
 const allPaths = pathsWhere("all_paths", sql`true`);
-const onePath = pathsWhere("one_path", sql`path.id = ${sql.placeholder("pathId")}`);
+const onePath = pathsWhere("one_path", sql`path_id = ${sql.placeholder("pathId")}`);
 
 export async function showPaths(caller: Caller, { db }: Platform): Promise<List<LearningPath>> {
   return { items: await allPaths(db, { userId: caller.id }) };

@@ -4,7 +4,7 @@ import { lessonMinutes, totalMinutes } from "@companion/core/courses/minutes";
 import { and, eq, getTableColumns } from "drizzle-orm";
 import type { Tx } from "../../platform/database/database";
 import { assignments } from "../assignments/tables";
-import { courses, lessons, modules, type Outline } from "../courses/tables";
+import { courses, lessons, modules, outlines, type Outline } from "../courses/tables";
 import { quizzes } from "../quizzes/tables";
 
 /** Gathers a course's live lessons into the one value that requests read. */
@@ -36,8 +36,13 @@ export async function compileOutline(tx: Tx, courseId: string): Promise<void> {
       lockedReason: null,
     })),
   };
+  const id = randomUUID();
+  await tx
+    .insert(outlines)
+    .values({ id, courseId, outline })
+    .onConflictDoUpdate({ target: outlines.courseId, set: { id, outline } });
   await tx
     .update(courses)
-    .set({ outline, outlineId: randomUUID(), totalLessons: rows.length, totalMinutes: totalMinutes(outline.lessons) })
+    .set({ outlineId: id, totalLessons: rows.length, totalMinutes: totalMinutes(outline.lessons) })
     .where(eq(courses.id, courseId));
 }

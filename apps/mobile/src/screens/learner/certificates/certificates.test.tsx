@@ -44,7 +44,7 @@ test("a certificate is previewed, saved to a folder of the learner's choice, sha
   const asPdf = expect.objectContaining({ mimeType: "application/pdf" });
   await waitFor(() => expect(shareAsync).toHaveBeenCalledWith(Paths.cache.uri + fileName, asPdf));
 
-  await tap("Verify");
+  await tap(/^Verify/);
   expect(openURL).toHaveBeenCalledWith(certificate.verifyUrl);
 });
 
