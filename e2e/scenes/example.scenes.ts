@@ -1,0 +1,51 @@
+import { setUpExample, signIns } from "../../apps/server/src/cli/demo/setUpExample";
+import { signIn } from "../../apps/server/src/testing/company";
+import { packageOf } from "../lessons/support";
+import { expect, scene } from "../support/scene";
+
+scene("the example company, and its packages played to the end", async ({ app, server, shoot }) => {
+  scene.slow();
+  await setUpExample(server, server.dataDir);
+  const ana = await signIn(server, signIns[0]!.email, signIns[0]!.password);
+  const cards = async (): Promise<any[]> => (await ana.get("/enrollments")).items;
+  const openCourse = async (title: string) =>
+    app.open(`/courses/${(await cards()).find(({ course }) => course.title === title).course.id}`);
+  const activity = packageOf(app.page);
+
+  async function play(lesson: RegExp, name: string, rightChoices: RegExp[]) {
+    await app.tap(lesson);
+    for (const choice of rightChoices) {
+      await activity.getByRole("button", { name: choice }).click();
+      if (choice === rightChoices[0]) await shoot(name);
+      await activity.getByRole("button", { name: "Continue" }).click();
+    }
+    await expect(activity.getByText("That was the last one")).toBeVisible();
+  }
+
+  await app.signIn(ana);
+  await expect(app.text("Hands-on extinguisher practice")).toBeVisible();
+  await shoot("home");
+  await app.openTab("My Courses");
+  await expect(app.button(/^Spotting phishing,/)).toBeVisible();
+  await shoot("my-courses");
+  await app.openTab("Community");
+  await expect(app.text("What should we teach next?")).toBeVisible();
+  await shoot("community");
+
+  await openCourse("Fire safety");
+  await expect(app.button(/^The drill/)).toBeVisible();
+  await shoot("course");
+  await play(/^The drill/, "scorm-1.2", [/call point/, /other stairs/, /fire warden/]);
+  await expect
+    .poll(cards)
+    .toContainEqual(
+      expect.objectContaining({ percent: 50, course: expect.objectContaining({ title: "Fire safety" }) }),
+    );
+
+  await openCourse("Looking after personal data");
+  await play(/^A day of data/, "scorm-2004", [/Offer to contact/, /privacy lead/, /Note the request/]);
+  await expect(app.button("Next lesson: Knowledge check")).toBeVisible();
+
+  await openCourse("Spotting phishing");
+  await play(/^Sort the inbox/, "interactive", [/Report it/, /on file/, /Deny it/]);
+});
