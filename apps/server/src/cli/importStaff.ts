@@ -17,8 +17,10 @@ export async function importStaff(
   file: string,
   onProgress: (text: string) => void,
 ): Promise<ImportReport & { notes: Finding[] }> {
-  if ((await stat(file)).size > limits.questionBankBytes) {
-    throw new UsageError(`${file}: The file is larger than the limit of ${sizeInWords(limits.questionBankBytes)}.`);
+  const details = await stat(file).catch(() => null);
+  if (!details || details.isDirectory()) throw new UsageError(`${file}: There is no such file.`);
+  if (details.size > limits.staffListBytes) {
+    throw new UsageError(`${file}: The file is larger than the limit of ${sizeInWords(limits.staffListBytes)}.`);
   }
   const list = await readStaffList(await readFile(file), file);
   refuseIfFaulty(list.faults, "Nobody was imported.");

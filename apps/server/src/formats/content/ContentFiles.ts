@@ -36,6 +36,7 @@ export class ContentFiles {
 
     const details = await stat(this.inside(path));
     if (!details.isFile()) throw new UnreadableFile("This is not a file.");
+    if (details.size === 0 && !/\.ya?ml$/i.test(name)) throw new UnreadableFile("The file is empty.");
     if (details.size > maxBytes)
       throw new UnreadableFile(`The file is larger than the limit of ${sizeInWords(maxBytes)}.`);
     return { path, shownAs: relative(this.root, written).replaceAll(sep, "/"), size: details.size };

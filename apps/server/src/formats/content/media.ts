@@ -13,16 +13,19 @@ export interface VideoFacts {
 }
 
 export async function readVideo(path: string): Promise<VideoFacts> {
-  const { FilePathSource, Input, MP4, QTFF, WEBM } = await import("mediabunny");
+  const { EncodedPacketSink, FilePathSource, Input, MP4, QTFF, WEBM } = await import("mediabunny");
   const input = new Input({ source: new FilePathSource(path), formats: [MP4, QTFF, WEBM] });
   try {
     const track = await input.getPrimaryVideoTrack();
     const seconds = await input.computeDuration();
     if (!track || !(seconds > 0)) throw new Error("No picture");
+    // A file that was cut short still states its whole length, of which nobody could then watch enough.
+    const lastFrame = await new EncodedPacketSink(track).getPacket(Infinity);
+    if (!lastFrame || lastFrame.data.length < lastFrame.byteLength) throw new Error("Cut short");
     // Rounded down, so that watching all of it always counts as all of it.
     return { durationSec: Math.max(1, Math.floor(seconds)), playsOnEveryPhone: (await track.getCodec()) === "avc" };
   } catch {
-    throw new UnreadableFile("This cannot be read as a video. Export it as MP4 (H.264).");
+    throw new UnreadableFile("This cannot be read as a video, or is cut short. Export it as MP4 (H.264).");
   } finally {
     input.dispose();
   }

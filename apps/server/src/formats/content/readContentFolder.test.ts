@@ -171,6 +171,15 @@ describe("what is refused", () => {
     expect(notes).toEqual([expect.stringMatching(/:6: "#1" after "Rule" is read as a comment/)]);
   });
 
+  test("a page that needs files beside it is pointed out", async () => {
+    const page = '<a href="#top"></a><a href="https://example.com/a.pdf"></a><img src="pictures/exit.png">';
+    const { notes } = await read({
+      ...courseWith("{ key: a, title: A, type: interactive, file: a.html }"),
+      "courses/c/a.html": page,
+    });
+    expect(notes).toEqual([expect.stringContaining(":5: a.html: The page names pictures/exit.png")]);
+  });
+
   test("a prerequisite cycle", async () => {
     const lessons = [
       { key: "a", after: "c" },
@@ -222,6 +231,8 @@ describe("what is refused", () => {
     ["document", zipOf({ "word/document.xml": "<w/>" }), "Export it as PDF"],
     ["pdf", Buffer.from("%PDF-1.7\nnothing"), "The PDF is damaged"],
     ["video", samplePdf(), "cannot be read as a video"],
+    ["video", sampleVideo(200).subarray(0, 9_000), "cut short"],
+    ["interactive", Buffer.alloc(0), "The file is empty"],
     ["scorm12", zipOf({ "index.html": "" }), "no imsmanifest.xml"],
     ["scorm12", sampleScorm("2004"), "type scorm2004"],
   ] as const)("a %s lesson with the wrong file", async (type, file, cause) => {

@@ -1,6 +1,7 @@
 import { readdir, realpath } from "node:fs/promises";
 import { join } from "node:path";
 import type { AlreadyPublished, Publication, PublishedCourse } from "@companion/core/contracts/publishing";
+import { UsageError } from "../../platform/errors";
 import { ContentFiles, type FoundFile, type LocalFile } from "./ContentFiles";
 import type { Field } from "./Field";
 import { type Findings, inFileOrder } from "../findings";
@@ -26,7 +27,8 @@ export interface ContentFolder extends Findings {
 }
 
 export async function readContentFolder(folder: string, options: ReadOptions): Promise<ContentFolder> {
-  const root = await realpath(folder).catch(() => folder);
+  const root = await realpath(folder).catch(() => null);
+  if (!root) throw new UsageError(`${folder}: There is no such folder.`);
   const findings: Findings = { faults: [], notes: [] };
   const files = new ContentFiles(root, options.onReading ?? (() => undefined));
   const reading = { files, findings, published: options.published, skipUnsupported: options.skipUnsupported ?? false };

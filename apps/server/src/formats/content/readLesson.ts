@@ -1,10 +1,8 @@
 import type { PublishedFile, PublishedLesson } from "@companion/core/contracts/publishing";
 import { limits } from "@companion/core/limits";
-import { PackageFault } from "../packages/PackageFault";
-import { readPackage } from "../packages/readPackage";
+import { checkPackage } from "./checkPackage";
 import { deadlineOf } from "./dateFields";
 import type { Field } from "./Field";
-import { UnreadableFile } from "../unreadableFile";
 import { countPages, readVideo } from "./media";
 import type { Reading } from "./reading";
 import { readQuestions } from "./readQuestions";
@@ -27,9 +25,10 @@ export async function readLesson(reading: Reading, course: CourseFacts, field: F
   /** The lesson's file, with what `inspect` learns from it. */
   function withFile<Facts>(
     inspect: (path: string) => Promise<Facts>,
+    maxBytes?: number,
   ): Promise<(Facts & { file: PublishedFile }) | null> {
     return fileField.attempt(async () => {
-      const found = await reading.files.find(fileField.text() ?? "", field.file);
+      const found = await reading.files.find(fileField.text() ?? "", field.file, maxBytes);
       return reading.files.once(field.at("type").text() ?? "", found, async (path) => ({
         ...(await inspect(path)),
         file: await reading.files.addLessonFile(found),
@@ -46,7 +45,7 @@ export async function readLesson(reading: Reading, course: CourseFacts, field: F
     }
     case "pdf":
     case "document": {
-      const pdf = await withFile(async (path) => ({ pageCount: await countPages(path) }));
+      const pdf = await withFile(async (path) => ({ pageCount: await countPages(path) }), limits.publishedPdfBytes);
       return pdf && { ...base, type: lesson.type, ...pdf };
     }
     case "scorm12":
@@ -77,15 +76,5 @@ export async function readLesson(reading: Reading, course: CourseFacts, field: F
       const dueAt = lesson.dueAt && deadlineOf(field.at("dueAt"), course.timeZone);
       return { ...base, type: lesson.type, assignment: { brief, dueAt, maxFiles, maxScore, allowLate } };
     }
-  }
-}
-
-async function checkPackage(field: Field, path: string, kind: Parameters<typeof readPackage>[1]): Promise<object> {
-  if (kind === "interactive" && /\.html?$/i.test(path)) return {};
-  try {
-    for (const note of (await readPackage(path, kind)).notes) field.note(`${field.text()}: ${note}`);
-    return {};
-  } catch (error) {
-    throw error instanceof PackageFault ? new UnreadableFile(error.message) : error;
   }
 }
