@@ -4,6 +4,8 @@ import { readFile } from "node:fs/promises";
 import { fileTypeFromFile } from "file-type";
 import { UnreadableFile } from "../unreadableFile";
 
+const STATED_LENGTH_SLACK_SEC = 3;
+
 const pictureBounds = { cover: 800, question: 1_600 };
 export type PictureUse = keyof typeof pictureBounds;
 
@@ -13,15 +15,14 @@ export interface VideoFacts {
 }
 
 export async function readVideo(path: string): Promise<VideoFacts> {
-  const { EncodedPacketSink, FilePathSource, Input, MP4, QTFF, WEBM } = await import("mediabunny");
+  const { FilePathSource, Input, MP4, QTFF, WEBM } = await import("mediabunny");
   const input = new Input({ source: new FilePathSource(path), formats: [MP4, QTFF, WEBM] });
   try {
     const track = await input.getPrimaryVideoTrack();
     const seconds = await input.computeDuration();
     if (!track || !(seconds > 0)) throw new Error("No picture");
-    // A file that was cut short still states its whole length, of which nobody could then watch enough.
-    const lastFrame = await new EncodedPacketSink(track).getPacket(Infinity);
-    if (!lastFrame || lastFrame.data.length < lastFrame.byteLength) throw new Error("Cut short");
+    // A copy that broke off still states its whole length, but holds less.
+    if (seconds < ((await input.getDurationFromMetadata()) ?? 0) - STATED_LENGTH_SLACK_SEC) throw new Error("Cut short");
     // Rounded down, so that watching all of it always counts as all of it.
     return { durationSec: Math.max(1, Math.floor(seconds)), playsOnEveryPhone: (await track.getCodec()) === "avc" };
   } catch {
