@@ -1,6 +1,5 @@
 import { setUpExample, signIns } from "../../apps/server/src/cli/demo/setUpExample";
 import { signIn } from "../../apps/server/src/testing/company";
-import { packageOf } from "../lessons/support";
 import { expect, scene } from "../support/scene";
 
 scene("the example company, and its packages played to the end", async ({ app, server, shoot }) => {
@@ -10,10 +9,11 @@ scene("the example company, and its packages played to the end", async ({ app, s
   const cards = async (): Promise<any[]> => (await ana.get("/enrollments")).items;
   const openCourse = async (title: string) =>
     app.open(`/courses/${(await cards()).find(({ course }) => course.title === title).course.id}`);
-  const activity = packageOf(app.page);
 
   async function play(lesson: RegExp, name: string, rightChoices: RegExp[]) {
     await app.tap(lesson);
+    const outer = app.page.frameLocator("iframe");
+    const activity = name === "interactive" ? outer : outer.frameLocator("iframe");
     for (const choice of rightChoices) {
       await activity.getByRole("button", { name: choice }).click();
       if (choice === rightChoices[0]) await shoot(name);

@@ -22,7 +22,8 @@ export async function readVideo(path: string): Promise<VideoFacts> {
     const seconds = await input.computeDuration();
     if (!track || !(seconds > 0)) throw new Error("No picture");
     // A copy that broke off still states its whole length, but holds less.
-    if (seconds < ((await input.getDurationFromMetadata()) ?? 0) - STATED_LENGTH_SLACK_SEC) throw new Error("Cut short");
+    if (seconds < ((await input.getDurationFromMetadata()) ?? 0) - STATED_LENGTH_SLACK_SEC)
+      throw new Error("Cut short");
     // Rounded down, so that watching all of it always counts as all of it.
     return { durationSec: Math.max(1, Math.floor(seconds)), playsOnEveryPhone: (await track.getCodec()) === "avc" };
   } catch {

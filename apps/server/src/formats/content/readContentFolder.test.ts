@@ -118,6 +118,12 @@ describe("what is read", () => {
     ]);
   });
 
+  test("anchors and merges may be used", async () => {
+    const repeats = Array.from({ length: 150 }, (_, index) => `{ <<: *work, key: k${index} }`);
+    const { lessons } = await read(courseWith("&work { key: a, title: A, type: assignment, brief: Go }", ...repeats));
+    expect(lessons.at(-1)).toMatchObject({ key: "k149", assignment: { brief: "Go" } });
+  });
+
   test("a file saved by Notepad reads the same", async () => {
     const text = courseWith("{ key: a, title: Sécurité, type: assignment, brief: Élève }")["courses/c/course.yaml"];
     const { lessons } = await read({
@@ -154,7 +160,7 @@ describe("what is refused", () => {
 
   test.each([
     ["title: Fire: the basics\n", /:1: This is not valid YAML.*in quotes/],
-    ["title: A\ntitle: B\n", /:2: This is not valid YAML.*unique/],
+    ["title: A\ntitle: B\n", /:2: "title" is given twice/],
     ["title: A\nmodules:\n\t- title: M\n", /:3: This is not valid YAML.*[Tt]ab/],
     ["title: *bold*\n", /:1: Put "\*bold\*" in quotes/],
     ["title: !urgent\n", /:1: .*starts with !/],

@@ -1,4 +1,4 @@
-import { type Document, isScalar, LineCounter, parseDocument, visit, type YAMLError } from "yaml";
+import { type Document, isMap, isScalar, LineCounter, type Node, parseDocument, visit, type YAMLError } from "yaml";
 import { readText } from "../text";
 import { Field } from "./Field";
 import type { Findings } from "../findings";
@@ -21,6 +21,9 @@ const KEYWORD_FIELDS = new Set(["type", "mode", "showAnswers"]);
 /** Their keys are options, not fields. */
 const MAPS_OF_TEXT = new Set(["optionFeedback", "optionImages"]);
 
+const MOST_ALIASES = 5_000;
+const MOST_FIELDS = 100;
+
 const syntaxAdvice: Partial<Record<YAMLError["code"], string>> = {
   BLOCK_AS_IMPLICIT_KEY: 'Check the indentation, and put text that holds ": " in quotes.',
   MULTILINE_IMPLICIT_KEY: "A field's name needs a colon and an ordinary space after it.",
@@ -30,7 +33,13 @@ const syntaxAdvice: Partial<Record<YAMLError["code"], string>> = {
 /** The file's top value, or null once its syntax faults are reported. Every scalar stays the text that was typed. */
 export function readYaml(bytes: Uint8Array, file: string, findings: Findings): Field | null {
   const lines = new LineCounter();
-  const options = { schema: "failsafe", merge: true, resolveKnownTags: false, prettyErrors: false } as const;
+  const options = {
+    schema: "failsafe",
+    merge: true,
+    uniqueKeys: false,
+    resolveKnownTags: false,
+    prettyErrors: false,
+  } as const;
   const text = readText(bytes);
   const document = parseDocument(text, { ...options, lineCounter: lines, logLevel: "error" });
   const fieldAt = (offset = 0, value?: unknown): Field =>
@@ -45,23 +54,42 @@ export function readYaml(bytes: Uint8Array, file: string, findings: Findings): F
     return null;
   }
 
+  const faultsBefore = findings.faults.length;
+  checkNodes(document, (node) => fieldAt(node.range?.[0]));
+  if (findings.faults.length > faultsBefore) return null;
   tidyFields(document);
-  visit(document, {
-    Scalar(_, { type, comment, value, range }) {
-      if (type !== "PLAIN" || !comment || !/^[^\s#]/.test(comment)) return;
-      fieldAt(range?.[0]).note(`"#${comment}" after "${String(value)}" is read as a comment. Use quotes to keep it.`);
-    },
-    Alias(_, alias) {
-      if (!alias.resolve(document))
-        fieldAt(alias.range?.[0]).fault(`Put "*${alias.source}" in quotes, or define it with &.`);
-    },
-  });
   try {
-    return fieldAt(document.contents?.range[0], document.toJS() || undefined);
+    return fieldAt(document.contents?.range[0], document.toJS({ maxAliasCount: MOST_ALIASES }) || undefined);
   } catch (error) {
-    if (findings.faults.at(-1)?.file !== file) fieldAt().fault(`This is not valid YAML: ${(error as Error).message}.`);
+    fieldAt().fault(`This is not valid YAML: ${(error as Error).message}.`);
     return null;
   }
+}
+
+/** In one pass: the library's own checks of keys and aliases take time by the square of their number. */
+function checkNodes(document: Document, at: (node: Node) => Field): void {
+  const anchors = new Set<string | undefined>();
+  let aliases = 0;
+  visit(document, {
+    Alias(_, alias) {
+      if (!anchors.has(alias.source)) at(alias).fault(`Put "*${alias.source}" in quotes, or define it with &.`);
+      if ((aliases += 1) === MOST_ALIASES + 1) at(alias).fault(`A file holds at most ${MOST_ALIASES} aliases.`);
+    },
+    Value(_, node) {
+      anchors.add(node.anchor);
+      if (isScalar(node) && node.type === "PLAIN" && /^[^\s#]/.test(node.comment ?? "")) {
+        at(node).note(`"#${node.comment}" after "${String(node.value)}" is read as a comment. Use quotes to keep it.`);
+      }
+      if (!isMap(node)) return;
+      if (node.items.length > MOST_FIELDS) return at(node).fault(`An entry has at most ${MOST_FIELDS} fields.`);
+      const names = new Set<unknown>();
+      for (const name of node.items.map(({ key }) => key).filter(isScalar)) {
+        if (names.has(name.value))
+          at(name).fault(`"${String(name.value)}" is given twice. Is a "- " missing before it?`);
+        names.add(name.value);
+      }
+    },
+  });
 }
 
 /** Leaves out blank fields, and spells keywords one way: `In person` is `in_person`, and `SCORM 1.2` is `scorm12`. */
