@@ -1,4 +1,5 @@
 import { PASSWORD } from "@companion/server/testing/company";
+import { samplePdf } from "@companion/server/testing/samples";
 import type { App } from "../support/App";
 import { expect, test } from "../support/test";
 import { answerField, assignQuiz, expectSaved, flag, heading, option, pick, questions } from "./takingQuizzes";
@@ -87,4 +88,22 @@ test("at zero the quiz submits itself, with what is being typed", async ({ app, 
 
   await expect(app.text("Time ran out")).toBeVisible({ timeout: 20_000 });
   await expect(app.text("1 of 2 points")).toBeVisible();
+});
+
+test("a quiz that pending progress unlocks can be started at once", async ({ app, company, learner }) => {
+  const lessons = [
+    { key: "intro", title: "Why it matters", type: "pdf" as const, file: samplePdf(1) },
+    { key: "check", title: "Knowledge check", type: "quiz" as const, after: "intro", questions: [questions.single] },
+  ];
+  const { courseId } = await assignQuiz(company, learner, {}, { lessons });
+  app.expectErrors(/status of (403|503)/);
+  let isQuizAskedFor = false;
+  app.page.on("request", (request) => (isQuizAskedFor ||= request.url().includes("/quizzes/")));
+  await app.page.route("**/progress", (route) => (isQuizAskedFor ? route.fallback() : route.fulfill({ status: 503 })));
+  await app.signIn(learner, `/courses/${courseId}`);
+  await app.tap(/^Why it matters,/);
+  await app.tap("Next lesson: Knowledge check");
+
+  await app.tap("Start");
+  await expect(option(app, "Reception")).toBeVisible();
 });

@@ -1,5 +1,6 @@
 import { samplePicture } from "@companion/server/testing/samples";
 import { answerField, assignQuiz, expectSaved, flag, heading, match, pick, questions } from "../quizzes/takingQuizzes";
+import { enlargeText } from "../support/largeText";
 import { expect, scene } from "../support/scene";
 
 const { single, multiple, trueFalse, matching, shortAnswer, essay } = questions;
@@ -120,3 +121,38 @@ for (const width of [390, 320]) {
     });
   });
 }
+
+scene(
+  "large text, pictures as options, many questions and time running out",
+  async ({ app, company, learner, shoot }) => {
+    scene.slow();
+    const files = { "red.png": samplePicture(90, 90, "#cf2718"), "green.png": samplePicture(160, 90, "#0b7f58") };
+    const signs = {
+      type: "single",
+      prompt: "Which sign marks the way out?",
+      options: ["The square one", "The wide one"],
+      correct: ["The wide one"],
+      optionImages: { "The square one": "red.png", "The wide one": "green.png" },
+    };
+    const more = Array.from({ length: 99 }, (_, index) => ({ ...trueFalse, prompt: `Statement ${index + 1}` }));
+    const quiz = { timeLimitSec: 30, showAnswers: "always", questions: [signs, ...more] };
+    const { intro } = await assignQuiz(company, learner, quiz, { files });
+    await enlargeText(app.page);
+    await app.signIn(learner, intro);
+    await expect(app.button("Start")).toBeVisible();
+    await shoot("large-1-intro");
+    await app.tap("Start");
+    await pick(app, "The square one");
+    await shoot("large-2-picture-options");
+    await app.tap("All questions");
+    await shoot("large-3-overview");
+    await app.goOffline();
+    await expect(heading(app, "Time is up")).toBeVisible({ timeout: 40_000 });
+    await shoot("large-4-time-is-up");
+    await app.goOnline();
+    await expect(app.text("Time ran out")).toBeVisible();
+    await shoot("large-5-timed-out");
+    await app.text("You chose").evaluate((node) => node.scrollIntoView());
+    await shoot("large-6-right-answer");
+  },
+);

@@ -1,8 +1,9 @@
 import type { Answer, Attempt, MarkedQuestion, Practice, QuizIntro } from "@companion/core/contracts/quizzes";
+import { askOnceUnlocked } from "@/store/lessons/askOnceUnlocked";
 import { attemptClosed, attemptOpened, selectDraft, unsentAnswers } from "@/store/quizzes/drafts";
 import { afterSleep, clockRead, selectClock } from "@/store/quizzes/serverClock";
-import type { AppThunk, RootState } from "@/store/types";
-import { api } from "./api";
+import type { AppDispatch, AppThunk, RootState } from "@/store/types";
+import { api, asRequestError, type RequestError } from "./api";
 
 /** Folds the server's copy of an attempt into the device's. */
 export const attemptReceived =
@@ -20,7 +21,14 @@ export const attemptReceived =
 
 export const quizzesApi = api.injectEndpoints({
   endpoints: (build) => ({
-    quiz: build.query<QuizIntro, string>({ query: (quizId) => `/quizzes/${quizId}`, providesTags: ["Progress"] }),
+    quiz: build.query<QuizIntro, string>({
+      queryFn: (quizId, { dispatch }): Promise<{ data: QuizIntro } | { error: RequestError }> =>
+        (dispatch as AppDispatch)(askOnceUnlocked<QuizIntro>(`/quizzes/${quizId}`)).then(
+          (data) => ({ data }),
+          (error: unknown) => ({ error: asRequestError(error) }),
+        ),
+      providesTags: ["Progress"],
+    }),
 
     attempt: build.query<Attempt, string>({
       query: (attemptId) => `/attempts/${attemptId}`,

@@ -1,6 +1,7 @@
 import type { AttemptResult, Outcome } from "@companion/core/contracts/quizzes";
-import { useDeferredValue, useState, type ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { View } from "react-native";
+import { useHasPainted } from "@/hooks/useHasPainted";
 import { Button } from "../../common/Button";
 import { ChipRow } from "../../common/ChipRow";
 import { List } from "../../common/List";
@@ -36,7 +37,7 @@ export function ResultList({ result, onReview, onPractise, onRefresh }: ResultLi
   const note = rightAnswersNote[result.rightAnswers];
 
   // The score is painted first, and the questions a moment later.
-  const isScoreDrawn = useDeferredValue(true, false);
+  const isScoreDrawn = useHasPainted();
 
   return (
     <List

@@ -1,9 +1,12 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
+import { useHasPainted } from "@/hooks/useHasPainted";
 import { Icon } from "../../common/Icon";
 import { Tappable } from "../../common/Tappable";
 import { Text } from "../../common/Text";
 import type { PageMark } from "./pageMarks";
+
+const TILES_ON_A_SCREEN = 72;
 
 const looks = {
   answered: { box: "border-primary-fill bg-primary-fill", tone: "on-fill", words: "answered" },
@@ -18,9 +21,10 @@ interface PageTilesProps {
 }
 
 export function PageTiles({ marks, current, onPick }: PageTilesProps): ReactElement {
+  const drawn = useHasPainted() ? marks : marks.slice(0, TILES_ON_A_SCREEN);
   return (
     <View className="flex-row flex-wrap gap-2.5 pt-1.5">
-      {marks.map(({ page, completeness, flagged }) => {
+      {drawn.map(({ page, completeness, flagged }) => {
         const { box, tone, words } = looks[completeness];
         return (
           <Tappable
