@@ -1,5 +1,6 @@
 import type { Company, Person } from "@companion/server/testing/company";
-import { publishCourse, type TestCourse } from "@companion/server/testing/publishContent";
+import type { TestCourse } from "@companion/server/testing/contentFolder";
+import { publishCourse } from "@companion/server/testing/publishContent";
 import type { App } from "../support/App";
 import { expect } from "../support/test";
 

@@ -34,7 +34,7 @@ export function SubmittedWork({
               icon="document"
               title={name}
               detail={formatBytes(size)}
-              spokenLabel={`Open ${name}`}
+              spokenLabel={`Open ${name}, ${formatBytes(size)}`}
               onPress={() => onOpenFile(key)}
             />
           ))}
