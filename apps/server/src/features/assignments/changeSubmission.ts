@@ -1,16 +1,18 @@
 import { countRefusal } from "@companion/core/assignments/fileRules";
 import { handInRefusal, handInStatus, isHandedIn, withdrawRefusal } from "@companion/core/assignments/submissionRules";
 import type { Assignment, DraftRequest, HandInRequest, UploadedFile } from "@companion/core/contracts/assignments";
-import { and, eq, inArray } from "drizzle-orm";
-import { onlyRow, type Tx } from "../../platform/database/database";
+import { and, eq, inArray, sql } from "drizzle-orm";
+import { onlyRow, prepared, type Tx } from "../../platform/database/database";
+import { placeholders } from "../../platform/database/placeholders";
 import { ApiError, invalidField } from "../../platform/errors";
 import type { Caller } from "../../platform/feature";
 import type { Platform } from "../../platform/platform";
+import { openLesson } from "../access/lessonAccess";
 import { files } from "../files/tables";
 import { gradingItems } from "../grading/tables";
 import { recordOutcome } from "../progress/recordOutcome";
 import { refuse } from "./refuse";
-import { readAssignment, showAssignment } from "./showAssignment";
+import { readAssignment } from "./showAssignment";
 import { submissions } from "./tables";
 
 type SubmissionRow = typeof submissions.$inferSelect;
@@ -23,22 +25,35 @@ type Change = (
   now: Date,
 ) => Promise<Partial<SubmissionRow> | null>;
 
+// The update that changes nothing is what locks and returns a row that is already there.
+const lockSubmission = prepared((db) =>
+  db
+    .insert(submissions)
+    .values(placeholders(submissions, ["assignmentId", "userId"]))
+    .onConflictDoUpdate({ target: [submissions.userId, submissions.assignmentId], set: { status: submissions.status } })
+    .returning()
+    .prepare("lock_submission"),
+);
+
+const updateSubmission = prepared((db) =>
+  db
+    .update(submissions)
+    .set(placeholders(submissions, ["status", "files", "submittedAt"]))
+    .where(eq(submissions.id, sql.placeholder("id")))
+    .prepare("update_submission"),
+);
+
 function changeSubmission(caller: Caller, id: string, platform: Platform, change: Change): Promise<Assignment> {
   const now = platform.now();
   return platform.transaction(async (tx) => {
-    const assignment = await showAssignment(caller, id, now, tx);
-    // The update that changes nothing is what locks and returns a row that is already there.
-    const locked = await tx
-      .insert(submissions)
-      .values({ assignmentId: id, userId: caller.id })
-      .onConflictDoUpdate({ target: [submissions.userId, submissions.assignmentId], set: { userId: caller.id } })
-      .returning();
-    const before = onlyRow(locked);
+    const assignment = await readAssignment(caller, id, now, tx);
+    const { study } = await openLesson(tx, caller, assignment.lessonId);
+    const before = onlyRow(await lockSubmission(tx).execute({ assignmentId: id, userId: caller.id }));
     const changes = await change(tx, assignment, before, now);
     if (changes) {
-      await tx.update(submissions).set(changes).where(eq(submissions.id, before.id));
+      await updateSubmission(tx).execute({ ...before, ...changes });
       const standing = isHandedIn(changes.status) ? "awaiting_grading" : null;
-      await recordOutcome(tx, { userId: caller.id, lessonId: assignment.lessonId, now, opened: true, standing });
+      await recordOutcome(tx, { userId: caller.id, lessonId: assignment.lessonId, now, opened: true, standing }, study);
     }
     return readAssignment(caller, id, now, tx);
   });

@@ -12,6 +12,7 @@ import {
   submitRequest,
 } from "@companion/core/contracts/quizzes";
 import type { Routes } from "../../platform/feature";
+import { asBuilt } from "../../platform/http/writtenReplies";
 import { markPractice, showPractice } from "./practice";
 import { saveAnswers } from "./saveAnswers";
 import { showAttempt } from "./showAttempt";
@@ -26,7 +27,7 @@ export const routes: Routes = (app, platform) => {
 
   app.post(
     "/quizzes/:id/attempts",
-    { schema: { params: idParams, response: { 200: openAttempt } } },
+    { schema: { params: idParams, response: { 200: openAttempt } }, serializerCompiler: asBuilt },
     ({ caller, params }) => startAttempt(caller, params.id, platform),
   );
 
@@ -42,7 +43,10 @@ export const routes: Routes = (app, platform) => {
 
   app.post(
     "/attempts/:id/submit",
-    { schema: { params: idParams, body: submitRequest.nullish(), response: { 200: attemptResult } } },
+    {
+      schema: { params: idParams, body: submitRequest.nullish(), response: { 200: attemptResult } },
+      serializerCompiler: asBuilt,
+    },
     ({ caller, params, body }) => submitAttempt(caller, params.id, body?.answers ?? [], platform),
   );
 
