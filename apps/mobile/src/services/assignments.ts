@@ -18,7 +18,7 @@ function requestFor(id: string, change: SubmissionChange): ApiRequest {
 export const assignmentsApi = api.injectEndpoints({
   endpoints: (build) => ({
     assignment: build.query<Assignment, string>({ query: pathOf, providesTags: ["Progress"] }),
-    assignmentDeadlines: build.query<List<AssignmentDeadline>, void>({
+    assignmentDeadlines: build.query<List<AssignmentDeadline>, undefined>({
       query: () => "/assignments",
       providesTags: ["Progress"],
     }),

@@ -6,7 +6,7 @@ import { useAppNavigation } from "../useAppNavigation";
 /** For Home: work not handed in that is due within the week, or overdue and still accepted. */
 export function useAssignmentDeadlines(): Deadline[] {
   const navigation = useAppNavigation();
-  assignmentsApi.useAssignmentDeadlinesQuery();
+  assignmentsApi.useAssignmentDeadlinesQuery(undefined);
   const items = useAppSelector((state) => state.assignmentDeadlines.items);
   return items.map(({ id, title, courseTitle, dueAt }) => ({
     id,
