@@ -27,7 +27,8 @@ test("a certificate is previewed, saved to a folder of the learner's choice, sha
   await startAppAs(ana, "/certificates");
 
   await tap(/^Fire safety, Earned/);
-  expect((await screen.findByTestId("pdf")).props.source.uri).toContain(fileName);
+  const previewed = await host.fetch((await screen.findByTestId("pdf")).props.source.uri);
+  expect(previewed.headers.get("etag")).toContain(certificate.sha256);
 
   pickFolder.mockRejectedValueOnce({ code: "ERR_PICKER_CANCELLED" });
   for (const times of [1, 2, 3]) {
