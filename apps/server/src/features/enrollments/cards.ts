@@ -19,21 +19,26 @@ export const courseSummary = sql`course.id, course.title, course.summary, course
   course.self_enroll "selfEnroll", ${estimatedMinutes} "estimatedMinutes",
   course.certificate_template_id is not null "givesCertificate"`;
 
+// One value and not a join, which the planner repeats for each card while its statistics are behind.
+const waitingByCourse = sql`
+  select jsonb_object_agg(course_id, coalesce(waiting_for, '[]')) as by_course from ${pathLinks} link`;
+const waitingFor = sql`(select by_course from links) -> course.id::text`;
+
 /** The enrollments of the learner `userId`, as the contract has them but for `withLock`. */
 export const cards = sql`(
+  with links as materialized (${waitingByCourse})
   select enrollment.id, enrollment.user_id "userId", course.id "courseId", source, starred, status, percent,
     completed_lessons "completedLessons", enrollment.total_lessons "totalLessons", minutes_left "minutesLeft",
     standing, has_new_content "hasNewContent", next_lesson "nextLesson", last_lesson_id "lastLessonId",
     ${iso("enrolled_at")} "enrolledAt", ${iso("due_at")} "dueAt",
     ${iso("completed_at")} "completedAt", ${iso("last_opened_at")} "lastOpenedAt",
-    certificate.id "certificateId", link.course_id is not null "inPath",
-    coalesce(link.waiting_for, '[]') "lockedBy", null "lockedReason", shown as course
+    certificate.id "certificateId", ${waitingFor} is not null "inPath",
+    coalesce(${waitingFor}, '[]') "lockedBy", null "lockedReason", shown as course
   from ${enrollments} enrollment
   join ${courses} course on course.id = enrollment.course_id
   cross join lateral (select ${courseSummary}) shown
   left join ${certificates} certificate
     on certificate.user_id = ${userId} and certificate.course_id = course.id and not certificate.revoked
-  left join ${pathLinks} link on link.course_id = course.id
   where enrollment.user_id = ${userId} and status <> 'withdrawn')`;
 
 /** The database names a card's unfinished predecessors, and the rule says whether they lock it. */

@@ -1,7 +1,8 @@
 import type { List } from "@companion/core/contracts/common";
+import type { Enrollment } from "@companion/core/contracts/courses";
 import type { LearningPath } from "@companion/core/contracts/paths";
 import { sql, type SQL } from "drizzle-orm";
-import type { Db } from "../../platform/database/database";
+import { onlyRow, type Db } from "../../platform/database/database";
 import { preparedSql } from "../../platform/database/preparedSql";
 import { notFound } from "../../platform/errors";
 import type { Caller } from "../../platform/feature";
@@ -9,37 +10,32 @@ import type { Platform } from "../../platform/platform";
 import { cards, withLock } from "../enrollments/cards";
 import { pathEnrollments, paths, pathSteps } from "./tables";
 
-type PathRow = Omit<LearningPath, "courseIds" | "completedSteps">;
+type PathRow = Omit<LearningPath, "steps" | "completedSteps">;
 
-function completePath(path: PathRow): LearningPath {
-  const steps = path.steps.map(withLock);
-  return {
-    ...path,
-    dueAt: path.dueAt && new Date(path.dueAt).toISOString(),
-    courseIds: steps.map(({ courseId }) => courseId),
-    completedSteps: steps.filter(({ status }) => status === "completed").length,
-    steps,
-  };
+function withSteps(path: PathRow, byCourse: ReadonlyMap<string, Enrollment>): LearningPath {
+  const steps = path.courseIds.flatMap((courseId) => byCourse.get(courseId) ?? []);
+  const completedSteps = steps.filter(({ status }) => status === "completed").length;
+  return { ...path, dueAt: path.dueAt && new Date(path.dueAt).toISOString(), steps, completedSteps };
 }
 
 function pathsWhere(name: string, condition: SQL): (db: Db, values: object) => Promise<LearningPath[]> {
-  const read = preparedSql<object, PathRow>(
+  const read = preparedSql<object, { joined: PathRow[] | null; steps: Enrollment[] | null }>(
     name,
-    // Materialized, or the planner may gather the learner's path links anew for every step.
-    sql`with step as (
-          select path_id, course_id, "order", due_at from ${pathEnrollments} join ${pathSteps} using (path_id)
+    sql`with joined as (
+          select id, title, summary, due_at "dueAt",
+            array(select course_id from ${pathSteps} where path_id = path.id order by "order") "courseIds"
+          from ${pathEnrollments} join ${paths} path on path.id = path_id
           where user_id = ${sql.placeholder("userId")} and ${condition}
-        ), card as materialized (
-          select * from ${cards} card where "courseId" = any(array(select course_id from step))
         )
-        select path.id, path.title, path.summary, to_json(step.due_at) "dueAt",
-          json_agg(card order by step."order") as steps
-        from step
-        join card on card."courseId" = step.course_id
-        join ${paths} path on path.id = step.path_id
-        group by path.id, step.due_at order by path.title, path.id`,
+        select (select json_agg(joined order by title, id) from joined) as joined,
+          (select json_agg(card) from ${cards} card
+           where "courseId" = any(array(select unnest("courseIds") from joined))) as steps`,
   );
-  return async (db, values) => (await read(db, values)).map(completePath);
+  return async (db, values) => {
+    const { joined, steps } = onlyRow(await read(db, values));
+    const byCourse = new Map(steps?.map((card) => [card.courseId, withLock(card)]));
+    return joined?.map((path) => withSteps(path, byCourse)) ?? [];
+  };
 }
 
 const allPaths = pathsWhere("all_paths", sql`true`);

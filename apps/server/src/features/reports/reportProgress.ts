@@ -1,6 +1,6 @@
 import type { ProgressReportQuery, ProgressReportRow } from "@companion/core/contracts/assigning";
 import type { Page } from "@companion/core/contracts/common";
-import { and, eq, exists, gt, inArray, sql } from "drizzle-orm";
+import { and, eq, gt, inArray, sql } from "drizzle-orm";
 import type { Admin } from "../../platform/feature";
 import type { Platform } from "../../platform/platform";
 import { groupMembers, users } from "../accounts/tables";
@@ -52,8 +52,11 @@ export async function reportProgress(
   const [courseId] = await idsNamed(db, tenantId, "course", course === undefined ? [] : [course]);
   const [groupId] = await idsNamed(db, tenantId, "group", group === undefined ? [] : [group]);
   const [personId] = await idsNamed(db, tenantId, "person", email === undefined ? [] : [email]);
-  const membership = and(eq(groupMembers.userId, users.id), eq(groupMembers.groupId, groupId ?? ""));
-  const inGroup = groupId ? exists(db.select().from(groupMembers).where(membership)) : undefined;
+  // Both filters are written so that they cannot lead the plan. Just after a large import or assignment the planner
+  // takes the group or course for tiny, and would read all of it again for every person.
+  const membership = sql`(select true from ${groupMembers} where user_id = ${users.id} and group_id = ${groupId})`;
+  const inGroup = groupId ? membership : undefined;
+  const inCourse = courseId ? sql`${enrollments.courseId}::text = ${courseId}` : undefined;
   const pageSize = courseId ? PEOPLE_PER_PAGE.oneCourse : PEOPLE_PER_PAGE.allCourses;
   const people = await db
     .select({ id: users.id, email: users.email })
@@ -80,7 +83,7 @@ export async function reportProgress(
       certificates,
       and(eq(certificates.userId, users.id), eq(certificates.courseId, courses.id), eq(certificates.revoked, false)),
     )
-    .where(and(inArray(enrollments.userId, userIds), courseId ? eq(enrollments.courseId, courseId) : undefined))
+    .where(and(inArray(enrollments.userId, userIds), inCourse))
     .orderBy(users.email, courses.key);
   return { items, nextCursor: people[pageSize - 1]?.email ?? null };
 }
