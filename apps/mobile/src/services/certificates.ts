@@ -4,6 +4,9 @@ import { api } from "./api";
 
 export const certificatesApi = api.injectEndpoints({
   endpoints: (build) => ({
-    certificates: build.query<List<Certificate>, void>({ query: () => "/certificates", providesTags: ["Progress"] }),
+    certificates: build.query<List<Certificate>, undefined>({
+      query: () => "/certificates",
+      providesTags: ["Progress"],
+    }),
   }),
 });
