@@ -1,5 +1,6 @@
 import { publishCourse } from "../../apps/server/src/testing/publishContent";
 import { sampleVideo, samplePdf } from "../../apps/server/src/testing/samples";
+import { phone } from "../support/browser";
 import { expect, scene } from "../support/scene";
 
 scene("downloads and the Outbox", async ({ app, company, learner, shoot }) => {
@@ -47,6 +48,9 @@ scene("downloads and the Outbox", async ({ app, company, learner, shoot }) => {
   await app.tap("Back");
   await expect(app.button("1 change waiting to sync")).toBeVisible();
   await shoot("waiting-mark");
+  await app.page.setViewportSize({ width: 320, height: 568 });
+  await shoot("waiting-mark-narrow");
+  await app.page.setViewportSize(phone.viewport);
   await app.tap("1 change waiting to sync");
   await shoot("outbox-waiting");
 

@@ -1,3 +1,4 @@
+import { enlargeText } from "../support/largeText";
 import { expect, scene } from "../support/scene";
 
 scene("sign-in", async ({ app, learner, shoot }) => {
@@ -26,4 +27,12 @@ scene("sign-in", async ({ app, learner, shoot }) => {
   await app.signIn(learner, "/no/such/page");
   await expect(app.text("This link leads nowhere")).toBeVisible();
   await shoot("not-found");
+});
+
+scene("sign-in on a narrow phone, with large text", async ({ app, shoot }) => {
+  await app.page.setViewportSize({ width: 320, height: 568 });
+  await enlargeText(app.page);
+  await app.open();
+  await app.button("Email me a link").scrollIntoViewIfNeeded();
+  await shoot("large-text");
 });

@@ -1,14 +1,12 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { ReactElement } from "react";
 import { ErrorBoundary } from "@/components/common/ErrorBoundary";
-import { NotFoundScreen } from "@/screens/NotFoundScreen";
 import { tabScreens } from "./screens";
 import { TabBar } from "./TabBar";
 
 const Tab = createBottomTabNavigator();
 
 export function Tabs(): ReactElement {
-  if (tabScreens.length === 0) return <NotFoundScreen />;
   return (
     <Tab.Navigator
       tabBar={(props) => <TabBar {...props} />}

@@ -15,7 +15,7 @@ export interface ScreenEntry {
 
 /** What one part of the product adds to the navigator. */
 export interface Area<Routes extends ParamListBase> {
-  screens: { [Name in keyof Routes]?: ScreenEntry };
+  screens: { [Name in keyof Routes]: ScreenEntry };
   /** Mounted for as long as someone is signed in. It draws nothing, and may use any hook. */
   Background?: ComponentType;
 }

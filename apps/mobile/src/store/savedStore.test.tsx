@@ -6,7 +6,7 @@ import type { User } from "@companion/core/contracts/accounts";
 import { progressSave } from "@companion/core/contracts/progress";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { Directory, File, Paths } from "expo-file-system";
+import { File, Paths, type Directory } from "expo-file-system";
 import { openLink, restartApp, setOnline, startAppAs, tap, typeInto } from "@/testing/app";
 import { downloadFileAsync } from "@/testing/nativeDownload";
 import { network } from "@/testing/network";
@@ -115,7 +115,7 @@ async function expectToOpen({ user, courseId, attemptId, keyValues, files }: Sav
 test("the store that this version saves opens again", async () => {
   const saved = await learnOffline();
   await expectToOpen(saved);
-  const { SAVE_STORE_AS: version } = process.env;
+  const version = process.env.SAVE_STORE_AS;
   if (version) writeFileSync(path.join(folder, `${version}.json`), `${JSON.stringify(saved, null, 2)}\n`);
 });
 

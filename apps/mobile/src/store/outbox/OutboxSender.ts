@@ -6,8 +6,8 @@ import type { AppStore, StoreContext } from "../types";
 import { operationNamed } from "./operations";
 import { itemDelayed, itemQueued, itemRefused, itemRetried, itemsSent, type OutboxItem } from "./slice";
 
-/** Items sent within this time leave the Outbox together, so a long queue redraws a few times a second at most. */
-const BATCH_MS = 300;
+/** Items sent within this time leave the Outbox together, so a long queue redraws the screens about once a second. */
+const BATCH_MS = 1_000;
 
 /** 1 s, 2 s, 4 s and so on up to a minute, spread so that a whole company does not come back at once. */
 export function backoffMs(attempts: number, random = Math.random()): number {
