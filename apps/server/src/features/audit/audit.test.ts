@@ -29,3 +29,9 @@ test("a long log is exported whole", async () => {
   const { items } = JSON.parse((await server.cli("report", "audit", "--tenant", key, "--json")).stdout);
   expect(items.slice(1).map((row) => row.details.n)).toEqual([...Array(2_500).keys()]);
 });
+
+test("the log can be neither changed nor emptied", async () => {
+  const refused = { cause: { message: "The audit log is append-only." } };
+  await expect(db.update(auditLog).set({ action: "hidden" })).rejects.toMatchObject(refused);
+  await expect(db.delete(auditLog)).rejects.toMatchObject(refused);
+});
