@@ -3,7 +3,7 @@ import { AssignmentBody } from "@/components/assignments/AssignmentBody";
 import { DetailHeader } from "@/components/common/DetailHeader";
 import { QueryView } from "@/components/common/QueryView";
 import { Screen } from "@/components/common/Screen";
-import { TimeInQuiz } from "@/components/quizzes/runner/TimeInQuiz";
+import { TimeInLesson } from "@/components/lessons/TimeInLesson";
 import { useAssignment } from "@/hooks/assignments/useAssignment";
 import type { ScreenProps } from "@/navigation/routes";
 
@@ -15,7 +15,7 @@ export function AssignmentDetailScreen({ route }: ScreenProps<"AssignmentDetail"
       <QueryView query={query}>
         {(assignment) => <AssignmentBody key={assignment.id} assignment={assignment} onRefresh={query.refetch} />}
       </QueryView>
-      {query.data && <TimeInQuiz key={query.data.id} lessonId={query.data.lessonId} courseId={query.data.courseId} />}
+      {query.data && <TimeInLesson key={query.data.id} lessonId={query.data.lessonId} courseId={query.data.courseId} />}
     </Screen>
   );
 }

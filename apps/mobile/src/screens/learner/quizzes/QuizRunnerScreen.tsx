@@ -4,7 +4,7 @@ import { DetailHeader } from "@/components/common/DetailHeader";
 import { QueryView } from "@/components/common/QueryView";
 import { Screen } from "@/components/common/Screen";
 import { Runner } from "@/components/quizzes/runner/Runner";
-import { TimeInQuiz } from "@/components/quizzes/runner/TimeInQuiz";
+import { TimeInLesson } from "@/components/lessons/TimeInLesson";
 import { useOpenPaper } from "@/hooks/quizzes/useOpenPaper";
 import { useConfirm } from "@/hooks/useConfirm";
 import type { ScreenProps } from "@/navigation/routes";
@@ -30,7 +30,7 @@ export function QuizRunnerScreen({ navigation, route }: ScreenProps<"QuizRunner"
     <Screen>
       {!paper.data && <DetailHeader title="Quiz" exit="close" />}
       <QueryView query={paper}>{({ questions }) => <Runner attemptId={attemptId} questions={questions} />}</QueryView>
-      {paper.data && <TimeInQuiz lessonId={paper.data.lessonId} courseId={paper.data.courseId} />}
+      {paper.data && <TimeInLesson lessonId={paper.data.lessonId} courseId={paper.data.courseId} />}
     </Screen>
   );
 }
