@@ -21,13 +21,19 @@ function filler(bytes: number): Buffer {
 
 /** Writes the 200-second sample, still playable, with each frame padded so that the file is at least `bytes`. */
 export async function writeLargeVideo(path: string, bytes: number): Promise<void> {
-  const track = (await new Input({ source: new BufferSource(sampleVideo(200)), formats: [MP4] }).getPrimaryVideoTrack())!;
+  const track = (await new Input({
+    source: new BufferSource(sampleVideo(200)),
+    formats: [MP4],
+  }).getPrimaryVideoTrack())!;
   const { packetCount } = await track.computePacketStats();
   const decoderConfig = (await track.getDecoderConfig())!;
   const padding = filler(Math.ceil(bytes / packetCount));
 
   const frames = new EncodedVideoPacketSource("avc");
-  const output = new Output({ format: new Mp4OutputFormat({ fastStart: "reserve" }), target: new FilePathTarget(path) });
+  const output = new Output({
+    format: new Mp4OutputFormat({ fastStart: "reserve" }),
+    target: new FilePathTarget(path),
+  });
   output.addVideoTrack(frames, { maximumPacketCount: packetCount });
   await output.start();
   for await (const packet of new EncodedPacketSink(track).packets()) {

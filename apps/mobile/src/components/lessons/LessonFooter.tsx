@@ -21,7 +21,7 @@ export function LessonFooter({ course, lesson, hint, onMarkComplete }: LessonFoo
 
   return (
     <ActionBar>
-      <View role="status" className="flex-1 flex-row items-center gap-2">
+      <View role={isDone ? "status" : undefined} className="flex-1 flex-row items-center gap-2">
         {isDone && <Icon name="checkmark-circle" tone="success" />}
         <Text variant={isDone ? "secondaryStrong" : "secondary"} tone={isDone ? "success" : "muted"} className="shrink">
           {isDone ? "Completed" : hint}

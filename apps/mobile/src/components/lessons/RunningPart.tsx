@@ -29,6 +29,7 @@ export function RunningPart(props: RunningPartProps): ReactElement {
   const { baseUrl, href, title, cmiToLaunch, onCommit, onFail, onBackToList, isDone, footer } = props;
   const navigation = useNavigation();
   const frame = useRef<ContentFrameHandle>(null);
+  const isLeaving = useRef(false);
   const bridge = useHostBridge({
     send: (command) => frame.current?.send(command),
     launch: () => ({ type: "launch", href, title, cmi: cmiToLaunch() }),
@@ -37,6 +38,8 @@ export function RunningPart(props: RunningPartProps): ReactElement {
   });
 
   usePreventRemove(true, ({ data: { action } }) => {
+    if (isLeaving.current) return;
+    isLeaving.current = true;
     const leave = onBackToList && BACK_ACTIONS.includes(action.type) ? onBackToList : () => navigation.dispatch(action);
     void bridge.close().then(leave);
   });

@@ -4,8 +4,9 @@ import type { Platform } from "../../platform/platform";
 import type { FileRow } from "./storedFiles";
 
 const MINUTE_MS = 60_000;
+const HOUR_MS = 60 * MINUTE_MS;
 /** A running package finds its files by relative links, so its address cannot be renewed and must last a sitting. */
-const PACKAGE_LINK_MS = 12 * 60 * MINUTE_MS;
+const PACKAGE_LINK_HOURS = 12;
 
 /** What a signature opens. One made for a package does not open the zip, nor the other way round. */
 type Scope = "file" | "package";
@@ -14,9 +15,9 @@ export function linkTo({ settings, signer, now }: Platform, file: FileRow, playi
   const sign = (scope: Scope, until: Date): string => signer.sign(`${scope}:${file.key}`, until);
   const expiresAt = new Date(now().getTime() + FILE_LINK_MINUTES * MINUTE_MS + playingSec * 1000);
   const contents = file.packages.scorm12 ?? file.packages.scorm2004 ?? file.packages.interactive;
-  const baseUrl = (): string | null =>
-    settings.contentUrl &&
-    `${settings.contentUrl}/packages/${sign("package", new Date(now().getTime() + PACKAGE_LINK_MS))}/`;
+  // On the hour, so that reopening a package finds its files in the browser's cache.
+  const sittingEnds = new Date((Math.ceil(now().getTime() / HOUR_MS) + PACKAGE_LINK_HOURS) * HOUR_MS);
+  const baseUrl = settings.contentUrl && `${settings.contentUrl}/packages/${sign("package", sittingEnds)}/`;
   // The last segment is for players and downloaders that go by the extension.
   const extension = /\.\w{1,10}$/.exec(file.name)?.[0] ?? "";
   return {
@@ -25,7 +26,7 @@ export function linkTo({ settings, signer, now }: Platform, file: FileRow, playi
     name: file.name,
     size: file.size,
     mime: file.mime,
-    package: contents ? { ...contents, baseUrl: baseUrl() } : null,
+    package: contents ? { ...contents, baseUrl } : null,
   };
 }
 

@@ -128,10 +128,13 @@ describe("a package", () => {
     }
   });
 
-  test("that inflates past the size it claims is refused halfway, and leaves nothing", async () => {
+  test.each([
+    ["size", 24],
+    ["checksum", 16],
+  ])("with a file whose %s is wrong is refused halfway, and leaves nothing", async (_field, offset) => {
     const pages = Object.fromEntries(Array.from({ length: 30 }, (_, n) => [`${n}.js`, "fine"]));
     const zip = await zipOf({ "index.html": "x".repeat(5_000), ...pages });
-    zip.writeUInt32LE(10, zip.indexOf("PK\x01\x02") + 24);
+    zip.writeUInt32LE(10, zip.indexOf("PK\x01\x02") + offset);
     const { key } = await save("liar.zip", zip);
     const before = await everythingKept();
     await expect(unpackPackage(platform, key, "interactive")).rejects.toMatchObject({ status: 422 });

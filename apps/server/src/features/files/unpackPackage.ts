@@ -23,7 +23,6 @@ export async function unpackPackage(store: FileStore, key: string, kind: Package
   const known = file.packages[kind];
   if (known) return known;
 
-  const isUnpacked = Object.keys(file.packages).length > 0;
   try {
     const isPage = kind === "interactive" && file.mime === "text/html";
     const contents = isPage ? await copyPage(store.storage, file) : await unpackZip(store, file, kind);
@@ -31,7 +30,9 @@ export async function unpackPackage(store: FileStore, key: string, kind: Package
     await store.db.update(files).set({ packages }).where(eq(files.key, key));
     return contents;
   } catch (error) {
-    if (!isUnpacked) await removeUnpacked(store.storage, key);
+    // It may be in use as another type of lesson.
+    const { packages = {} } = (await findFile(store.db, key)) ?? {};
+    if (Object.keys(packages).length === 0) await removeUnpacked(store.storage, key);
     throw error instanceof PackageFault
       ? new ApiError(422, "invalid_package", `${file.name}: ${error.message}`)
       : error;

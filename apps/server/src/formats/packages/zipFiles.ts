@@ -2,6 +2,7 @@ import { limits } from "@companion/core/limits";
 import { isUtf8 } from "node:buffer";
 import { constants } from "node:fs";
 import { Readable } from "node:stream";
+import { crc32 } from "node:zlib";
 import yauzl from "yauzl";
 import { PackageFault } from "./PackageFault";
 
@@ -56,7 +57,13 @@ async function listFiles(zip: yauzl.ZipFile): Promise<ZipFiles> {
 
 async function* inflate(zip: yauzl.ZipFile, entry: yauzl.Entry): AsyncIterable<Buffer> {
   try {
-    yield* await zip.openReadStreamPromise(entry);
+    let checksum = 0;
+    for await (const chunk of await zip.openReadStreamPromise(entry)) {
+      checksum = crc32(chunk, checksum);
+      yield chunk;
+    }
+    // yauzl does not check this, and a phone's unzipper does.
+    if (checksum !== entry.crc32) throw new Error(`${entry.fileNameRaw} fails its checksum`);
   } catch (error) {
     unreadable(error as Error);
   }

@@ -52,7 +52,10 @@ export function VideoViewer(props: VideoViewerProps): ReactElement {
   }, [player, uri]);
 
   useEffect(() => {
-    if (!isShown) player.pause();
+    if (!isShown) {
+      playhead.current.isPlaying = false;
+      player.pause();
+    }
     // Phones pause by themselves, and Android calls its full screen "background".
     if (Platform.OS !== "web") return;
     const subscription = AppState.addEventListener("change", (state) => state !== "active" && player.pause());

@@ -25,13 +25,16 @@ const TICK_TOLERANCE = 1.5;
 export function followPlayback(player: VideoPlayer, playhead: Playhead, listener: PlaybackListener): () => void {
   let phase: "loading" | "ready" | "failed" = "loading";
   let isRunning = false;
+  let hasLeftStart = false;
   let movedAt = Date.now();
 
   function moveTo(positionSec: number): void {
     const from = playhead.positionSec;
     const elapsedSec = Math.max((Date.now() - movedAt) / 1000, TICK_SEC);
     movedAt = Date.now();
-    if (phase !== "ready" || positionSec === from || !Number.isFinite(positionSec)) return;
+    // A player may still say 0 while it seeks to the resume point.
+    hasLeftStart ||= positionSec > 0;
+    if (phase !== "ready" || !hasLeftStart || positionSec === from || !Number.isFinite(positionSec)) return;
     const wasPlayed =
       isRunning && positionSec > from && positionSec - from <= elapsedSec * playhead.rate * TICK_TOLERANCE;
     playhead.positionSec = positionSec;

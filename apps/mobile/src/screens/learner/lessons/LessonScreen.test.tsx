@@ -36,9 +36,16 @@ describe("a video", () => {
     await startAppAs(learner, learner.pathTo("film"));
     await screen.findByTestId("video");
 
-    act(() => player().seekTo(0));
     act(() => player().becomes("readyToPlay"));
     expect(player()).toMatchObject({ currentTime: 150, playing: true });
+    await waitFor(() => expect(saves()).toBe(1));
+    act(() => player().seekTo(0));
+    setAppState("background");
+    await waitFor(() => expect(saves()).toBe(2));
+    await learner.expectOnServer("film", { lastPositionSec: 150 });
+
+    setAppState("active");
+    act(() => player().seekTo(150));
     act(() => player().playFor(5));
     act(() => player().seekTo(199));
     act(() => player().seekTo(20));
