@@ -36,8 +36,11 @@ describe("a video", () => {
     await startAppAs(learner, learner.pathTo("film"));
     await screen.findByTestId("video");
 
+    // The seek is slow, and until it ends the player says that it is at 0.
+    const seek = jest.fn();
+    Object.defineProperty(player(), "currentTime", { get: () => 0, set: seek });
     act(() => player().becomes("readyToPlay"));
-    expect(player()).toMatchObject({ currentTime: 150, playing: true });
+    expect([seek.mock.calls, player().playing]).toEqual([[[150]], true]);
     await waitFor(() => expect(saves()).toBe(1));
     act(() => player().seekTo(0));
     setAppState("background");
@@ -45,7 +48,7 @@ describe("a video", () => {
     await learner.expectOnServer("film", { lastPositionSec: 150 });
 
     setAppState("active");
-    act(() => player().seekTo(150));
+    Object.defineProperty(player(), "currentTime", { value: 150, writable: true });
     act(() => player().playFor(5));
     act(() => player().seekTo(199));
     act(() => player().seekTo(20));

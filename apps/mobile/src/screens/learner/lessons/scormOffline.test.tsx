@@ -3,11 +3,13 @@ import { act, screen, waitFor } from "@testing-library/react-native";
 import { File } from "expo-file-system";
 import { restartApp, setAppState, setOnline, startAppAs, tap } from "@/testing/app";
 import { publishLessons } from "@/testing/lessons";
+import { downloadFileAsync } from "@/testing/nativeDownload";
 import { samples } from "@/testing/server";
 import { viewers } from "@/testing/viewers";
 
 let course: Awaited<ReturnType<typeof publishLessons>>;
 beforeAll(async () => {
+  jest.spyOn(File, "downloadFileAsync").mockImplementation(downloadFileAsync);
   const zip = await samples.zipOf({ "My tour_index.html": "Zipped on Windows" });
   const fromPowerShell = Buffer.from(zip.toString("latin1").replaceAll("tour_", "tour\\"), "latin1");
   course = await publishLessons(
