@@ -2,7 +2,7 @@ import type { SessionEnrollment } from "@companion/core/contracts/sessions";
 import { hasEnded, hasStarted } from "@companion/core/sessions/schedule";
 import { hasSeat, isBooked, seatsLeft } from "@companion/core/sessions/seats";
 import { and, eq, getTableColumns, sql } from "drizzle-orm";
-import { onlyRow, type Tx } from "../../platform/database/database";
+import { onlyRow, prepared, type Tx } from "../../platform/database/database";
 import { ApiError, notFound } from "../../platform/errors";
 import type { Caller } from "../../platform/feature";
 import type { Platform } from "../../platform/platform";
@@ -21,11 +21,21 @@ async function lockSession(tx: Tx, caller: Caller, id: string): Promise<SessionR
   return session;
 }
 
-function bookingsOf(tx: Tx, caller: Caller, sessionId: string): Promise<SessionEnrollment[]> {
-  return tx
+const bookingOfUser = prepared((db) =>
+  db
     .select({ ...getTableColumns(sessionEnrollments), waitlistPlace })
     .from(sessionEnrollments)
-    .where(and(eq(sessionEnrollments.sessionId, sessionId), eq(sessionEnrollments.userId, caller.id)));
+    .where(
+      and(
+        eq(sessionEnrollments.sessionId, sql.placeholder("sessionId")),
+        eq(sessionEnrollments.userId, sql.placeholder("userId")),
+      ),
+    )
+    .prepare("session_booking"),
+);
+
+function bookingsOf(tx: Tx, caller: Caller, sessionId: string): Promise<SessionEnrollment[]> {
+  return bookingOfUser(tx).execute({ sessionId, userId: caller.id });
 }
 
 export function enroll(caller: Caller, sessionId: string, platform: Platform): Promise<SessionEnrollment> {
