@@ -1,10 +1,10 @@
-import { sql, type Column, type SQL } from "drizzle-orm";
+import { sql, type Column, type Placeholder, type SQL } from "drizzle-orm";
 import type { Caller } from "../../platform/feature";
 import { courseInstructors } from "../courses/tables";
 import { enrollments } from "../enrollments/tables";
 
 /** Instructors teach their own courses, and those that name no instructor. The tenant is checked apart. */
-export function teaches(caller: Caller, courseId: Column): SQL {
+export function teaches(caller: Pick<Caller, "role"> & { id: string | Placeholder }, courseId: Column): SQL {
   if (caller.role !== "instructor") return sql`false`;
   return sql`coalesce(
     (select bool_or(${courseInstructors.userId} = ${caller.id}) from ${courseInstructors}
