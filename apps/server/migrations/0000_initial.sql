@@ -568,6 +568,7 @@ CREATE INDEX "course_instructors_user_id_index" ON "course_instructors" USING bt
 CREATE INDEX "lessons_content_key_index" ON "lessons" USING btree ("content_key");--> statement-breakpoint
 CREATE INDEX "enrollments_course_id_id_index" ON "enrollments" USING btree ("course_id","id");--> statement-breakpoint
 CREATE INDEX "enrollments_due_at_index" ON "enrollments" USING btree ("due_at") WHERE due_at is not null;--> statement-breakpoint
+CREATE INDEX "files_owner_id_index" ON "files" USING btree ("owner_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "files_tenant_id_purpose_sha256_index" ON "files" USING btree ("tenant_id","purpose","sha256") WHERE purpose in ('lesson', 'picture');--> statement-breakpoint
 CREATE INDEX "grading_items_waiting" ON "grading_items" USING btree ("tenant_id","submitted_at","id") WHERE score is null;--> statement-breakpoint
 CREATE INDEX "grading_items_graded" ON "grading_items" USING btree ("tenant_id","submitted_at","id") WHERE score is not null;--> statement-breakpoint

@@ -1,6 +1,6 @@
 import type { PackageContents } from "@companion/core/contracts/files";
 import { sql } from "drizzle-orm";
-import { bigint, jsonb, pgTable, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
+import { bigint, index, jsonb, pgTable, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
 import type { PackageKind } from "../../formats/packages/readPackage";
 import { createdAt } from "../../platform/database/columns";
 import { tenants, users } from "../accounts/tables";
@@ -29,6 +29,7 @@ export const files = pgTable(
     createdAt: createdAt(),
   },
   (table) => [
+    index().on(table.ownerId),
     uniqueIndex()
       .on(table.tenantId, table.purpose, table.sha256)
       .where(sql`purpose in ('lesson', 'picture')`),
