@@ -1,5 +1,5 @@
 import { APP_SCHEME } from "@companion/core/contracts/accounts";
-import { getPathFromState, getStateFromPath, type LinkingOptions } from "@react-navigation/native";
+import { findFocusedRoute, getPathFromState, getStateFromPath, type LinkingOptions } from "@react-navigation/native";
 import { magicTokenIn } from "./magicLink";
 import type { StackRoutes } from "./routes";
 import { stackScreens, tabScreens } from "./screens";
@@ -20,8 +20,13 @@ export function linkingFrom(startingLink: string | null): LinkingOptions<StackRo
     },
     getInitialURL: () => startingLink,
     filter: (link) => !link.includes("://expo-development-client"),
-    getStateFromPath: (path, config) =>
-      magicTokenIn(path) ? undefined : getStateFromPath(path.startsWith(base) ? path.slice(base.length) : path, config),
+    getStateFromPath(path, config) {
+      if (magicTokenIn(path)) return undefined;
+      const state = getStateFromPath(path.startsWith(base) ? path.slice(base.length) : path, config);
+      // The navigator puts a route's remembered path back in the address bar, so it must keep the base.
+      if (state) Object.assign(findFocusedRoute(state) ?? {}, { path });
+      return state;
+    },
     getPathFromState: (state, config) => base + getPathFromState(state, config),
   };
 }

@@ -11,6 +11,9 @@ import { CourseListControls } from "./CourseListControls";
 import { CourseRow } from "./CourseRow";
 import { NoMatches } from "./NoMatches";
 
+// Every card drawn ahead is drawn again on each chip, sort and keystroke, so only about two are.
+const DRAW_AHEAD = 150;
+
 interface CourseListProps {
   entries: readonly Entry[];
   onRefresh(): unknown;
@@ -28,7 +31,7 @@ export function CourseList({ entries, onRefresh }: CourseListProps): ReactElemen
   return (
     <List
       ref={scroller}
-      data={shown}
+      data={shown} drawDistance={DRAW_AHEAD}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => (
         <Course
