@@ -27,12 +27,16 @@ export const CourseCard = memo(function CourseCard(props: CourseCardProps): Reac
 
   return (
     <View testID="course" className="rounded-2xl border border-border bg-card">
-      <Tappable aria-label={cardSentence(enrollment, marks)} onPress={open} className="min-h-20 justify-center gap-1.5 pb-2 pl-[84px] pr-4 pt-4">
-          <Text variant="cardTitle" tone={lockedReason ? "muted" : "ink"} numberOfLines={3} className="pr-8">
-            {course.title}
-          </Text>
-          <Marks marks={marks} />
-        </Tappable>
+      <Tappable
+        aria-label={cardSentence(enrollment, marks)}
+        onPress={open}
+        className="min-h-20 justify-center gap-1.5 pb-2 pl-[84px] pr-4 pt-4"
+      >
+        <Text variant="cardTitle" tone={lockedReason ? "muted" : "ink"} numberOfLines={3} className="pr-8">
+          {course.title}
+        </Text>
+        <Marks marks={marks} />
+      </Tappable>
       {/* Laid over the button rather than in it, because its initials are no part of the button's name. */}
       <CourseCover course={course} className="absolute left-4 top-4" />
       <View className="flex-row flex-wrap items-center justify-end gap-x-3 gap-y-1 px-4 pb-3">

@@ -2,7 +2,7 @@ import type { Enrollment } from "@companion/core/contracts/courses";
 import type { Entry } from "@companion/core/courses/list/entries";
 import { useScrollToTop } from "@react-navigation/native";
 import type { FlashListRef } from "@shopify/flash-list";
-import { useRef, type ReactElement } from "react";
+import { useEffect, useRef, type ReactElement } from "react";
 import { List } from "@/components/common/List";
 import { useCourseActions } from "@/hooks/courses/useCourseActions";
 import { useMyCourses } from "@/hooks/courses/useMyCourses";
@@ -25,13 +25,16 @@ export function CourseList({ entries, onRefresh }: CourseListProps): ReactElemen
   const actions = useCourseActions();
   const scroller = useRef<FlashListRef<Enrollment>>(null);
   useScrollToTop(scroller);
+  // Home can set the filters too, and their pills must then be in view.
+  useEffect(() => scroller.current?.scrollToOffset({ offset: 0 }), [list.choices.filters]);
   const isCompact = list.choices.layout === "rows";
   const Course = isCompact ? CourseRow : CourseCard;
 
   return (
     <List
       ref={scroller}
-      data={shown} drawDistance={DRAW_AHEAD}
+      data={shown}
+      drawDistance={DRAW_AHEAD}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => (
         <Course

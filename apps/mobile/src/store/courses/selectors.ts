@@ -1,7 +1,8 @@
 import type { Course, Enrollment } from "@companion/core/contracts/courses";
-import { entriesOf } from "@companion/core/courses/list/entries";
+import { entriesOf, indexCourses } from "@companion/core/courses/list/entries";
 import { completedCourseIdsOf, courseWithPending } from "@companion/core/courses/pendingProgress";
-import { createSelector } from "@reduxjs/toolkit";
+import { createSelector, lruMemoize } from "@reduxjs/toolkit";
+import { shallowEqual } from "react-redux";
 import { pendingPayloadsSelector, selectPendingProgress } from "../outbox/selectors";
 import type { RootState } from "../types";
 import { cardsWithChanges } from "./stored";
@@ -15,7 +16,13 @@ export const selectEnrollments: (state: RootState) => Enrollment[] | undefined =
   (cards, outlines, progress, stars) => cards && cardsWithChanges(cards, outlines, progress, stars),
 );
 
-export const selectEntries = createSelector(selectEnrollments, (cards) => cards && entriesOf(cards));
+// Progress moves every ten seconds while a lesson plays, and that must not sort a thousand titles again.
+const indexOf = lruMemoize(indexCourses, shallowEqual);
+
+export const selectEntries = createSelector(
+  selectEnrollments,
+  (cards) => cards && entriesOf(cards, indexOf(cards.map(({ course }) => course))),
+);
 
 export const selectEnrollmentsByCourse = createSelector(
   selectEnrollments,

@@ -18,12 +18,19 @@ export function sharingUnchanged(known: readonly Enrollment[], fresh: readonly E
   return fresh.map((card) => copyWithStructuralSharing(byId.get(card.id), card));
 }
 
+const progressFields = ["completedLessons", "totalLessons", "minutesLeft", "standing", "lastLessonId"] as const;
+
+export function showSameProgress(one: Enrollment | null | undefined, other: Enrollment): boolean {
+  return progressFields.every((field) => one?.[field] === other[field]);
+}
+
 /** Adds, replaces or, given null, removes the card of one course. */
 export function withCard(list: Tagged<Enrollment[]>, courseId: string, card: Enrollment | null): Tagged<Enrollment[]> {
   const known = list.data.find((each) => each.courseId === courseId) ?? null;
-  if (copyWithStructuralSharing(known, card) === known) return list;
-  const others = list.data.filter((each) => each !== known);
-  return { data: card ? [...others, card] : others };
+  const fresh = copyWithStructuralSharing(known, card);
+  if (fresh === known) return list;
+  if (!fresh) return { data: list.data.filter((each) => each !== known) };
+  return { data: known ? list.data.map((each) => (each === known ? fresh : each)) : [...list.data, fresh] };
 }
 
 export function cardsWithChanges(

@@ -95,7 +95,11 @@ describe("for any list and any choices", () => {
   });
   const lists = fc
     .array(fc.tuple(fc.constantFrom("Fire", "Fire 2", "Sécurité", "Data"), changes), { maxLength: 30, size: "max" })
-    .map((rows) => rows.map(([title, rest], n) => enrollmentIn(title, { ...rest, id: `e${n}` })));
+    .map((rows) =>
+      rows.map(([title, rest], n) =>
+        enrollmentIn(title, { ...rest, course: { ...enrollmentIn(title).course, id: `course ${n}` } }),
+      ),
+    );
   const choices = fc.record({
     chip: fc.constantFrom(...chips),
     query: fc.constantFrom("", "", "e", "fire", "secu"),

@@ -1,4 +1,4 @@
-import type { Enrollment } from "../../contracts/courses";
+import type { CourseSummary, Enrollment } from "../../contracts/courses";
 import { searchText } from "./search";
 
 /** An enrollment with what searching and sorting need worked out ahead, so that a keystroke only compares. */
@@ -22,15 +22,27 @@ export function dueMoment(enrollment: Pick<Enrollment, "status" | "dueAt">): num
   return enrollment.status === "completed" ? null : momentOf(enrollment.dueAt);
 }
 
-export function entriesOf(enrollments: readonly Enrollment[]): Entry[] {
-  return [...enrollments]
-    .sort((a, b) => titles.compare(a.course.title, b.course.title) || (a.id < b.id ? -1 : 1))
-    .map((enrollment, titleRank) => ({
+/** The costly part of each course's entry, by course id. It holds for as long as no title or summary changes. */
+export type CourseIndex = ReadonlyMap<string, Pick<Entry, "text" | "titleRank">>;
+
+export function indexCourses(courses: readonly CourseSummary[]): CourseIndex {
+  const byTitle = [...courses].sort((a, b) => titles.compare(a.title, b.title) || (a.id < b.id ? -1 : 1));
+  return new Map(byTitle.map((course, titleRank) => [course.id, { text: searchText(course), titleRank }]));
+}
+
+export function entriesOf(
+  enrollments: readonly Enrollment[],
+  index = indexCourses(enrollments.map(({ course }) => course)),
+): Entry[] {
+  return enrollments.map((enrollment) => {
+    const { text = "", titleRank = 0 } = index.get(enrollment.course.id) ?? {};
+    return {
       enrollment,
-      text: searchText(enrollment.course),
+      text,
       titleRank,
       due: dueMoment(enrollment),
       lastOpened: momentOf(enrollment.lastOpenedAt),
       completed: momentOf(enrollment.completedAt),
-    }));
+    };
+  });
 }

@@ -101,3 +101,20 @@ test("pulling down fetches what another device did", async () => {
   await typeInto("Search courses", "budgets");
   await card(/^Start Budgets/);
 });
+
+test("a lesson finished offline counts on top of what another device did since the course was last opened", async () => {
+  const { id, lessons } = courses.data!;
+  await startAppAs(ana, `/courses/${id}`);
+  await screen.findByText("62%");
+  await completeLessons(ana, [lessons["page-6"]]);
+  await restartApp("/courses");
+  await card(/^Data protection essentials, .*6 of 8 lessons/);
+  await pause();
+
+  setOnline(false);
+  await tap("Resume Data protection essentials");
+  await screen.findByRole("heading", { name: "Page 7" });
+  await tap("Mark complete");
+  await restartApp("/courses");
+  await card(/^Data protection essentials, .*87% complete, 7 of 8 lessons/);
+});
