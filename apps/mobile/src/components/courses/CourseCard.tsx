@@ -41,7 +41,7 @@ export const CourseCard = memo(function CourseCard(props: CourseCardProps): Reac
       <CourseCover course={course} className="absolute left-4 top-4" />
       <View className="flex-row flex-wrap items-center justify-end gap-x-3 gap-y-1 px-4 pb-3">
         {/* A thumb may land here too. A screen reader has heard all this in the card's sentence. */}
-        <Pressable aria-hidden accessible={false} tabIndex={-1} onPress={open} className="grow basis-32 gap-1.5 py-2">
+        <Pressable aria-hidden accessible={false} tabIndex={-1} onPress={open} className="grow basis-32 gap-1 py-1">
           <CourseMeter enrollment={enrollment} />
           {lockedReason ? (
             <Text variant="caption" tone="muted">

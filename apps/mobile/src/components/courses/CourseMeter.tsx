@@ -6,18 +6,23 @@ import { Text } from "@/components/common/Text";
 import { progressWords } from "@/format/courses/cardWords";
 import { factLine } from "@/format/courses/factLine";
 
-/** Lessons done, time left and the percent, over the bar. */
-export function CourseMeter({ enrollment }: { enrollment: Enrollment }): ReactElement {
-  const { percent, status } = enrollment;
+export function PercentBar({ enrollment: { percent, status } }: { enrollment: Enrollment }): ReactElement {
   return (
-    <View className="gap-1.5">
-      <View className="flex-row items-end gap-2">
-        <Text variant="caption" tone="muted" className="flex-1">
-          {factLine(progressWords(enrollment))}
-        </Text>
-        <Text variant="captionStrong">{`${percent}%`}</Text>
-      </View>
-      <ProgressBar percent={percent} tone={status === "completed" ? "success" : "primary"} />
+    <View className="flex-row items-center gap-2">
+      <ProgressBar percent={percent} tone={status === "completed" ? "success" : "primary"} className="flex-1" />
+      <Text variant="captionStrong" className="min-w-8 text-right">{`${percent}%`}</Text>
+    </View>
+  );
+}
+
+/** Lessons done and time left, over the bar. */
+export function CourseMeter({ enrollment }: { enrollment: Enrollment }): ReactElement {
+  return (
+    <View className="gap-0.5">
+      <Text variant="caption" tone="muted">
+        {factLine(progressWords(enrollment))}
+      </Text>
+      <PercentBar enrollment={enrollment} />
     </View>
   );
 }

@@ -2,19 +2,19 @@ import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 import { Icon } from "@/components/common/Icon";
 import { IconButton } from "@/components/common/IconButton";
-import { ProgressBar } from "@/components/common/ProgressBar";
 import { Tappable } from "@/components/common/Tappable";
 import { Text } from "@/components/common/Text";
 import { actionWords, cardSentence, marksOf } from "@/format/courses/cardWords";
 import type { CourseCardProps } from "./CourseCard";
 import { CourseCover } from "./CourseCover";
+import { PercentBar } from "./CourseMeter";
 import { markLooks } from "./Marks";
 import { StarButton } from "./StarButton";
 
 /** The compact form of a card. */
 export const CourseRow = memo(function CourseRow(props: CourseCardProps): ReactElement {
   const { enrollment, calendar, isOffline, actions } = props;
-  const { course, status, percent, lockedReason } = enrollment;
+  const { course, status, lockedReason } = enrollment;
   const marks = marksOf(enrollment, calendar, isOffline);
 
   return (
@@ -36,10 +36,7 @@ export const CourseRow = memo(function CourseRow(props: CourseCardProps): ReactE
             ))}
           </Text>
         )}
-        <View className="flex-row items-center gap-2">
-          <ProgressBar percent={percent} tone={status === "completed" ? "success" : "primary"} className="flex-1" />
-          <Text variant="captionStrong" className="min-w-9 text-right">{`${percent}%`}</Text>
-        </View>
+        <PercentBar enrollment={enrollment} />
       </Tappable>
       <CourseCover course={course} size="small" className="absolute left-0" />
       <StarButton enrollment={enrollment} onToggle={actions.toggleStar} />

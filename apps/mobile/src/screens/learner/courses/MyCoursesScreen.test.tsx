@@ -2,7 +2,7 @@ import { act, screen, waitFor } from "@testing-library/react-native";
 import { RefreshControl } from "react-native";
 import { restartApp, setAppState, setOnline, startAppAs, tap, typeInto } from "@/testing/app";
 import { host } from "@/testing/host";
-import { network, soundWire } from "@/testing/network";
+import { cutWire, network, soundWire } from "@/testing/network";
 import { newCompany, type Company, type Person } from "@/testing/server";
 import type * as Busy from "../../../../../server/src/testing/busyLearner";
 
@@ -87,7 +87,6 @@ test("a refresh that was overtaken by a star does not undo it", async () => {
   release!();
   await chip("In progress, 4");
   expect(screen.getByRole("checkbox", { name: "Star Forklift refresher" })).toBeChecked();
-  network.wire = soundWire;
 });
 
 test("pulling down fetches what another device did", async () => {
@@ -111,7 +110,9 @@ test("a lesson finished offline counts on top of what another device did since t
   await card(/^Data protection essentials, .*6 of 8 lessons/);
   await pause();
 
-  setOnline(false);
+  // The lesson's file is all that can be had, as if it had been downloaded.
+  network.wire = (request, deliver) =>
+    (/^\/(courses|enrollments|progress)/.test(request.url!) ? cutWire : soundWire)(request, deliver);
   await tap("Resume Data protection essentials");
   await screen.findByRole("heading", { name: "Page 7" });
   await tap("Mark complete");
