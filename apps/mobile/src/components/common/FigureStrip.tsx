@@ -15,7 +15,7 @@ export function FigureStrip({ figures }: { figures: readonly Figure[] }): ReactE
           <Text variant="title" className="text-center">
             {value}
           </Text>
-          <Text variant="caption" tone="muted" className="text-center">
+          <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.4} className="text-center">
             {label}
           </Text>
         </View>
