@@ -40,7 +40,8 @@ export function readYaml(bytes: Uint8Array, file: string, findings: Findings): F
     resolveKnownTags: false,
     prettyErrors: false,
   } as const;
-  const text = readText(bytes);
+  const { text, codePageNote } = readText(bytes);
+  if (codePageNote) findings.notes.push({ file, ...codePageNote });
   const document = parseDocument(text, { ...options, lineCounter: lines, logLevel: "error" });
   const fieldAt = (offset = 0, value?: unknown): Field =>
     new Field({ file, lines, findings }, value, document.contents, offset);

@@ -39,7 +39,7 @@ export function readManifest(bytes: Buffer): Manifest {
 
 function manifestText(bytes: Buffer): string {
   try {
-    return readText(bytes);
+    return readText(bytes).text;
   } catch {
     throw new PackageFault("imsmanifest.xml is not a text file.");
   }

@@ -26,6 +26,13 @@ test.each(Object.entries(banks))("%s in a .txt file reads the same however it wa
   }
 });
 
+test.each(Object.values(banks))("bank %# asks for its letters to be checked unless it is Unicode", async (text) => {
+  const notesIn = async (encoding: string) =>
+    (await readQuestionBank(iconv.encode(text.replace(PROMPT, "Кто звонил?"), encoding), "bank.txt")).notes;
+  expect(await notesIn("cp1251")).toMatchObject([{ reason: expect.stringMatching(/not UTF-8.*Ê ò î.*as UTF-8/) }]);
+  expect(await notesIn("utf8")).toEqual([]);
+});
+
 test("a bank over the limit is refused by its size", async () => {
   await expect(readQuestionBank(new Uint8Array(limits.questionBankBytes + 1), "a.gift")).rejects.toThrow("50 MB");
 });

@@ -37,8 +37,10 @@ export function refuseLargeBank(size: number): void {
 /** Reads GIFT, Aiken, Moodle XML, CSV or XLSX. Many banks end in .txt, so the content tells which. */
 export async function readQuestionBank(bytes: Uint8Array, fileName: string): Promise<QuestionBank> {
   refuseLargeBank(bytes.length);
-  const text = isWorkbook(bytes) ? undefined : readText(bytes);
-  if (text !== undefined && !isTable(text, fileName)) return collect(readerFor(text, fileName)(text), []);
+  if (!isWorkbook(bytes)) {
+    const { text, codePageNote } = readText(bytes);
+    if (!isTable(text, fileName)) return collect(readerFor(text, fileName)(text), codePageNote ? [codePageNote] : []);
+  }
   const { rows, notes } = await readTable(bytes, questionColumns);
   return collect(readQuestionRows(rows), notes);
 }

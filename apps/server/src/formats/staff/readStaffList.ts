@@ -5,6 +5,7 @@ import type { z } from "zod";
 import { DateError, readTimeZone } from "../dates";
 import type { Findings } from "../findings";
 import { readTable, type TableRow } from "../tables/readTable";
+import { SAVE_AS_UTF8 } from "../text";
 import { UnreadableFile } from "../unreadableFile";
 
 /** A field that is undefined is one that the list says nothing about, so the person keeps what they have. */
@@ -42,6 +43,9 @@ const columns = {
 };
 type Row = TableRow<keyof typeof columns>;
 
+/** No Western name holds these signs, or such runs of accented letters. */
+const NOT_A_WESTERN_NAME = /[¡-©¬®¯±-³µ¶¸¹¼-¿×÷ƒˆ˜‚„†‡‰‹›\uFFFD]|[À-ÿ]{4}|(?<!\p{L})[À-ÿ]{2,} [À-ÿ]{2}/u;
+
 export async function readStaffList(bytes: Uint8Array, file: string): Promise<StaffList> {
   const list: StaffList = { people: [], faults: [], notes: [] };
   try {
@@ -53,11 +57,22 @@ export async function readStaffList(bytes: Uint8Array, file: string): Promise<St
     }
     list.notes = table.notes.map((note) => ({ file, ...note }));
     list.people = readPeople(table.rows, (line, reason) => list.faults.push({ file, line, reason }));
+    if (table.lettersInDoubt) refuseMisreadNames(list.people);
   } catch (error) {
     if (!(error instanceof UnreadableFile)) throw error;
     list.faults.push({ file, line: error.line ?? null, reason: error.message });
   }
   return list;
+}
+
+/** A name is printed on certificates, which are made once. */
+function refuseMisreadNames(people: StaffMember[]): void {
+  const misread = people.find(({ name }) => NOT_A_WESTERN_NAME.test(name));
+  if (!misread) return;
+  throw new UnreadableFile(
+    `This name reads "${misread.name}": the file is in a code page other than Western European. ${SAVE_AS_UTF8}, or as XLSX.`,
+    misread.line,
+  );
 }
 
 function readPeople(rows: Row[], fault: (line: number, reason: string) => void): StaffMember[] {

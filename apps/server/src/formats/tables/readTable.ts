@@ -17,8 +17,10 @@ export interface TableRow<Column extends string> {
 export interface Table<Column extends string> {
   headerLine: number;
   rows: TableRow<Column>[];
-  /** Columns and sheets that were not read, to tell the user. */
+  /** To tell the user: columns and sheets that were not read, and letters that may have been misread. */
   notes: { line: number; reason: string }[];
+  /** The file is not Unicode, so its accented letters may be those of another code page. */
+  lettersInDoubt: boolean;
 }
 
 export const isWorkbook = (bytes: Uint8Array): boolean => bytes[0] === 0x50 && bytes[1] === 0x4b && bytes[2] === 0x03;
@@ -29,9 +31,8 @@ export async function readTable<Column extends string>(
   layout: TableLayout<Column>,
 ): Promise<Table<Column>> {
   if (bytes.length > TABLE_MB * 1024 * 1024) throw new UnreadableFile(`The file is over the limit of ${TABLE_MB} MB.`);
-  const sheets = isWorkbook(bytes)
-    ? await workbookSheets(bytes)
-    : [{ name: "", rows: csvRows(readText(bytes), layout) }];
+  const csv = isWorkbook(bytes) ? undefined : readText(bytes);
+  const sheets = csv ? [{ name: "", rows: csvRows(csv.text, layout) }] : await workbookSheets(bytes);
   const [first, ...others] = sheets.filter((sheet) => findHeader(sheet.rows, layout) !== -1);
   const [header, ...body] = first?.rows.slice(findHeader(first.rows, layout)) ?? [];
   if (!header) throw new UnreadableFile(`No header row names the columns ${layout.required.join(" and ")}.`, 1);
@@ -45,10 +46,13 @@ export async function readTable<Column extends string>(
     ...others.map((sheet) => `The sheet "${sheet.name}"`),
   ];
   const isHeaderAgain = (row: RawRow): boolean => header.cells.every((heading, at) => row.cells[at] === heading);
+  const notes = unread.map((part) => ({ line: header.line, reason: `${part} is not read.` }));
+  if (csv?.codePageNote) notes.push(csv.codePageNote);
   return {
     headerLine: header.line,
     rows: body.filter((row) => !isHeaderAgain(row)).map((row) => named(row, columns)),
-    notes: unread.map((part) => ({ line: header.line, reason: `${part} is not read.` })),
+    notes,
+    lettersInDoubt: csv?.codePageNote !== undefined,
   };
 }
 
