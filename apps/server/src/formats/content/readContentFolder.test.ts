@@ -107,3 +107,35 @@ describe("what is read", () => {
     expect(lessons).toMatchObject([{ title: "Sécurité", assignment: { brief: "Élève" } }]);
   });
 });
+
+test("a stated length or page count gives way to the file's, with a note if they differ", async () => {
+  const { lessons, notes } = await readData({
+    courses: {
+      c: {
+        lessons: [
+          { key: "a", type: "video", durationSec: 300 },
+          { key: "b", type: "pdf", pageCount: 9 },
+          { key: "c", type: "document", pageCount: 3 },
+        ],
+      },
+    },
+  });
+  expect(lessons).toMatchObject([{ durationSec: 4 }, { pageCount: 3 }, { pageCount: 3 }]);
+  expect(notes).toEqual([expect.stringContaining("4, is used, not 300"), expect.stringContaining("3, is used, not 9")]);
+});
+
+test("a virtual session may be published before its link is known", async () => {
+  const when = { startAt: "2027-05-01T09:00Z", endAt: "2027-05-01T10:00Z" };
+  expect(await readData({ sessions: [{ key: "s", mode: "virtual", capacity: 5, ...when }] })).toMatchObject({
+    publication: { sessions: [{ meetingUrl: null }] },
+    faults: [],
+    notes: [expect.stringContaining("no meetingUrl")],
+  });
+});
+
+test("YAML that is not Unicode has its letters shown, and a pasted code fence is named", async () => {
+  const { notes } = await read({ "certificates.yaml": Buffer.from("- key: a\n  title: Diplôme", "latin1") });
+  expect(notes).toEqual([expect.stringMatching(/^certificates.yaml:2: The file is not UTF-8.*gives ô\./)]);
+  const { faults } = await read({ "certificates.yaml": "```yaml\n- key: a\n  title: A\n```" });
+  expect(faults).toEqual([expect.stringContaining("Remove the lines that start with ```")]);
+});

@@ -41,11 +41,13 @@ export async function readLesson(reading: Reading, course: CourseFacts, field: F
       const video = await withFile(readVideo);
       if (!video) return null;
       if (!video.playsOnEveryPhone) fileField.note(`${lesson.file} is not H.264, so some phones will not play it.`);
+      noteIfOverruled(field.at("durationSec"), lesson.durationSec, video.durationSec);
       return { ...base, type: lesson.type, file: video.file, durationSec: video.durationSec };
     }
     case "pdf":
     case "document": {
       const pdf = await withFile(async (path) => ({ pageCount: await countPages(path) }), limits.publishedPdfBytes);
+      if (pdf) noteIfOverruled(field.at("pageCount"), lesson.pageCount, pdf.pageCount);
       return pdf && { ...base, type: lesson.type, ...pdf };
     }
     case "scorm12":
@@ -77,4 +79,9 @@ export async function readLesson(reading: Reading, course: CourseFacts, field: F
       return { ...base, type: lesson.type, assignment: { brief, dueAt, maxFiles, maxScore, allowLate } };
     }
   }
+}
+
+/** Completion is judged against the file's own length, so a stated one never wins. */
+function noteIfOverruled(field: Field, stated: number | null, measured: number): void {
+  if (stated !== null && stated !== measured) field.note(`The file's own figure, ${measured}, is used, not ${stated}.`);
 }

@@ -31,7 +31,9 @@ export function readSession(field: Field): PublishedSession | null {
   const startAt = momentOf(field.at("startAt"), zone);
   const endAt = momentOf(field.at("endAt"), zone);
 
-  if (session.mode === "virtual" && !session.meetingUrl) field.fault("A virtual session needs a meetingUrl.");
+  if (session.mode === "virtual" && !session.meetingUrl) {
+    field.note("The session has no meetingUrl, so learners cannot join it until one is published.");
+  }
   if (session.mode === "in_person" && !session.venueName && !session.venueAddress) {
     field.note("The session has no venueName or venueAddress, so learners will not see where it is.");
   }

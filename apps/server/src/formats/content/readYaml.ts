@@ -49,9 +49,7 @@ export function readYaml(bytes: Uint8Array, file: string, findings: Findings): F
   // One slip sets off many complaints on the lines after it, so only the first is worth reading.
   const slip = document.errors[0] ?? document.warnings[0];
   if (slip) {
-    const tabbed = /^ *\t/.test(text.slice(text.lastIndexOf("\n", slip.pos[0]) + 1));
-    const advice = tabbed ? "Indent with spaces, not tabs." : (syntaxAdvice[slip.code] ?? "");
-    fieldAt(slip.pos[0]).fault(`This is not valid YAML: ${slip.message}. ${advice}`.trim());
+    fieldAt(slip.pos[0]).fault(`This is not valid YAML: ${slip.message}. ${adviceOn(slip, text)}`.trim());
     return null;
   }
 
@@ -65,6 +63,13 @@ export function readYaml(bytes: Uint8Array, file: string, findings: Findings): F
     fieldAt().fault(`This is not valid YAML: ${(error as Error).message}.`);
     return null;
   }
+}
+
+function adviceOn({ pos, code }: YAMLError, text: string): string {
+  const fromLine = text.slice(text.lastIndexOf("\n", pos[0]) + 1);
+  if (/^ *\t/.test(fromLine)) return "Indent with spaces, not tabs.";
+  if (fromLine.startsWith("```")) return "Remove the lines that start with ```.";
+  return syntaxAdvice[code] ?? "";
 }
 
 /** In one pass: the library's own checks of keys and aliases take time by the square of their number. */

@@ -47,7 +47,9 @@ export const moduleFields = z.strictObject({ title, lessons: entries.default([])
 const lesson = z.strictObject({ key, title, after: optional(key), durationSec: optional(wholeNumber(604_800)) });
 
 export const lessonFields = z.discriminatedUnion("type", [
-  lesson.extend({ type: z.enum(["video", "pdf", "document", "scorm12", "scorm2004"]), file }),
+  lesson.extend({ type: z.literal("video"), file }),
+  lesson.extend({ type: z.enum(["pdf", "document"]), file, pageCount: optional(wholeNumber(1_000_000)) }),
+  lesson.extend({ type: z.enum(["scorm12", "scorm2004"]), file }),
   lesson.extend({ type: z.literal("interactive"), file: optional(file), url: optional(webAddress) }),
   lesson.extend({
     type: z.literal("quiz"),
