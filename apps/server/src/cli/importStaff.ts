@@ -4,7 +4,7 @@ import type { List } from "@companion/core/contracts/common";
 import type { ImportedPassword, ImportReport, PeopleImport } from "@companion/core/contracts/people";
 import { limits } from "@companion/core/limits";
 import { hashPassword, passwordMatches } from "../features/accounts/passwords";
-import { sizeInWords } from "../formats/content/ContentFiles";
+import { sizeInWords } from "../formats/sizeInWords";
 import type { Finding } from "../formats/findings";
 import { readStaffList, type StaffMember } from "../formats/staff/readStaffList";
 import { chunks } from "../platform/chunks";

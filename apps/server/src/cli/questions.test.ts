@@ -32,3 +32,10 @@ test("an unreadable file fails with its name, line and cause", async () => {
   expect(exitCode).toBe(1);
   expect(stderr).toMatch(/bank\.csv:1: No header row/);
 });
+
+test("a missing file is named", async () => {
+  expect(await runCli(["questions", "check", "gone.gift"])).toMatchObject({
+    exitCode: 1,
+    stderr: "gone.gift: There is no such file.\n",
+  });
+});

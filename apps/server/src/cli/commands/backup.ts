@@ -1,5 +1,9 @@
 import { randomUUID } from "node:crypto";
+import { existsSync } from "node:fs";
 import { rename, rm, stat, writeFile } from "node:fs/promises";
+import { dirname } from "node:path";
+import { sizeInWords } from "../../formats/sizeInWords";
+import { UsageError } from "../../platform/errors";
 import { connect } from "../adminClient";
 import { serverCommand, type AddCommand, type ServerOptions } from "../command";
 import { printResult, whileWaiting } from "../output";
@@ -22,8 +26,9 @@ export const backupCommand: AddCommand = (program) => {
     example: "backup companion-2027-01-31.zip",
     changesData: false,
   }).action(async (file: string, options: ServerOptions) => {
+    if (!existsSync(dirname(file))) throw new UsageError(`${dirname(file)}: There is no such folder.`);
     await whileWaiting(download(file, options));
     const { size } = await stat(file);
-    printResult(options, { file, bytes: size }, `Saved ${file} (${(size / 1024 / 1024).toFixed(1)} MB).`);
+    printResult(options, { file, bytes: size }, `Saved ${file} (${sizeInWords(size)}).`);
   });
 };

@@ -20,7 +20,8 @@ export const questionsCommand: AddCommand = (program) => {
 async function read(file: string): Promise<QuestionBank> {
   const { readQuestionBank, refuseLargeBank } = await import("../../formats/questions/readQuestionBank");
   try {
-    const found = await stat(file);
+    const found = await stat(file).catch(() => null);
+    if (!found) throw new UnreadableFile("There is no such file.");
     if (found.isDirectory()) throw new UnreadableFile("This is a folder. Name one bank file.");
     refuseLargeBank(found.size);
     return await readQuestionBank(await readFile(file), file);

@@ -4,6 +4,7 @@ import { realpath, stat } from "node:fs/promises";
 import { basename, dirname, isAbsolute, relative, resolve, sep } from "node:path";
 import type { PublishedFile } from "@companion/core/contracts/publishing";
 import { limits } from "@companion/core/limits";
+import { sizeInWords } from "../sizeInWords";
 import { UnreadableFile } from "../unreadableFile";
 
 export interface FoundFile {
@@ -71,9 +72,4 @@ export class ContentFiles {
     }
     return path;
   }
-}
-
-export function sizeInWords(bytes: number): string {
-  const power = Math.min(3, Math.floor(Math.log2(Math.max(1, bytes)) / 10));
-  return `${Number((bytes / 1024 ** power).toFixed(1))} ${["bytes", "kB", "MB", "GB"][power]}`;
 }
