@@ -2,14 +2,19 @@ import { readFileSync } from "node:fs";
 import path from "node:path";
 import { publication } from "@companion/core/contracts/publishing";
 import fc from "fast-check";
+import Papa from "papaparse";
 import { expect, test } from "vitest";
+import writeWorkbook from "write-excel-file/node";
 import { shippedFiles } from "../../platform/shippedFiles";
 import { inFolder } from "../../testing/contentFolder";
+import { damagedBytes } from "../../testing/damagedBytes";
+import { readData } from "../../testing/readContent";
+import { samplePdf, sampleVideo } from "../../testing/samples";
 import { readStaffList } from "../staff/readStaffList";
 import { readContentFolder } from "./readContentFolder";
 
 const published = {
-  courses: [{ key: "fire-safety", lessonTypes: {} }],
+  courses: ["fire-safety", "welcome"].map((key) => ({ key, lessonTypes: {} })),
   certificates: [],
   paths: [],
   instructors: ["dana@example.com"],
@@ -42,6 +47,8 @@ test.each([
     example("content/courses/giving-feedback/course.yaml").replace(/.*(cover|file|review):.*\n/g, ""),
   ],
   ["sessions.yaml", example("content/sessions.yaml").replace("giving-feedback", "fire-safety")],
+  ["paths.yaml", "- key: start\n  title: Start here\n  courses: [welcome, fire-safety]\n"],
+  ["certificates.yaml", example("content/certificates.yaml")],
 ])("a damaged %s gives faults, or something that the server will take", async (file, text) => {
   expect((await readAs(file, text)).faults).toEqual([]);
   await fc.assert(
@@ -58,6 +65,32 @@ test("a damaged staff list gives faults or people", async () => {
       const { faults, people } = await readStaffList(Buffer.from(typed), "staff.csv");
       expect(faults.length + people.length).toBeGreaterThan(0);
     }),
+  );
+});
+
+test.each([
+  ["a workbook", () => writeWorkbook(Papa.parse<string[]>(example("staff.csv").trim()).data).toBuffer()],
+  ["UTF-8", () => Buffer.from(example("staff.csv"))],
+  ["UTF-16", () => Buffer.from(`\uFEFF${example("staff.csv")}`, "utf16le")],
+])("a staff list in %s with damaged bytes gives faults or people", async (_, save) => {
+  await fc.assert(
+    fc.asyncProperty(damagedBytes(await save()), async (bytes) => {
+      const { faults, people } = await readStaffList(bytes, "staff");
+      expect(faults.length + people.length).toBeGreaterThan(0);
+    }),
+  );
+});
+
+test.each([
+  ["pdf", samplePdf],
+  ["video", sampleVideo],
+] as const)("a damaged %s gives a fault, or a lesson that the server will take", async (type, sample) => {
+  await fc.assert(
+    fc.asyncProperty(damagedBytes(await sample()), async (file) => {
+      const { faults, lessons } = await readData({ courses: { c: { lessons: [{ key: "a", type, file }] } } });
+      expect(faults.length + lessons.length).toBe(1);
+    }),
+    { numRuns: 50 },
   );
 });
 

@@ -4,6 +4,7 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { buffer } from "node:stream/consumers";
 import { afterAll, describe, expect, test } from "vitest";
+import { damagedBytes } from "../../testing/damagedBytes";
 import { ZipFile } from "yazl";
 import { sampleScorm, zipOf } from "../../testing/samples";
 import { PackageFault } from "./PackageFault";
@@ -135,16 +136,7 @@ describe("damage gives a package or a named fault, never a crash", () => {
   }
 
   test("in the zip", async () => {
-    const whole = await sampleScorm("1.2", 2);
-    const changes = fc.array(fc.tuple(fc.nat(whole.length - 1), fc.nat(255)), { minLength: 1, maxLength: 30 });
-    await fc.assert(
-      fc.asyncProperty(changes, fc.option(fc.nat(whole.length), { freq: 2 }), (bytes, cut) => {
-        const zip = Buffer.from(whole);
-        for (const [at, byte] of bytes) zip[at] = byte;
-        return settles(zip.subarray(0, cut ?? undefined));
-      }),
-      { numRuns: 300 },
-    );
+    await fc.assert(fc.asyncProperty(damagedBytes(await sampleScorm("1.2", 2)), settles), { numRuns: 300 });
   });
 
   test("in the manifest", async () => {
