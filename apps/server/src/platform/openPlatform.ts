@@ -45,6 +45,6 @@ export async function openPlatform(
     log,
     now,
   };
-  const sweeper = new Sweeper([...database.upkeep, clearScratch, ...sweeps], platform);
+  const sweeper = new Sweeper([database.upkeep, clearScratch, ...sweeps], platform);
   return { platform, sweeper };
 }

@@ -1,6 +1,5 @@
 import { sql } from "drizzle-orm";
-import type { Tx } from "../../platform/database/database";
-import { UPKEEP_SWEEP } from "../../platform/database/embeddedUpkeep";
+import { UPKEEP_SWEEP, type Tx } from "../../platform/database/database";
 import type { Admin } from "../../platform/feature";
 import type { Platform } from "../../platform/platform";
 import { recordAudit, type AuditEntry } from "./recordAudit";

@@ -1,4 +1,5 @@
-import type { Tx } from "../../platform/database/database";
+import { prepared, type Tx } from "../../platform/database/database";
+import { placeholders } from "../../platform/database/placeholders";
 import { auditLog } from "./tables";
 
 export interface AuditEntry {
@@ -10,6 +11,13 @@ export interface AuditEntry {
   details: object;
 }
 
+const insertEntry = prepared((db) =>
+  db
+    .insert(auditLog)
+    .values(placeholders(auditLog, ["tenantId", "actorId", "action", "details"]))
+    .prepare("insert_audit_entry"),
+);
+
 export async function recordAudit(tx: Tx, entry: AuditEntry): Promise<void> {
-  await tx.insert(auditLog).values(entry);
+  await insertEntry(tx).execute({ ...entry });
 }

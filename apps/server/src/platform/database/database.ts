@@ -17,9 +17,12 @@ export interface Database {
   /** Hands `work` the same handle whenever it gets the same connection, so that statements stay prepared. */
   transaction<Result>(work: (connection: Db) => Promise<Result>): Promise<Result>;
   events: EventBus;
-  upkeep: readonly Sweep[];
+  upkeep: Sweep;
   close(): Promise<void>;
 }
+
+/** A bulk change wakes this sweep, so that the planner knows the new sizes at once. */
+export const UPKEEP_SWEEP = "database upkeep";
 
 export const drizzleOptions = { casing: "snake_case" } as const;
 

@@ -3,6 +3,7 @@ import pg from "pg";
 import type { Log } from "../log";
 import { drizzleOptions, type Database, type Db } from "./database";
 import { postgresEvents } from "./postgresEvents";
+import { postgresUpkeep } from "./postgresUpkeep";
 
 export async function openPostgres(connectionString: string, log: Log): Promise<Database> {
   const pool = new pg.Pool({
@@ -41,7 +42,7 @@ export async function openPostgres(connectionString: string, log: Log): Promise<
       }
     },
     events,
-    upkeep: [],
+    upkeep: postgresUpkeep,
     async close() {
       await events.close();
       await pool.end();

@@ -2,6 +2,7 @@ import { sql } from "drizzle-orm";
 import { expect, test, vi } from "vitest";
 import { startTestServer } from "../../testing/testServer";
 import { spreadsheetCsv } from "../csv";
+import { rowsOf } from "../database/database";
 
 const server = await startTestServer({ RATE_LIMIT: "40", LOG_LEVEL: "silent" });
 const company = await server.company();
@@ -14,6 +15,11 @@ test("a malformed request gets a 400 that names the field", async () => {
     body: { code: "invalid_request", message: expect.stringMatching(/^password: /) },
   });
   expect((await server.anyone.send("POST", "/auth/login")).body.message).toMatch(/^body: /);
+});
+
+test("an empty body that calls itself JSON is no body", async () => {
+  const ben = await company.addPerson();
+  expect((await ben.send("POST", "/auth/logout", Buffer.alloc(0), asJson)).status).toBe(200);
 });
 
 test("broken JSON, a broken address and an unknown one all get our error shape", async () => {
@@ -105,4 +111,12 @@ test("no cell of a report runs as a formula", () => {
   expect(spreadsheetCsv(["name"], [["=1+1"], ["@home\nand away"], [-3]])).toBe(
     '\uFEFFname\r\n"\'=1+1"\r\n"\'@home\nand away"\r\n-3\r\n',
   );
+});
+
+test("the planner learns a table's size straight after a bulk change", async () => {
+  const people = Array.from({ length: 3_000 }, (_, n) => ({ email: `n${n}@${company.key}.example`, name: "Many" }));
+  await company.admin.post("/people", { people });
+  const known = () =>
+    rowsOf<{ rows: number }>(server.platform.db, sql`select reltuples as rows from pg_class where relname = 'users'`);
+  await vi.waitFor(async () => expect((await known())[0]!.rows).toBeGreaterThan(3_000), 20_000);
 });
