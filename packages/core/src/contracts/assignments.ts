@@ -31,7 +31,6 @@ export const submission = z.object({
   gradedBy: z.string().nullable(),
   graderName: z.string().nullable(),
 });
-export type Submission = z.infer<typeof submission>;
 
 const assignmentHeading = {
   id: z.string(),

@@ -15,7 +15,6 @@ export const lessonTypes = [
 export type LessonType = (typeof lessonTypes)[number];
 
 export const enrollmentStatuses = [...progressStatuses, "withdrawn"] as const;
-export type EnrollmentStatus = (typeof enrollmentStatuses)[number];
 
 export const enrollmentSources = ["self", "assigned", "path"] as const;
 export type EnrollmentSource = (typeof enrollmentSources)[number];
@@ -133,6 +132,8 @@ export const courseModule = z.object({
 export type CourseModule = z.infer<typeof courseModule>;
 
 export const course = courseSummary.extend({
+  tenantId: z.string(),
+  certificateTemplateId: z.string().nullable(),
   /** Null for a catalog course that the learner has not enrolled in, whose lessons are then all locked. */
   enrollment: enrollment.nullable(),
   lockedReason: z.string().nullable(),
@@ -144,10 +145,8 @@ export const catalogCourse = courseSummary.extend({ totalLessons: z.number(), en
 export type CatalogCourse = z.infer<typeof catalogCourse>;
 
 export const enrollRequest = z.object({ courseId: id });
-export type EnrollRequest = z.infer<typeof enrollRequest>;
 
 export const starChange = z.object({ starred: z.boolean() });
-export type StarChange = z.infer<typeof starChange>;
 
 /** For a link that names only a lesson. */
 export const lessonHome = z.object({ courseId: z.string() });

@@ -12,6 +12,7 @@ import { courses, type Outline } from "./tables";
 
 interface CourseRow {
   summary: CourseSummary;
+  certificateTemplateId: string | null;
   outlineId: string;
   card: Enrollment | null;
   records: LessonRecord[];
@@ -22,7 +23,7 @@ const courseId = sql.placeholder("courseId");
 const courseOfLearner = preparedSql<{ courseId: string; userId: string; tenantId: string }, CourseRow>(
   "course_of_learner",
   sql`select row_to_json(shown) as summary, course.outline_id "outlineId", row_to_json(enrollment) as card,
-        ${lessonRecords} as records
+        course.certificate_template_id "certificateTemplateId", ${lessonRecords} as records
       from ${courses} course
       cross join lateral (select ${courseSummary}) shown
       left join ${cards} enrollment on enrollment."courseId" = ${courseId}
@@ -49,5 +50,13 @@ export async function showCourse(caller: Caller, id: string, platform: Platform)
 
   const enrollment = row.card && withLock(row.card);
   const lockedReason = enrollment ? enrollment.lockedReason : ENROLL_FIRST;
-  return { ...row.summary, enrollment, lockedReason, modules: modulesOf(outline, row.records, lockedReason) };
+  const { summary, certificateTemplateId, records } = row;
+  const modules = modulesOf(outline, records, lockedReason);
+  return Object.assign(summary, {
+    tenantId: caller.tenantId,
+    certificateTemplateId,
+    enrollment,
+    lockedReason,
+    modules,
+  });
 }
