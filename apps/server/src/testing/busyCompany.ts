@@ -98,5 +98,3 @@ export async function busyCompany(company: Company) {
     toGrade: await first(dana.get("/grading")),
   };
 }
-
-export type BusyCompany = Awaited<ReturnType<typeof busyCompany>>;
