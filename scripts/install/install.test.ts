@@ -15,7 +15,9 @@ const scratch = scratchFolder();
 afterAll(() => rmSync(scratch, { recursive: true, force: true }));
 
 // This test runs under npm, whose own variables would point an inner npm back at the clone.
-const outsideNpm = Object.fromEntries(Object.entries(process.env).filter(([name]) => !/^(npm_|NODE_ENV|VITEST)/.test(name)));
+const outsideNpm = Object.fromEntries(
+  Object.entries(process.env).filter(([name]) => !/^(npm_|NODE_ENV|VITEST)/.test(name)),
+);
 
 async function npm(cwd: string, ...args: string[]) {
   return (await promisify(execFile)("npm", args, { cwd, env: outsideNpm, maxBuffer: Infinity })).stdout;
@@ -29,7 +31,11 @@ async function tarball() {
 /** Runs an installed command that serves, until `use` is done with it. */
 async function whileRunning(folder: string, command: string, use: (url: string, printed: any) => Promise<void>) {
   const env = environmentWith({ PORT: String(await freePort()), LOG_LEVEL: "silent" });
-  const child = spawn("node_modules/.bin/companion", [command, "--json"], { cwd: folder, env, stdio: ["ignore", "pipe", "inherit"] });
+  const child = spawn("node_modules/.bin/companion", [command, "--json"], {
+    cwd: folder,
+    env,
+    stdio: ["ignore", "pipe", "inherit"],
+  });
   let stdout = "";
   child.stdout.on("data", (chunk) => (stdout += chunk));
   try {

@@ -23,7 +23,11 @@ export async function startSeaweed(): Promise<S3Store> {
   const ports = await freePorts(services.length);
   const endpoint = `http://127.0.0.1:${ports[0]}`;
   const credentials = { accessKeyId: "test-key", secretAccessKey: "test-secret" };
-  const identity = { name: "test", actions: ["Admin"], credentials: [{ accessKey: "test-key", secretKey: "test-secret" }] };
+  const identity = {
+    name: "test",
+    actions: ["Admin"],
+    credentials: [{ accessKey: "test-key", secretKey: "test-secret" }],
+  };
   writeFileSync(path.join(folder, "s3.json"), JSON.stringify({ identities: [identity] }));
   const args = [
     ...["server", "-s3", "-ip=127.0.0.1", "-ip.bind=127.0.0.1", "-s3.port.iceberg=0", "-master.telemetry=false"],
@@ -31,13 +35,26 @@ export async function startSeaweed(): Promise<S3Store> {
     ...["-filer.localSocket=filer.sock", "-s3.localSocket=s3.sock"],
     ...services.map((service, index) => `-${service}=${ports[index]}`),
   ];
-  const s3 = new S3({ endpoint, credentials, region: "us-east-1", forcePathStyle: true, maxAttempts: 1, defaultsMode: "standard" });
+  const s3 = new S3({
+    endpoint,
+    credentials,
+    region: "us-east-1",
+    forcePathStyle: true,
+    maxAttempts: 1,
+    defaultsMode: "standard",
+  });
   let weed: ChildProcess;
 
   async function takesWrites(): Promise<boolean> {
     const probe = { Bucket: "files", Key: "probe" };
     await s3.createBucket(probe).catch(() => undefined);
-    return s3.putObject({ ...probe, Body: "ready" }).then(() => s3.deleteObject(probe)).then(() => true, () => false);
+    return s3
+      .putObject({ ...probe, Body: "ready" })
+      .then(() => s3.deleteObject(probe))
+      .then(
+        () => true,
+        () => false,
+      );
   }
 
   async function start(): Promise<void> {
@@ -54,7 +71,12 @@ export async function startSeaweed(): Promise<S3Store> {
 
   await start();
   return {
-    variables: { S3_ENDPOINT: endpoint, S3_BUCKET: "files", S3_ACCESS_KEY_ID: "test-key", S3_SECRET_ACCESS_KEY: "test-secret" },
+    variables: {
+      S3_ENDPOINT: endpoint,
+      S3_BUCKET: "files",
+      S3_ACCESS_KEY_ID: "test-key",
+      S3_SECRET_ACCESS_KEY: "test-secret",
+    },
     start,
     stop,
     dispose: () => stop().then(() => rmSync(folder, { recursive: true, force: true })),

@@ -1,3 +1,4 @@
+import { hash } from "node:crypto";
 import { sql } from "drizzle-orm";
 import { z } from "zod";
 import { rowsOf, type Db } from "../../platform/database/database";
@@ -18,8 +19,20 @@ export const manifest = z.object({
   /** The number of migrations that its tables have been through. */
   schemaVersion: z.int().positive(),
   rows: z.record(z.string(), z.int()),
+  /** A zip's own checksums cover each entry's bytes, but neither its name nor its absence. */
+  fileListSha256: z.string(),
 });
 export type Manifest = z.infer<typeof manifest>;
+
+export function fileListSha256(entryNames: readonly string[]): string {
+  return hash(
+    "sha256",
+    entryNames
+      .filter((name) => name.startsWith(FILES_FOLDER))
+      .sort()
+      .join("\n"),
+  );
+}
 
 export async function tableNames(db: Db): Promise<string[]> {
   const tables = await rowsOf<{ tablename: string }>(

@@ -16,7 +16,7 @@ import { newPostgresDatabase, onPostgres } from "../../testing/postgres";
 import { zipOf } from "../../testing/samples";
 import { scratchFolder } from "../../testing/scratch";
 import { startTestServer } from "../../testing/testServer";
-import { tableNames } from "./archive";
+import { fileListSha256, tableNames } from "./archive";
 
 const server = await startTestServer();
 await busyCompany(await server.company());
@@ -81,14 +81,22 @@ test.each(onPostgres ? ["embedded", "PostgreSQL"] : ["embedded"])(
   180_000,
 );
 
-test("a backup from a newer release, and a file that is no backup, are refused by name", async () => {
+test("a backup that is cut short, has lost a file or is from a newer release is refused, with the cause", async () => {
   const refusalOf = async (bytes: Buffer) => {
     writeFileSync(path.join(scratch, "other.zip"), bytes);
     return (await runCli(["restore", path.join(scratch, "other.zip")], { DATA_DIR: path.join(scratch, "refused") }))
       .stderr;
   };
   expect(await refusalOf(readFileSync(backup).subarray(0, 5_000))).toContain("not a whole Learning Companion backup");
-  const fromTheFuture = JSON.stringify({ createdAt: "2040-01-01", schemaVersion: 999, rows: {} });
+  const renamed = readFileSync(backup);
+  renamed.write("filez", renamed.lastIndexOf("files/files/") + 6);
+  expect(await refusalOf(renamed)).toContain("files are missing or renamed");
+  const fromTheFuture = JSON.stringify({
+    createdAt: "2040-01-01",
+    schemaVersion: 999,
+    rows: {},
+    fileListSha256: fileListSha256([]),
+  });
   expect(await refusalOf(await zipOf({ "backup.json": fromTheFuture }))).toContain(
     "written by a newer Learning Companion",
   );

@@ -3,7 +3,7 @@ import { text } from "node:stream/consumers";
 import { crc32 } from "node:zlib";
 import { openPromise, type Entry } from "yauzl";
 import { UsageError } from "../../platform/errors";
-import { manifest, MANIFEST_ENTRY, type Manifest } from "./archive";
+import { fileListSha256, manifest, MANIFEST_ENTRY, type Manifest } from "./archive";
 
 export interface BackupReader {
   manifest: Manifest;
@@ -40,8 +40,10 @@ export async function openBackup(file: string): Promise<BackupReader> {
   try {
     for await (const entry of zip.eachEntry()) entries.set(entry.fileName, entry);
     if (!entries.has(MANIFEST_ENTRY)) throw new Error(`it has no ${MANIFEST_ENTRY}`);
+    const stated = manifest.parse(JSON.parse(await text(read(MANIFEST_ENTRY))));
+    if (stated.fileListSha256 !== fileListSha256([...entries.keys()])) throw new Error("files are missing or renamed");
     return {
-      manifest: manifest.parse(JSON.parse(await text(read(MANIFEST_ENTRY)))),
+      manifest: stated,
       sizes: new Map([...entries].map(([name, entry]) => [name, entry.uncompressedSize])),
       read,
       close: () => zip.close(),

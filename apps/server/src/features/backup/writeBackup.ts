@@ -6,7 +6,7 @@ import { ZipFile } from "yazl";
 import { rowsOf, type Db } from "../../platform/database/database";
 import { schemaVersion } from "../../platform/database/migrate";
 import type { Platform } from "../../platform/platform";
-import { FILES_FOLDER, MANIFEST_ENTRY, tableEntry, tableNames, type Manifest } from "./archive";
+import { fileListSha256, FILES_FOLDER, MANIFEST_ENTRY, tableEntry, tableNames, type Manifest } from "./archive";
 
 async function dumpTable(tx: Db, table: string, file: string): Promise<number> {
   await writeFile(file, "");
@@ -23,7 +23,7 @@ async function dumpTable(tx: Db, table: string, file: string): Promise<number> {
 }
 
 /** The tables go to disk first, so that a slow download never holds their snapshot open. */
-function dumpTables(folder: string, platform: Platform): Promise<Manifest> {
+function dumpTables(folder: string, platform: Platform): Promise<Omit<Manifest, "fileListSha256">> {
   return platform.transaction(async (tx) => {
     await tx.execute(sql`set transaction isolation level repeatable read, read only`);
     const rows: Manifest["rows"] = {};
@@ -43,14 +43,17 @@ export async function writeBackup(platform: Platform): Promise<Readable> {
   output.once("close", () => void rm(folder, { recursive: true, force: true }));
 
   try {
-    const manifest = await dumpTables(folder, platform);
-    zip.addBuffer(Buffer.from(JSON.stringify(manifest, null, 2)), MANIFEST_ENTRY);
-    for (const table of Object.keys(manifest.rows)) zip.addFile(path.join(folder, table), tableEntry(table));
+    const dumped = await dumpTables(folder, platform);
+    const fileEntries = [];
+    for (const table of Object.keys(dumped.rows)) zip.addFile(path.join(folder, table), tableEntry(table));
     for await (const key of storage.list("")) {
+      fileEntries.push(FILES_FOLDER + key);
       zip.addReadStreamLazy(FILES_FOLDER + key, { compress: false }, (give) =>
         storage.read(key).then((file) => give(null, file.on("error", fail)), fail),
       );
     }
+    const manifest: Manifest = { ...dumped, fileListSha256: fileListSha256(fileEntries) };
+    zip.addBuffer(Buffer.from(JSON.stringify(manifest, null, 2)), MANIFEST_ENTRY);
   } catch (error) {
     output.destroy();
     throw error;

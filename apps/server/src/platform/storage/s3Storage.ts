@@ -30,10 +30,12 @@ export function s3Storage({ bucket: Bucket, endpoint, region, credentials }: S3S
       // The client does not watch the stream: unheard, its error would hang the upload and end the process.
       const broken = new AbortController();
       if (Body instanceof Readable) Body.once("error", (error) => broken.abort(error));
-      await s3.putObject({ Bucket, Key, Body, ContentLength }, { abortSignal: broken.signal }).catch((error: unknown) => {
-        broken.signal.throwIfAborted();
-        explainOutage(error);
-      });
+      await s3
+        .putObject({ Bucket, Key, Body, ContentLength }, { abortSignal: broken.signal })
+        .catch((error: unknown) => {
+          broken.signal.throwIfAborted();
+          explainOutage(error);
+        });
     },
     async read(Key, range) {
       const Range = range && `bytes=${range.start}-${range.end}`;
