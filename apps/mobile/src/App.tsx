@@ -10,6 +10,7 @@ import { useThemeChoice } from "@/hooks/useThemeChoice";
 import { SignedInNavigator } from "@/navigation/SignedInNavigator";
 import { useWaitingLinks } from "@/navigation/useWaitingLinks";
 import { SignInScreen } from "@/screens/auth/SignInScreen";
+import { OpenElsewhereScreen } from "@/screens/OpenElsewhereScreen";
 import { Theme } from "@/theme/Theme";
 import { ThemeScope } from "@/theme/ThemeScope";
 
@@ -27,10 +28,10 @@ function Frame({ children }: { children: ReactNode }): ReactElement {
 }
 
 function Session(): ReactElement | null {
-  const store = useOpenStore();
+  const { store, takeOver } = useOpenStore();
   const isSignedIn = Boolean(store?.getState().account.user);
   const { magicToken, destination } = useWaitingLinks(isSignedIn);
-  if (!store) return null;
+  if (!store) return takeOver && <OpenElsewhereScreen onTakeOver={takeOver} />;
 
   return (
     <Provider store={store} key={String(isSignedIn)}>

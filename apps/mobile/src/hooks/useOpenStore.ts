@@ -3,14 +3,27 @@ import { StoreHost } from "@/store/StoreHost";
 import type { AppStore } from "@/store/types";
 import { toast } from "./toast";
 
-/** The store of whoever is signed in, or of nobody. Null while it is being read from the device. */
-export function useOpenStore(): AppStore | null {
-  const [store, setStore] = useState<AppStore | null>(null);
+interface StoreHolding {
+  /** The store of whoever is signed in, or of nobody. Null while it is being read from the device. */
+  store: AppStore | null;
+  /** Given in its place while another browser tab has it. */
+  takeOver: (() => void) | null;
+}
+
+const reading: StoreHolding = { store: null, takeOver: null };
+
+export function useOpenStore(): StoreHolding {
+  const [holding, setHolding] = useState(reading);
   const [fault, setFault] = useState<unknown>();
 
   useEffect(() => {
+    function takeOver(): void {
+      setHolding(reading);
+      void host.start({ takeOver: true });
+    }
     const host = new StoreHost({
-      onStore: setStore,
+      onStore: (store) => setHolding({ store, takeOver: null }),
+      onOpenElsewhere: () => setHolding({ store: null, takeOver }),
       onFault: setFault,
       onWriteFailed: () => toast.error("Couldn’t save on this device. Free up some space."),
     });
@@ -19,5 +32,5 @@ export function useOpenStore(): AppStore | null {
   }, []);
 
   if (fault) throw fault;
-  return store;
+  return holding;
 }

@@ -11,7 +11,12 @@ test("a late 401 for an old token signs nobody out", async () => {
   const company = await newCompany();
   const [ana, ben] = [await company.addPerson(), await company.addPerson()];
   let store!: AppStore;
-  const host = new StoreHost({ onStore: (open) => (store = open!), onFault: jest.fn(), onWriteFailed: jest.fn() });
+  const host = new StoreHost({
+    onStore: (open) => (store = open!),
+    onOpenElsewhere: jest.fn(),
+    onFault: jest.fn(),
+    onWriteFailed: jest.fn(),
+  });
   await saveCredentials({ token: ana.token!, user: ana.user });
   await host.start();
 

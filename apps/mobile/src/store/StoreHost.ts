@@ -1,6 +1,7 @@
 import type { SignedIn } from "@companion/core/contracts/accounts";
 import { addListener, type PayloadAction } from "@reduxjs/toolkit";
 import { forgetCredentials, readCredentials, saveCredentials } from "@/device/credentials";
+import { lockStore } from "@/device/storeLock";
 import { profileChanged } from "./account";
 import { openStore, type OpenStore } from "./openStore";
 import type { AppStore } from "./types";
@@ -8,6 +9,8 @@ import type { AppStore } from "./types";
 export interface HostEvents {
   /** Null while one store has closed and the next is being read. */
   onStore(store: AppStore | null): void;
+  /** Another browser tab has this user's store. Two would overwrite each other's Outbox. */
+  onOpenElsewhere(): void;
   onWriteFailed(): void;
   onFault(error: unknown): void;
 }
@@ -15,13 +18,14 @@ export interface HostEvents {
 /** Holds the one open store, and swaps it when someone signs in or out. */
 export class StoreHost {
   private current: OpenStore | null = null;
+  private unlock?: () => void;
   private changes: Promise<void> = Promise.resolve();
 
   constructor(private readonly events: HostEvents) {}
 
-  start(): Promise<void> {
+  start({ takeOver = false } = {}): Promise<void> {
     // A keychain entry that cannot be read only means signing in again.
-    return this.inTurn(async () => this.open(await readCredentials().catch(() => null), false));
+    return this.inTurn(async () => this.open(await readCredentials().catch(() => null), { takeOver }));
   }
 
   stop(): Promise<void> {
@@ -37,9 +41,22 @@ export class StoreHost {
     this.events.onStore(null);
     await this.current?.close();
     this.current = null;
+    this.unlock?.();
   }
 
-  private async open(signedIn: SignedIn | null, sessionExpired: boolean): Promise<void> {
+  private async giveWay(): Promise<void> {
+    await this.close();
+    this.events.onOpenElsewhere();
+  }
+
+  private async open(signedIn: SignedIn | null, { sessionExpired = false, takeOver = false }): Promise<void> {
+    if (signedIn) {
+      const onLost = (): void => void this.inTurn(() => this.giveWay());
+      const unlock = await lockStore(signedIn.user.id, { takeOver, onLost });
+      if (!unlock) return this.giveWay();
+      this.unlock = unlock;
+    }
+
     const whileOpen = (change: () => Promise<void>): Promise<void> =>
       this.inTurn(async () => (this.current === opened ? change() : undefined));
     // In a browser, another tab may have signed someone else in since.
@@ -49,7 +66,7 @@ export class StoreHost {
       whileOpen(async () => {
         await (next ? saveCredentials(next) : ifStillStored(forgetCredentials));
         await this.close();
-        await this.open(next, expired);
+        await this.open(next, { sessionExpired: expired });
       });
 
     const opened: OpenStore = await openStore({
