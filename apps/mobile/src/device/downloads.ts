@@ -1,10 +1,6 @@
 import { Directory, File, Paths } from "expo-file-system";
-import { DiskFull, type DownloadFolders, type DownloadPort } from "./downloadPort";
-
-/** Left free, so that the Outbox can still be written. */
-const RESERVE_BYTES = 50 * 1024 * 1024;
-
-const hasRoomFor = (bytes: number): boolean => Paths.availableDiskSpace >= bytes + RESERVE_BYTES;
+import { blameFullDisk, requireRoomFor } from "./diskSpace";
+import type { DownloadFolders, DownloadPort } from "./downloadPort";
 
 // The stored name is ours, but iOS tells a video's format by its extension.
 const fileIn = (folder: Directory, name: string): File =>
@@ -16,7 +12,7 @@ function foldersOf(userId: string): DownloadFolders {
   return {
     async fetch(name, link, { signal, onBytes }) {
       // A package is on the disk twice while it is unpacked.
-      if (!hasRoomFor(link.package ? link.size * 2 : link.size)) throw new DiskFull();
+      requireRoomFor(link.package ? link.size * 2 : link.size);
       const folder = new Directory(root, name);
       folder.create({ intermediates: true, idempotent: true });
 
@@ -24,7 +20,7 @@ function foldersOf(userId: string): DownloadFolders {
         signal,
         idempotent: true,
         onProgress: ({ bytesWritten }) => onBytes(bytesWritten),
-      }).catch((error: unknown) => Promise.reject(hasRoomFor(0) ? error : new DiskFull()));
+      }).catch(blameFullDisk);
       if (file.size !== link.size) throw new Error("The file arrived incomplete.");
       return { uri: file.uri, folderUri: folder.uri };
     },

@@ -2,6 +2,7 @@ import { HOST_PAGE, SINGLE_PAGE, type PackageContents } from "@companion/core/co
 import { Directory, File } from "expo-file-system";
 import BlobUtil from "react-native-blob-util";
 import { unzip } from "react-native-zip-archive";
+import { blameFullDisk } from "./diskSpace";
 
 export interface DownloadedPackage {
   fileUri: string;
@@ -27,7 +28,7 @@ export async function unpackDownload(download: DownloadedPackage): Promise<void>
   if (isSinglePage) {
     new File(fileUri).moveSync(new File(files, SINGLE_PAGE));
   } else {
-    await unzip(pathOf(fileUri), pathOf(files.uri));
+    await unzip(pathOf(fileUri), pathOf(files.uri)).catch(blameFullDisk);
     await mendWindowsPaths(pathOf(files.uri));
     new File(fileUri).delete();
   }

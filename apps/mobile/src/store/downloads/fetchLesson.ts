@@ -15,7 +15,8 @@ function outcomeOf(error: unknown, { bytes }: Download): Pick<Download, "status"
     return { status: "failed", failure: { kind: "space", message } };
   }
   if (isRequestError(error) && error.code === "locked") return { status: "locked" };
-  if (isRequestError(error) && !isPassing(error)) {
+  // After a 401 it goes on at the next sign-in.
+  if (isRequestError(error) && !isPassing(error) && error.status !== 401) {
     return { status: "failed", failure: { kind: "refused", message: error.message } };
   }
   return { status: "failed", failure: { kind: "connection", message: "The download was interrupted." } };

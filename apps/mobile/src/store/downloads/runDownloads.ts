@@ -5,6 +5,7 @@ import { selectIsOnline } from "../deviceSignals";
 import type { AppThunk, RootState } from "../types";
 import type { Download } from "./download";
 import { fetchLesson } from "./fetchLesson";
+import { downloadsStarted } from "./slice";
 
 const foldersInUse = ({ downloads }: RootState): Set<string> =>
   new Set(Object.values(downloads.lessons).flatMap(({ copy }) => copy?.folder ?? []));
@@ -41,6 +42,7 @@ export const runDownloads =
       if (wanted?.status !== "queued" || wanted.fileKey !== current?.download.fileKey) current?.transfer.abort();
     }
 
+    dispatch(downloadsStarted());
     // Whatever was half fetched when the app last closed.
     await removeUnused(await folders.list());
 

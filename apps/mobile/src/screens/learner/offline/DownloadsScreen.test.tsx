@@ -1,5 +1,6 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { Directory, File, Paths } from "expo-file-system";
+import type * as zipArchive from "react-native-zip-archive";
 import { openLink, restartApp, setOnline, startAppAs, tap } from "@/testing/app";
 import { downloadFileAsync, transfers } from "@/testing/nativeDownload";
 import { newCompany, publishCourse, samples, type Company, type Person } from "@/testing/server";
@@ -111,6 +112,30 @@ test("a transfer cut short by closing the app starts again, and its half is swep
   await restartApp("/downloads");
   await screen.findByText(/^1 of 1 downloaded/);
   expect(foldersOnDisk()).toHaveLength(1);
+});
+
+test("a transfer that broke before the app was closed goes on when it opens", async () => {
+  transfers.halfway = () => Promise.reject(new Error("Connection reset"));
+  await openCourse();
+  await tap("Download The plan");
+  await screen.findByRole("button", { name: "Retry downloading The plan" });
+
+  transfers.halfway = sound;
+  await restartApp("/downloads");
+  expect(await screen.findByText(/^1 of 1 downloaded/)).toBeOnTheScreen();
+});
+
+test("a disk that fills while a package is unpacked is named as the cause", async () => {
+  const free = jest.spyOn(Paths, "availableDiskSpace", "get");
+  jest.spyOn(jest.requireMock<typeof zipArchive>("react-native-zip-archive"), "unzip").mockImplementationOnce(() => {
+    free.mockReturnValue(0);
+    return Promise.reject(new Error("Failed to extract file"));
+  });
+  await openCourse();
+  await tap("Download The drill");
+  expect(await screen.findByText(/^Not enough space on this device/)).toBeOnTheScreen();
+  await waitFor(() => expect(foldersOnDisk()).toEqual([]));
+  free.mockRestore();
 });
 
 test("a full disk gets a clear message", async () => {
