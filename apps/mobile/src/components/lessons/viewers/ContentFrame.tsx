@@ -16,8 +16,8 @@ export function ContentFrame({ uri, baseUri, title, onMessage, onFail, ref }: Co
     send: (command) => view.current?.injectJavaScript(`window.companionHost?.(${JSON.stringify(command)}); true;`),
   }));
 
-  // Android asks about the top frame alone, and does not say so.
-  function mayLoad({ url, isTopFrame = true }: ShouldStartLoadRequest): boolean {
+  // Android does not say which frame asks. For a web address it is the top one; for any other, it may be any.
+  function mayLoad({ url, isTopFrame = /^https?:/i.test(url) }: ShouldStartLoadRequest): boolean {
     const verdict = judgeLink(url, baseUri, isTopFrame);
     if (verdict === "open_outside") void Linking.openURL(url).catch(() => undefined);
     return verdict === "load";

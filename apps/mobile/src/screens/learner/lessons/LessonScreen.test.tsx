@@ -132,6 +132,7 @@ test("interactive content stays among its own files, and completes by Mark compl
     true,
     true,
   ]);
+  expect([mayLoad("blob:null/slide-2"), mayLoad("blob:null/slide-2", true)]).toEqual([true, false]);
   const leaving = ["https://example.com/", "file:///documents/records/", "companion://lessons/1"];
   expect(leaving.map((url) => mayLoad(url))).toEqual([false, false, false]);
   expect(openURL.mock.calls).toEqual([["https://example.com/"]]);
