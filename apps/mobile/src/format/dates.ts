@@ -1,4 +1,4 @@
-import { dayIn, daysBetween } from "@companion/core/time/zones";
+import { dayIn, daysBetween, zoneOrOwn } from "@companion/core/time/zones";
 
 /** An ISO 8601 moment from the server, or a time in milliseconds. */
 export type Moment = string | number | Date;
@@ -34,7 +34,8 @@ const formatters = new Map<string, Intl.DateTimeFormat>();
 
 function formatter(style: Style, timeZone: string): Intl.DateTimeFormat {
   const key = `${style} ${timeZone}`;
-  const found = formatters.get(key) ?? new Intl.DateTimeFormat(undefined, { ...styles[style], timeZone });
+  const found =
+    formatters.get(key) ?? new Intl.DateTimeFormat(undefined, { ...styles[style], timeZone: zoneOrOwn(timeZone) });
   formatters.set(key, found);
   return found;
 }

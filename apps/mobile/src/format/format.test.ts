@@ -10,6 +10,12 @@ test("a day is named in the user's zone, not the device's", () => {
   expect(dateFormats("UTC").day("2026-03-30T06:00:00Z", now)).toContain("2026");
 });
 
+test("a zone that this device has never heard of gives way to its own", () => {
+  const [unknown, own] = ["Europe/Newly_Named", new Intl.DateTimeFormat().resolvedOptions().timeZone].map(dateFormats);
+  const now = Date.parse("2027-03-30T12:00:00Z");
+  expect([unknown!.time(now), unknown!.day(now, now)]).toEqual([own!.time(now), "Today"]);
+});
+
 test("recent moments are told by their age, and one from a fast clock is just now", () => {
   const now = Date.parse("2027-03-30T12:00:00Z");
   const ago = (minutes: number) => dateFormats("UTC").ago(now - minutes * 60_000, now);

@@ -10,7 +10,7 @@ function wallClockIn(timeZone: string): Intl.DateTimeFormat {
   const clock =
     wallClocks.get(timeZone) ??
     new Intl.DateTimeFormat("en-US", {
-      timeZone,
+      timeZone: zoneOrOwn(timeZone),
       hourCycle: "h23",
       year: "numeric",
       month: "2-digit",
@@ -41,6 +41,11 @@ export function isTimeZone(name: string): boolean {
   } catch {
     return false;
   }
+}
+
+/** An older phone throws at a newer name, such as Europe/Kyiv. Its own zone, `undefined` to Intl, then stands in. */
+export function zoneOrOwn(name: string): string | undefined {
+  return isTimeZone(name) ? name : undefined;
 }
 
 export function dayIn(moment: Date | number, timeZone: string): Day {
