@@ -3,6 +3,15 @@ import { sampleVideo, samplePdf } from "../../apps/server/src/testing/samples";
 import { phone } from "../support/browser";
 import { expect, scene } from "../support/scene";
 
+scene("a second tab", async ({ app, learner, shoot }) => {
+  await app.signIn(learner);
+  await expect(app.text("No courses yet")).toBeVisible();
+  const second = await app.page.context().newPage();
+  await second.goto(app.page.url());
+  await expect(second.getByText("Open in another tab")).toBeVisible();
+  await shoot("second-tab", second);
+});
+
 scene("downloads and the Outbox", async ({ app, company, learner, shoot }) => {
   await app.signIn(learner, "/downloads");
   await expect(app.text("No downloads yet")).toBeVisible();
