@@ -1,16 +1,20 @@
 import type { ReactElement } from "react";
 import { EmptyState } from "@/components/common/EmptyState";
 import { Screen } from "@/components/common/Screen";
+import { Text } from "@/components/common/Text";
 import { Theme } from "@/theme/Theme";
 
 export function OpenElsewhereScreen({ onTakeOver }: { onTakeOver(): void }): ReactElement {
   return (
     <Theme choice="system">
       <Screen>
+        <Text variant="section" heading={1} className="px-4 py-5 text-center">
+          Learning Companion
+        </Text>
         <EmptyState
           icon="browsers"
           title="Open in another tab"
-          message="Learning Companion works in one tab at a time. Your progress comes with you."
+          message="The app works in one tab at a time. Your progress comes with you."
           action={{ label: "Use it here", onPress: onTakeOver }}
         />
       </Screen>
