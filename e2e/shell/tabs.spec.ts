@@ -32,6 +32,7 @@ test("a second tab asks to take over, then sends what the first could not", asyn
   await expect.poll(async () => (await learner.get("/enrollments")).items[0].percent).toBe(100);
   expect(second.unexpectedErrors()).toEqual([]);
 
+  await app.goOnline();
   await app.tap("Use it here");
   await expect(app.text("Completed")).toBeVisible();
   await expect(second.text("Open in another tab")).toBeVisible();
