@@ -7,7 +7,7 @@ export function DownloadAction({ download }: { download: Download }): ReactEleme
   const { retry, cancel, remove } = useDownloadActions();
   const { title, status } = download;
   const cancelling = {
-    icon: "close",
+    icon: "stop-circle-outline",
     verb: "Cancel downloading",
     onPress: () => cancel(download),
   } as const;
