@@ -79,7 +79,7 @@ export function useLessonFile(lesson: Lesson): LessonContent<LessonFile> & { ren
 
 export function useWebContent(lesson: Lesson): LessonContent<WebContent> {
   return useContent<WebContent>(lesson.id, (download) => async (dispatch, getState) => {
-    if (lesson.contentUrl) {
+    if (lesson.contentKey === null && lesson.contentUrl) {
       if (!selectIsOnline(getState())) throw unreachable;
       return { uri: lesson.contentUrl, baseUri: null };
     }
