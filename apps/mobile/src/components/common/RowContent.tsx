@@ -21,7 +21,7 @@ export function RowContent({ title, detail, icon, tone, dimmed }: RowContentProp
     <>
       {icon && <IconTile icon={icon} tone={dimmed ? "muted" : tone} />}
       <View className="flex-1">
-        <Text variant="label" tone={dimmed ? "muted" : "ink"}>
+        <Text variant="label" tone={dimmed ? "muted" : "ink"} maxFontSizeMultiplier={1.8}>
           {title}
         </Text>
         {detail ? (
