@@ -78,7 +78,7 @@ test("a package that was downloaded and never opened runs offline, resumes after
   expect([lms.GetValue("cmi.entry"), lms.GetValue("cmi.location")]).toEqual(["resume", "3"]);
   lms.SetValue("cmi.completion_status", "completed");
   await tap("Back");
-  await waitFor(() => expect(screen.queryByTestId("web-view")).toBeNull());
+  await waitFor(() => expect(screen.queryByTestId("web-view")).not.toBeOnTheScreen());
   expect(visited.at(-1)).toBe("about:blank");
 
   setOnline(true);
