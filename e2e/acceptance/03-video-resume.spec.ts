@@ -2,7 +2,12 @@ import { sampleVideo } from "../../apps/server/src/testing/samples";
 import { enrollIn, videoOf } from "../lessons/support";
 import { expect, test } from "../support/test";
 
-test("a video stopped at 2:30 starts again within 10 s of 2:30", async ({ app, company, learner, newApp }) => {
+test("Video resume: a video stopped at 2:30 starts again within 10 s of 2:30", async ({
+  app,
+  company,
+  learner,
+  newApp,
+}) => {
   const course = await enrollIn(company, learner, [
     { key: "film", title: "Why it matters", type: "video", file: sampleVideo(200) },
   ]);

@@ -1,7 +1,11 @@
 import { enrollIn, packageOf } from "../lessons/support";
 import { expect, test } from "../support/test";
 
-test("finishing a SCORM 1.2 package completes its lesson and raises the percent", async ({ app, company, learner }) => {
+test("SCORM completion: finishing a SCORM 1.2 package completes its lesson and raises the percent", async ({
+  app,
+  company,
+  learner,
+}) => {
   const course = await enrollIn(company, learner, [
     { key: "drill", title: "The drill", type: "scorm12" },
     { key: "plan", title: "The exit plan", type: "pdf", after: "drill" },

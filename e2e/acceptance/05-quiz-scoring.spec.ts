@@ -1,7 +1,7 @@
 import { answerField, assignQuiz, heading, match, pick, questions } from "../quizzes/takingQuizzes";
 import { expect, test } from "../support/test";
 
-test("the auto score shows at once, and an instructor's grade makes it final", async ({
+test("Quiz scoring: the auto score shows at once, and an instructor's grade makes it final", async ({
   app,
   newApp,
   company,

@@ -1,7 +1,11 @@
 import { assignQuiz, heading, pick, questions } from "../quizzes/takingQuizzes";
 import { expect, test } from "../support/test";
 
-test("with both attempts used, Start is refused with No attempts left", async ({ app, company, learner }) => {
+test("Attempt limit: with both attempts used, Start is refused with No attempts left", async ({
+  app,
+  company,
+  learner,
+}) => {
   const { email } = await company.addPerson({ name: "Dana Reyes", role: "instructor" });
   const { intro } = await assignQuiz(
     company,

@@ -2,7 +2,11 @@ import { setAssignment } from "../../apps/server/src/testing/assignments";
 import { attach, inDays } from "../assignments/attach";
 import { expect, test } from "../support/test";
 
-test("past the due date, a submission is rejected and its status is unchanged", async ({ app, company, learner }) => {
+test("Late assignment: past the due date, a submission is rejected and its status is unchanged", async ({
+  app,
+  company,
+  learner,
+}) => {
   const path = await setAssignment(company, learner, { dueAt: inDays(-1), allowLate: false });
   await app.signIn(learner, path);
   await attach(app, "documents", "plan.pdf");

@@ -2,7 +2,7 @@ import { publishContent } from "../../apps/server/src/testing/publishContent";
 import { sampleSession } from "../../apps/server/src/testing/sampleSession";
 import { expect, test } from "../support/test";
 
-test("Waitlist", async ({ company, learner, app: appOfA, newApp }) => {
+test("Waitlist: when A cancels, B is enrolled and notified", async ({ company, learner, app: appOfA, newApp }) => {
   await publishContent(company, { sessions: [sampleSession({ title: "Fire drill", capacity: 1 })] });
   await appOfA.signIn(learner, "/sessions");
   await appOfA.tap(/Fire drill/);

@@ -1,7 +1,11 @@
 import { publishCourse } from "../../apps/server/src/testing/publishContent";
 import { expect, test } from "../support/test";
 
-test("a downloaded PDF lesson completed in airplane mode syncs on reconnect", async ({ app, company, learner }) => {
+test("Offline sync: a downloaded PDF lesson completed in airplane mode syncs on reconnect", async ({
+  app,
+  company,
+  learner,
+}) => {
   const course = await publishCourse(company, "fire-safety", {
     title: "Fire safety",
     selfEnroll: true,

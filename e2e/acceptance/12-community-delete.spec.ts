@@ -1,6 +1,10 @@
 import { expect, test } from "../support/test";
 
-test("Community delete", async ({ company, learner, app }) => {
+test("Community delete: a comment with a reply shows “[deleted]”, and the reply remains", async ({
+  company,
+  learner,
+  app,
+}) => {
   const ben = await company.addPerson({ name: "Ben Okafor" });
   const post = await ben.post("/posts", { topic: "Safety", title: "Which exit?", body: "The east door is shut." });
   const mine = await learner.post(`/posts/${post.id}/comments`, { body: "Take the lift." });
