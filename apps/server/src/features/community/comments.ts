@@ -41,7 +41,8 @@ export function addComment(caller: Caller, postId: string, given: NewComment, pl
 
     if (isGone(post)) throw notFound("post");
     if (post.commentCount >= MAX_COMMENTS) {
-      throw new ApiError(409, "thread_full", `A post holds at most ${MAX_COMMENTS} comments. Start a new one.`);
+      const limit = MAX_COMMENTS.toLocaleString("en");
+      throw new ApiError(409, "thread_full", `A post holds at most ${limit} comments. Start a new one.`);
     }
     await recount(tx, postId, 1);
 

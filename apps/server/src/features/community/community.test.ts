@@ -1,4 +1,6 @@
 import { randomUUID } from "node:crypto";
+import { MAX_COMMENTS } from "@companion/core/community/threads";
+import { eq } from "drizzle-orm";
 import { expect, test } from "vitest";
 import { startTestServer } from "../../testing/testServer";
 import { auditLog } from "../audit/tables";
@@ -154,4 +156,24 @@ test("the administrator reads the reports, and removes or keeps what was reporte
   expect((await company.admin.get("/moderation")).items).toEqual([]);
   const audited = (await server.platform.db.select().from(auditLog)).map(({ action }) => action);
   expect(audited.filter((action) => action.startsWith("community"))).toEqual(["community.remove", "community.dismiss"]);
+});
+
+test("a full thread refuses a comment and names the limit, accepts a replay, and has room after a deletion", async () => {
+  const { ben, post, path, say, bodies } = await discussion();
+  await server.platform.db
+    .update(posts)
+    .set({ commentCount: MAX_COMMENTS - 1 })
+    .where(eq(posts.id, post.id));
+  const last = await say(ben, "The last word");
+
+  expect(await ben.send("POST", `${path}/comments`, { body: "One more" })).toMatchObject({
+    status: 409,
+    body: { code: "thread_full", message: expect.stringContaining("5,000 comments") },
+  });
+  expect(await ben.post(`${path}/comments`, { id: last.id, body: last.body })).toEqual(last);
+  expect(await bodies()).toEqual(["0 The last word"]);
+
+  await ben.delete(`/comments/${last.id}`);
+  await say(ben, "One more");
+  expect(await bodies()).toEqual(["0 One more"]);
 });
