@@ -7,6 +7,7 @@ import { revokeSignIns } from "../accounts/revokeSignIns";
 import { groupMembers, users } from "../accounts/tables";
 import { adminChange } from "../audit/adminChange";
 import { assignToNewMembers } from "../enrollments/groupAssignments";
+import { releaseSeats } from "../sessions/releaseSeats";
 
 const actions = { active: "people.reactivate", deactivated: "people.deactivate", removed: "people.remove" };
 
@@ -38,6 +39,7 @@ export function changeStanding(
     } else {
       // Deleted, not just refused, so that a lost phone stays signed out after a reactivation.
       await revokeSignIns(tx, ids);
+      await releaseSeats(tx, ids, platform.now());
     }
     return { changed: true, emails: changing.map(({ email }) => email).sort() };
   });

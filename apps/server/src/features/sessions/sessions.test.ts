@@ -67,12 +67,21 @@ test("raising the capacity promotes from the waitlist, and lowering it unseats n
   expect(await standing()).toEqual(["cancelled", "enrolled", 1]);
 });
 
-test("a seat passes over someone who was deactivated", async () => {
-  const { company, people, path, enroll } = await workshop();
+test("people who leave give up their seat and their place in line, and do not get them back", async () => {
+  const { company, people, path, enroll } = await workshop({}, 4);
   await enroll(...people);
-  await server.cli("people", "deactivate", "--tenant", company.key, "--email", people[1].email);
-  await people[0].delete(`${path}/enrollment`);
-  expect((await people[2].get(path)).myStatus).toBe("enrolled");
+  const [seated, first, second, third] = people as Person[];
+  const setStanding = (to: string, ...whose: Person[]) =>
+    company.admin.put("/people/standing", { standing: to, emails: whose.map(({ email }) => email) });
+
+  await setStanding("deactivated", seated!, first!);
+  expect(await second!.get(path)).toMatchObject({ myStatus: "enrolled", enrolledCount: 1 });
+  expect((await second!.get("/notifications")).items).toMatchObject([{ deepLink: path }]);
+  expect((await third!.get(path)).waitlistPlace).toBe(1);
+
+  await setStanding("active", seated!, first!);
+  await setStanding("removed", second!);
+  expect(await third!.get(path)).toMatchObject({ myStatus: "enrolled", enrolledCount: 1 });
 });
 
 test("those who booked hear of a new time or place", async () => {
@@ -155,4 +164,13 @@ test("nobody cancels after the start, or enrolls after the end", async () => {
   expect((await people[1].send("POST", `${path}/enrollment`)).body.code).toBe("session_ended");
   expect(await standing()).toEqual(["enrolled", null, null]);
   expect((await people[0].get("/sessions")).items).toEqual([]);
+});
+
+test("someone who leaves after a session has started stays on its roster", async () => {
+  const { company, people, path, enroll } = await workshop();
+  await enroll(people[0]);
+  server.travel(48.5 * 3_600_000);
+  await company.admin.put("/people/standing", { standing: "deactivated", emails: [people[0].email] });
+  const dana = await company.addPerson({ role: "instructor" });
+  expect((await dana.get(`${path}/roster`)).items).toMatchObject([{ userId: people[0].id, status: "enrolled" }]);
 });
