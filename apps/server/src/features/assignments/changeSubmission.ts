@@ -12,7 +12,7 @@ import { files } from "../files/tables";
 import { gradingItems } from "../grading/tables";
 import { recordOutcome } from "../progress/recordOutcome";
 import { refuse } from "./refuse";
-import { readAssignment } from "./showAssignment";
+import { asShown, readAssignment, type StoredAssignment } from "./showAssignment";
 import { submissions } from "./tables";
 
 type SubmissionRow = typeof submissions.$inferSelect;
@@ -20,7 +20,7 @@ type SubmissionRow = typeof submissions.$inferSelect;
 /** What becomes of the submission, or null to leave it. A refusal is thrown, and then nothing changes. */
 type Change = (
   tx: Tx,
-  assignment: Assignment,
+  assignment: StoredAssignment["assignment"],
   before: SubmissionRow,
   now: Date,
 ) => Promise<Partial<SubmissionRow> | null>;
@@ -43,19 +43,39 @@ const updateSubmission = prepared((db) =>
     .prepare("update_submission"),
 );
 
+const joinQueue = prepared((db) =>
+  db
+    .insert(gradingItems)
+    .values(
+      placeholders(gradingItems, ["tenantId", "lessonId", "userId", "submissionId", "submittedAt", "late", "maxScore"]),
+    )
+    .prepare("queue_submission"),
+);
+
+const leaveQueue = prepared((db) =>
+  db
+    .delete(gradingItems)
+    .where(eq(gradingItems.submissionId, sql.placeholder("submissionId")))
+    .prepare("unqueue_submission"),
+);
+
+/** Graded work never changes, so work that has just changed need not be read again for its grade. */
+const ungraded = { outOf: null, grade: null, feedback: null, gradedBy: null, graderName: null };
+
 function changeSubmission(caller: Caller, id: string, platform: Platform, change: Change): Promise<Assignment> {
   const now = platform.now();
   return platform.transaction(async (tx) => {
-    const assignment = await readAssignment(caller, id, now, tx);
+    const { assignment } = await readAssignment(caller, id, tx);
     const { study } = await openLesson(tx, caller, assignment.lessonId);
     const before = onlyRow(await lockSubmission(tx).execute({ assignmentId: id, userId: caller.id }));
     const changes = await change(tx, assignment, before, now);
-    if (changes) {
-      await updateSubmission(tx).execute({ ...before, ...changes });
-      const standing = isHandedIn(changes.status) ? "awaiting_grading" : null;
-      await recordOutcome(tx, { userId: caller.id, lessonId: assignment.lessonId, now, opened: true, standing }, study);
-    }
-    return readAssignment(caller, id, now, tx);
+    if (!changes) return asShown(await readAssignment(caller, id, tx), now);
+
+    const submission = { ...before, ...changes };
+    await updateSubmission(tx).execute(submission);
+    const standing = isHandedIn(submission.status) ? "awaiting_grading" : null;
+    await recordOutcome(tx, { userId: caller.id, lessonId: assignment.lessonId, now, opened: true, standing }, study);
+    return asShown({ assignment, submission, ...ungraded }, now);
   });
 }
 
@@ -95,7 +115,7 @@ export function handIn(caller: Caller, id: string, request: HandInRequest, platf
 
     const status = handInStatus(assignment, now);
     const submittedAt = now.toISOString();
-    await tx.insert(gradingItems).values({
+    await joinQueue(tx).execute({
       tenantId: caller.tenantId,
       lessonId: assignment.lessonId,
       userId: caller.id,
@@ -113,7 +133,7 @@ export function withdraw(caller: Caller, id: string, platform: Platform): Promis
   return changeSubmission(caller, id, platform, async (tx, assignment, before, now) => {
     if (before.status === "withdrawn") return null;
     refuse(withdrawRefusal(assignment, before.status, now));
-    await tx.delete(gradingItems).where(eq(gradingItems.submissionId, before.id));
+    await leaveQueue(tx).execute({ submissionId: before.id });
     return { status: "withdrawn", submittedAt: null };
   });
 }

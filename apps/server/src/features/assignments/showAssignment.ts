@@ -41,11 +41,25 @@ const withSubmission = prepared((db) =>
     .prepare("assignment_with_submission"),
 );
 
-/** For a caller whose access is already checked. */
-export async function readAssignment(caller: Caller, id: string, now: Date, db: Db): Promise<Assignment> {
+export interface StoredAssignment {
+  assignment: Omit<Assignment, "serverTime" | "submission">;
+  submission: typeof submissions.$inferSelect | null;
+  /** What the work was out of when it was handed in. */
+  outOf: number | null;
+  grade: number | null;
+  feedback: string | null;
+  gradedBy: string | null;
+  graderName: string | null;
+}
+
+/** Checks no access. */
+export async function readAssignment(caller: Caller, id: string, db: Db): Promise<StoredAssignment> {
   const [found] = await withSubmission(db).execute({ id, userId: caller.id });
   if (!found) throw notFound("assignment");
-  const { assignment, submission, outOf, ...grade } = found;
+  return found;
+}
+
+export function asShown({ assignment, submission, outOf, ...grade }: StoredAssignment, now: Date): Assignment {
   return {
     ...assignment,
     maxScore: outOf ?? assignment.maxScore,
@@ -55,7 +69,7 @@ export async function readAssignment(caller: Caller, id: string, now: Date, db: 
 }
 
 export async function showAssignment(caller: Caller, id: string, now: Date, db: Db): Promise<Assignment> {
-  const assignment = await readAssignment(caller, id, now, db);
-  await openLesson(db, caller, assignment.lessonId);
-  return assignment;
+  const stored = await readAssignment(caller, id, db);
+  await openLesson(db, caller, stored.assignment.lessonId);
+  return asShown(stored, now);
 }

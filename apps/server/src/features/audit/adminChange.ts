@@ -28,10 +28,15 @@ export async function commitUnlessDryRun<Handle, Result>(
   }
 }
 
+interface Change extends Pick<AuditEntry, "action" | "details"> {
+  /** It touches a few rows at most, so the database needs no upkeep after it. */
+  isSmall?: boolean;
+}
+
 /** One back-office change: all or nothing, one at a time in a tenant, and audited with its outcome if it changed anything. */
 export function adminChange<Outcome extends { changed: boolean }>(
   { tenantId, dryRun }: Admin,
-  { action, details }: Pick<AuditEntry, "action" | "details">,
+  { action, details, isSmall }: Change,
   platform: Platform,
   work: (tx: Tx) => Promise<Outcome>,
 ): Promise<Outcome> {
@@ -40,7 +45,7 @@ export function adminChange<Outcome extends { changed: boolean }>(
     const outcome = await work(tx);
     if (outcome.changed) {
       await recordAudit(tx, { tenantId, actorId: null, action, details: { ...details, outcome } });
-      tx.wake(UPKEEP_SWEEP);
+      if (!isSmall) tx.wake(UPKEEP_SWEEP);
     }
     return outcome;
   });

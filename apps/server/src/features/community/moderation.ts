@@ -72,7 +72,8 @@ export async function listReported({ tenantId }: Admin, { db }: Platform): Promi
 
 /** Removes a post or comment, reported or not, or keeps it and clears its reports. */
 export function moderate(admin: Admin, id: string, { verdict }: Moderation, platform: Platform): Promise<Moderated> {
-  return adminChange(admin, { action: `community.${verdict}`, details: { id } }, platform, async (tx) => {
+  const change = { action: `community.${verdict}`, details: { id }, isSmall: true };
+  return adminChange(admin, change, platform, async (tx) => {
     const kind = (await findComment(tx, id)) ? "comment" : "post";
     const target = await lockTarget(tx, admin.tenantId, { kind, id });
     if (verdict === "dismiss") {

@@ -1,3 +1,4 @@
+import { learningPath } from "@companion/core/contracts/paths";
 import { expect, test } from "vitest";
 import { cardIn, cardsOf, finish, lessonsIn, pages, save, saveOf } from "../../testing/learning";
 import { publishContent } from "../../testing/publishContent";
@@ -29,6 +30,7 @@ test("assigning a path enrolls in all its courses, and each opens when the one b
   await finish(ana, lessonOf("x"));
   expect([await lockOf("y"), await lockOf("z")]).toEqual([null, "Finish “y” first"]);
   const [path] = (await ana.get("/paths")).items;
+  expect(path).toEqual(learningPath.parse(path));
   expect(path).toMatchObject({ completedSteps: 1, dueAt: "2040-01-01T23:59:59.000Z" });
   expect(path.steps).toMatchObject([..."xyz"].map((title) => ({ course: { title } })));
   expect(await ana.get(`/paths/${path.id}`)).toEqual(path);
