@@ -63,7 +63,8 @@ test("a long post is refused and kept; offline, it waits through a restart and a
   await expect(app.text("No posts yet")).toBeVisible();
 });
 
-test("the feed pages as it scrolls, and a new comment at the end of a long thread comes into view", async ({
+test("the feed pages as it scrolls, and a long thread opens at a new comment or a notified reply", async ({
+  company,
   learner,
   app,
 }) => {
@@ -85,4 +86,10 @@ test("the feed pages as it scrolls, and a new comment at the end of a long threa
   await app.tap("Send");
   await expect(app.button("Add a comment")).toBeVisible();
   await expect(app.text("The last word")).toBeInViewport();
+
+  await (await company.addPerson()).post(`/posts/${oldest.id}/comments`, { body: "Not quite the last" });
+  await app.open("/notifications");
+  await app.tap(/^Unread\. Reply to your post/);
+  await expect(app.button("Add a comment")).toBeVisible();
+  await expect(app.text("Not quite the last")).toBeInViewport();
 });

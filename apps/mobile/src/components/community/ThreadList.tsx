@@ -1,6 +1,6 @@
 import type { Comment } from "@companion/core/contracts/community";
 import type { FlashListRef } from "@shopify/flash-list";
-import { useEffect, useEffectEvent, useRef, type ReactElement } from "react";
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from "react";
 import type { ShownThread } from "@/hooks/community/useThread";
 import type { ThreadActions } from "@/hooks/community/useThreadActions";
 import { List } from "../common/List";
@@ -19,11 +19,14 @@ interface ThreadListProps {
 export function ThreadList({ thread, actions, commentId, onRefresh }: ThreadListProps): ReactElement {
   const { post, comments, hasComments } = thread;
   const list = useRef<FlashListRef<Comment>>(null);
-  const reveal = useEffectEvent((id: string | undefined) => {
-    const index = comments.findIndex((comment) => comment.id === id);
-    if (index >= 0) void list.current?.scrollToIndex({ index, viewPosition: 0.5 });
-  });
-  useEffect(() => reveal(commentId), [commentId]);
+  const [isDrawn, setDrawn] = useState(false);
+  const index = comments.findIndex(({ id }) => id === commentId);
+  const reveal = useEffectEvent(() => void list.current?.scrollToIndex({ index, viewPosition: 0.5 }));
+  // A notification may name a comment that the saved thread does not have yet.
+  const canReveal = isDrawn && index >= 0;
+  useEffect(() => {
+    if (canReveal) reveal();
+  }, [canReveal, commentId]);
 
   return (
     <List
@@ -32,6 +35,7 @@ export function ThreadList({ thread, actions, commentId, onRefresh }: ThreadList
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <CommentRow comment={item} actions={actions} />}
       ItemSeparatorComponent={null}
+      onLoad={() => setDrawn(true)}
       onRefresh={onRefresh}
       ListHeaderComponent={<PostHead post={post} actions={actions} />}
       ListEmptyComponent={

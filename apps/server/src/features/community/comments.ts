@@ -46,8 +46,9 @@ export function addComment(caller: Caller, postId: string, given: NewComment, pl
     }
     await recount(tx, postId, 1);
 
+    const deepLink = `/posts/${post.id}?commentId=${id.toLowerCase()}`;
     // One cause, so that someone who wrote both the comment and the post hears once.
-    const message = { kind: "reply", body: preview(body), deepLink: `/posts/${post.id}`, cause: causeOf(id) } as const;
+    const message = { kind: "reply", body: preview(body), deepLink, cause: causeOf(id) } as const;
     for (const [what, original] of Object.entries({ comment: answered, post })) {
       if (!original || original.deleted || original.authorId === caller.id) continue;
       await notify(tx, [original.authorId], { ...message, title: `Reply to your ${what} from ${caller.displayName}` });
