@@ -1,5 +1,6 @@
 import { setAssignment } from "../../apps/server/src/testing/assignments";
 import { attach, inDays } from "../assignments/attach";
+import { enlargeText } from "../support/largeText";
 import { expect, scene } from "../support/scene";
 
 const brief =
@@ -46,4 +47,22 @@ scene("assignment-overdue", async ({ app, company, learner, shoot }) => {
   await app.tap("Submit");
   await expect(app.page.getByRole("alert")).toBeVisible();
   await shoot("refused");
+});
+
+scene("assignment-large-text", async ({ app, company, learner, shoot }) => {
+  await app.page.setViewportSize({ width: 320, height: 640 });
+  await enlargeText(app.page);
+  await app.signIn(learner, await setAssignment(company, learner, { brief, dueAt: inDays(-2), allowLate: false }));
+  await expect(app.text("Not submitted")).toBeVisible();
+  await shoot("large-text");
+
+  await attach(app, "documents", "Exit plan (final).pdf");
+  await expect(app.button(/^Open Exit plan/)).toBeVisible();
+  await app.cutOffServer();
+  await attach(app, "documents", "stairwell.jpg");
+  await app.button("Retry stairwell.jpg").scrollIntoViewIfNeeded();
+  await shoot("large-text-files");
+  await app.goOffline();
+  await expect(app.text(/^Connection needed$/)).toBeVisible();
+  await shoot("large-text-offline");
 });

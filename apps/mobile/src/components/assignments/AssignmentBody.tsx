@@ -19,7 +19,7 @@ import { SubmissionFiles } from "./SubmissionFiles";
 
 function Obstacle({ isOnline, failure }: { isOnline: boolean; failure: RequestError | null }): ReactElement | null {
   if (!isOnline || failure?.status === 0) {
-    const message = "Your files are kept. Connect to change or submit them.";
+    const message = "Your files are kept.";
     return <Notice tone="warning" icon="cloud-offline" title="Connection needed" message={message} className="m-4" />;
   }
   return failure && <Notice tone="danger" message={failure.message} className="m-4" />;

@@ -4,7 +4,6 @@ import { View } from "react-native";
 import { countOf } from "@/format/quantities";
 import { useDates } from "@/hooks/useDates";
 import { Card } from "../common/Card";
-import { IconTile } from "../common/IconTile";
 import { Pill, type PillProps } from "../common/Pill";
 import { Text } from "../common/Text";
 
@@ -29,19 +28,16 @@ export function AssignmentHead({
   const due = dueAt && `${isOverdue ? "Was due" : "Due"} ${dates.dateAndTime(dueAt)}`;
   return (
     <Card variant="hero" className="gap-4">
-      <View className="flex-row items-center gap-3">
-        <IconTile icon="create" size="large" />
-        <View className="flex-1">
-          <Text variant="captionStrong" tone="primary">
-            {courseTitle}
-          </Text>
-          <Text variant="title" heading={2}>
-            {title}
-          </Text>
-          <Text variant="caption" tone="muted">
-            {countOf(maxScore, "point")}
-          </Text>
-        </View>
+      <View className="gap-0.5">
+        <Text variant="captionStrong" tone="primary">
+          {courseTitle}
+        </Text>
+        <Text variant="title" heading={2}>
+          {title}
+        </Text>
+        <Text variant="caption" tone="muted">
+          {countOf(maxScore, "point")}
+        </Text>
       </View>
       <View className="flex-row flex-wrap gap-2">
         <Pill {...statusPills[submission?.status ?? "none"]} />

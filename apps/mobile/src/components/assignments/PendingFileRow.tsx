@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import type { PendingFile } from "@/hooks/assignments/useAttaching";
+import { Button } from "../common/Button";
 import { IconButton } from "../common/IconButton";
 import { ProgressBar } from "../common/ProgressBar";
 import { Row } from "../common/Row";
@@ -15,22 +16,14 @@ interface PendingFileRowProps {
 export function PendingFileRow({ pending, canRetry, onRetry, onDrop }: PendingFileRowProps): ReactElement {
   const { file, percent, failure } = pending;
   if (failure !== null) {
-    const actions = (
-      <>
-        <IconButton
-          variant="plain"
-          icon="refresh"
-          tone="primary"
-          label={`Retry ${file.name}`}
-          disabled={!canRetry}
-          onPress={onRetry}
-        />
-        <IconButton variant="plain" icon="close" label={`Remove ${file.name}`} onPress={onDrop} />
-      </>
-    );
+    const look = { variant: "plain", size: "small" } as const;
     return (
       <View role="alert">
-        <Row icon="alert-circle" tone="danger" title={file.name} detail={`Not uploaded: ${failure}`} action={actions} />
+        <Row icon="alert-circle" tone="danger" title={file.name} detail={`Not uploaded: ${failure}`} />
+        <View className="-mt-3 flex-row flex-wrap justify-end">
+          <Button {...look} label="Remove" spokenLabel={`Remove ${file.name}`} onPress={onDrop} />
+          <Button {...look} label="Retry" spokenLabel={`Retry ${file.name}`} disabled={!canRetry} onPress={onRetry} />
+        </View>
       </View>
     );
   }
