@@ -1,5 +1,5 @@
 import { hasSeat } from "@companion/core/sessions/seats";
-import { and, eq, gt, inArray } from "drizzle-orm";
+import { and, eq, gt, inArray, ne } from "drizzle-orm";
 import type { Tx } from "../../platform/database/database";
 import { countSeats, fillSeats } from "./fillSeats";
 import { sessionEnrollments, sessions } from "./tables";
@@ -7,7 +7,7 @@ import { sessionEnrollments, sessions } from "./tables";
 /** Cancels what people who have left had booked, and passes their seats on. A session that has started keeps its roster. */
 export async function releaseSeats(tx: Tx, userIds: string[], now: Date): Promise<void> {
   const { sessionId, userId, status } = sessionEnrollments;
-  const theirs = and(inArray(userId, userIds), inArray(status, ["enrolled", "waitlisted"]));
+  const theirs = and(inArray(userId, userIds), ne(status, "cancelled"));
   const booked = tx.select({ sessionId }).from(sessionEnrollments).where(theirs);
   const upcoming = await tx
     .select()
