@@ -1,5 +1,6 @@
 import { addDays, dayIn } from "@companion/core/time/zones";
 import { assignedCourse, pages, save } from "../../apps/server/src/testing/learning";
+import { enlargeText } from "../support/largeText";
 import { expect, scene } from "../support/scene";
 
 scene("profile", async ({ app, company, shoot }) => {
@@ -40,4 +41,17 @@ scene("progress", async ({ app, company, learner, shoot }) => {
   await shoot("progress");
   await app.text("Ten hours in").scrollIntoViewIfNeeded();
   await shoot("achievements");
+
+  await app.page.setViewportSize({ width: 320, height: 640 });
+  await enlargeText(app.page);
+  await app.open("/progress");
+  await expect(app.text("1.5")).toBeAttached();
+  await shoot("large-text-progress");
+  await app.text(/^Weeks starting/).scrollIntoViewIfNeeded();
+  await shoot("large-text-chart");
+  await app.text("All-rounder").scrollIntoViewIfNeeded();
+  await shoot("large-text-achievements");
+  await app.open("/profile");
+  await expect(app.button("Progress")).toBeVisible();
+  await shoot("large-text-profile");
 });

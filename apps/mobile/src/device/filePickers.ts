@@ -3,14 +3,15 @@ import {
   launchImageLibraryAsync,
   requestMediaLibraryPermissionsAsync,
   UIImagePickerPreferredAssetRepresentationMode,
+  type MediaType,
 } from "expo-image-picker";
 import type { PickedFile, PickFiles } from "./filePickersPort";
 
-async function pickFromGallery(most: number): Promise<PickedFile[] | "denied"> {
+async function pickFromGallery(mediaTypes: MediaType[], most: number): Promise<PickedFile[] | "denied"> {
   if (!(await requestMediaLibraryPermissionsAsync()).granted) return "denied";
   const { assets } = await launchImageLibraryAsync({
-    mediaTypes: ["images", "videos"],
-    allowsMultipleSelection: true,
+    mediaTypes,
+    allowsMultipleSelection: most > 1,
     selectionLimit: most,
     // An iPhone's own HEIC pictures do not open on every instructor's device.
     preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
@@ -28,4 +29,5 @@ async function pickDocuments(): Promise<PickedFile[]> {
   return (assets ?? []).map(({ name, size, uri }) => ({ name, size: size ?? null, source: uri }));
 }
 
-export const pickFiles: PickFiles = (from, most) => (from === "gallery" ? pickFromGallery(most) : pickDocuments());
+export const pickFiles: PickFiles = (from, most) =>
+  from === "documents" ? pickDocuments() : pickFromGallery(from === "photos" ? ["images"] : ["images", "videos"], most);

@@ -6,7 +6,8 @@ export interface PickedFile {
   source: string | Blob;
 }
 
-export type FileSource = "gallery" | "documents";
+/** "photos" is the gallery without its videos. */
+export type FileSource = "gallery" | "photos" | "documents";
 
 /** No files when the learner backs out, and "denied" when they refuse access. */
 export type PickFiles = (from: FileSource, most: number) => Promise<PickedFile[] | "denied">;

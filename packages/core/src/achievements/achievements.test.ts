@@ -3,6 +3,7 @@ import { expect, test } from "vitest";
 import { achievementCodes } from "../contracts/achievements";
 import { addDays } from "../time/zones";
 import { achievementRules, type LearningHistory } from "./achievements";
+import { overallCompletion } from "./completion";
 import { recentWeeks } from "./weeks";
 
 const nothing: LearningHistory = { lessons: [], courses: [], days: [], timezone: "UTC" };
@@ -57,4 +58,16 @@ test("the eight weeks start on Mondays, end with today's, and count each of thei
       expect(weeks.at(-1)!.startsOn).toBe(addDays("2027-01-04", offset - (offset % 7)));
     }),
   );
+});
+
+test("overall completion counts the lessons of unfinished courses, and none added to a completed one", () => {
+  const begun = { status: "in_progress", completedLessons: 9, totalLessons: 10 } as const;
+  const grown = { status: "completed", completedLessons: 2, totalLessons: 5 } as const;
+  expect([[], [begun], [grown]].map((list) => overallCompletion(list).percent)).toEqual([0, 90, 100]);
+  expect(overallCompletion([begun, grown])).toEqual({
+    percent: 91,
+    completedLessons: 11,
+    totalLessons: 12,
+    completedCourses: 1,
+  });
 });

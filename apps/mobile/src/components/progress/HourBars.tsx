@@ -19,7 +19,11 @@ export default function HourBars({ bars }: { bars: readonly HourBar[] }): ReactE
   const caption = { color: colors.muted, fontSize: 11 };
 
   return (
-    <View className="flex-1 overflow-hidden" onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+    <View
+      testID="hour-bars"
+      className="flex-1 overflow-hidden"
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+    >
       {width > 0 && (
         <BarChart
           data={bars.map(({ label, hours }) => ({ label, value: hours }))}

@@ -35,9 +35,9 @@ export function WeeklyHours({ weeks }: { weeks: readonly Week[] }): ReactElement
           </Suspense>
         </View>
       </View>
-      {first && (
+      {first && current && (
         <Text variant="caption" tone="muted" className="text-center">
-          Weeks by their Monday, from {calendarDays.dayAndMonth(first.startsOn)}
+          Weeks starting {calendarDays.dayAndMonth(first.startsOn)} to {calendarDays.dayAndMonth(current.startsOn)}
         </Text>
       )}
     </Card>

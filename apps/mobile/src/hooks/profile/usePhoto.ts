@@ -27,7 +27,7 @@ export function usePhoto(): Photo {
   }
 
   async function choose(): Promise<void> {
-    const picked = await pickFiles("gallery", 1).catch(() => toast.error("That picture could not be read."));
+    const picked = await pickFiles("photos", 1).catch(() => toast.error("That picture could not be read."));
     setAccessDenied(picked === "denied");
     const file = Array.isArray(picked) ? picked[0] : undefined;
     if (!file) return;

@@ -1,3 +1,4 @@
+import { matcherFor, searchText } from "@companion/core/courses/list/search";
 import { useState, type ReactElement } from "react";
 import { DetailHeader } from "@/components/common/DetailHeader";
 import { EmptyState } from "@/components/common/EmptyState";
@@ -17,7 +18,8 @@ export function TimeZoneScreen(): ReactElement {
   const { timezone: chosen } = useUser();
   const [search, setSearch] = useState("");
   const zones = useTimeZones();
-  const matches = (zone: string): boolean => zoneName(zone).toLowerCase().includes(search.trim().toLowerCase());
+  const matcher = matcherFor(search);
+  const matches = (zone: string): boolean => matcher(searchText({ title: zoneName(zone), summary: "" }));
 
   return (
     <Screen>
