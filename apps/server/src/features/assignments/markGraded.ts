@@ -1,6 +1,6 @@
 import { exact, percentOf } from "@companion/core/quizzes/exact";
-import { eq } from "drizzle-orm";
-import { onlyRow, type Tx } from "../../platform/database/database";
+import { eq, sql } from "drizzle-orm";
+import { onlyRow, prepared, type Tx } from "../../platform/database/database";
 import { notify } from "../notifications/notify";
 import { recordOutcome } from "../progress/recordOutcome";
 import { submissions } from "./tables";
@@ -15,12 +15,19 @@ interface GradedWork {
   maxScore: number;
 }
 
+const setGraded = prepared((db) =>
+  db
+    .update(submissions)
+    .set({ status: "graded" })
+    .where(eq(submissions.id, sql.placeholder("submissionId")))
+    .returning({ assignmentId: submissions.assignmentId })
+    .prepare("mark_submission_graded"),
+);
+
 /** Any grade completes the lesson, as of the day that the work was handed in. */
 export async function markGraded(tx: Tx, work: GradedWork, now: Date): Promise<void> {
   const { submissionId, userId, lessonId, submittedAt, score, maxScore } = work;
-  const { assignmentId } = onlyRow(
-    await tx.update(submissions).set({ status: "graded" }).where(eq(submissions.id, submissionId)).returning(),
-  );
+  const { assignmentId } = onlyRow(await setGraded(tx).execute({ submissionId }));
   const bestPercent = percentOf(exact(score), exact(maxScore));
   await recordOutcome(tx, { userId, lessonId, now, completedAt: submittedAt, bestPercent, standing: null });
   await notify(tx, [userId], {
