@@ -29,7 +29,7 @@ test("a comment whose reply was lost shows once and arrives once", async () => {
   await comment("The west one.");
   await waitFor(async () => expect((await ana.get(path)).comments).toHaveLength(1));
   setOnline(true);
-  await waitFor(() => expect(screen.queryByText("Waiting to send")).toBeNull());
+  await waitFor(() => expect(screen.queryByText("Waiting to send")).not.toBeOnTheScreen());
   expect(network.requests.filter((request) => request === `POST ${path}/comments`).length).toBeGreaterThan(1);
   expect(screen.getAllByText("The west one.")).toHaveLength(1);
   expect((await ana.get(path)).comments).toHaveLength(1);

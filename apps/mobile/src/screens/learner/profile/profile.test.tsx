@@ -62,7 +62,7 @@ test("a photo asks permission only when chosen, links to Settings if refused, an
   jest.mocked(requestMediaLibraryPermissionsAsync).mockResolvedValueOnce({ granted: true } as never);
   jest.mocked(launchImageLibraryAsync).mockResolvedValueOnce({ canceled: true, assets: null });
   await tap("Add a photo");
-  await waitFor(() => expect(screen.queryByText("Open Settings")).toBeNull());
+  await waitFor(() => expect(screen.queryByText("Open Settings")).not.toBeOnTheScreen());
   expect(launchImageLibraryAsync).toHaveBeenCalledWith(
     expect.objectContaining({ mediaTypes: ["images"], allowsMultipleSelection: false }),
   );
