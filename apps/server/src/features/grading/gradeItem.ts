@@ -1,7 +1,8 @@
 import type { GradeRequest, GradeSaved } from "@companion/core/contracts/grading";
 import { scoreFault } from "@companion/core/grading/scoreFault";
-import { eq } from "drizzle-orm";
-import type { Tx } from "../../platform/database/database";
+import { and, eq, exists, isNull, or, sql } from "drizzle-orm";
+import { prepared, type Tx } from "../../platform/database/database";
+import { placeholders } from "../../platform/database/placeholders";
 import { ApiError, invalidField } from "../../platform/errors";
 import type { Caller } from "../../platform/feature";
 import type { Platform } from "../../platform/platform";
@@ -9,19 +10,33 @@ import { markGraded } from "../assignments/markGraded";
 import { submissions } from "../assignments/tables";
 import { recordAudit } from "../audit/recordAudit";
 import { rescoreAttempt } from "../quizzes/rescoreAttempt";
-import { listRows } from "./queue";
+import { nextToGrade } from "./queue";
 import { showItem, type ItemToGrade } from "./showItem";
 import { gradingItems } from "./tables";
 
 type Intent = "grade" | "correct";
 
-/** A submission is locked before its item, as it is when the learner withdraws it. */
-async function lockItem(caller: Caller, id: string, tx: Tx): Promise<ItemToGrade> {
-  const item = tx.select({ id: gradingItems.submissionId }).from(gradingItems).where(eq(gradingItems.id, id));
-  await tx.select({ id: submissions.id }).from(submissions).where(eq(submissions.id, item)).for("update");
-  await item.for("update");
-  return showItem(caller, id, tx);
-}
+const isTheItem = eq(gradingItems.id, sql.placeholder("id"));
+
+/** Rows are filtered before they are locked, so a submission is locked before its item, as when it is withdrawn. */
+const lockItem = prepared((db) => {
+  const { id, submissionId } = gradingItems;
+  const itsSubmission = db.select({ id: submissions.id }).from(submissions).where(eq(submissions.id, submissionId));
+  return db
+    .select({ id })
+    .from(gradingItems)
+    .where(and(isTheItem, or(isNull(submissionId), exists(itsSubmission.for("update")))))
+    .for("update")
+    .prepare("lock_grading_item");
+});
+
+const updateGrade = prepared((db) =>
+  db
+    .update(gradingItems)
+    .set(placeholders(gradingItems, ["score", "feedback", "gradedBy"]))
+    .where(isTheItem)
+    .prepare("store_grade"),
+);
 
 function refuseOutOfTurn({ score, maxScore, graderName }: ItemToGrade, intent: Intent): void {
   if (intent === "grade" && score !== null) {
@@ -32,10 +47,7 @@ function refuseOutOfTurn({ score, maxScore, graderName }: ItemToGrade, intent: I
 
 async function storeGrade(caller: Caller, item: ItemToGrade, grade: GradeRequest, now: Date, tx: Tx): Promise<void> {
   const { id, kind, userId, lessonId, attemptId, submissionId, score, feedback } = item;
-  await tx
-    .update(gradingItems)
-    .set({ ...grade, gradedBy: caller.id })
-    .where(eq(gradingItems.id, id));
+  await updateGrade(tx).execute({ ...grade, id, gradedBy: caller.id });
   await recordAudit(tx, {
     tenantId: caller.tenantId,
     actorId: caller.id,
@@ -55,7 +67,8 @@ export function gradeItem(
   platform: Platform,
 ): Promise<GradeSaved> {
   return platform.transaction(async (tx) => {
-    const item = await lockItem(caller, id, tx);
+    await lockItem(tx).execute({ id });
+    const item = await showItem(caller, id, tx);
     const fault = scoreFault(grade.score, item.maxScore);
     if (fault) throw invalidField("score", fault);
 
@@ -64,7 +77,6 @@ export function gradeItem(
       refuseOutOfTurn(item, intent);
       await storeGrade(caller, item, grade, platform.now(), tx);
     }
-    const [next] = await listRows(tx, caller, { status: "waiting" }, 1);
-    return { item: { ...item, ...grade, graderName: caller.displayName }, nextId: next?.id ?? null };
+    return { item: { ...item, ...grade, graderName: caller.displayName }, nextId: await nextToGrade(caller, tx) };
   });
 }

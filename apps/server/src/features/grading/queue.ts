@@ -1,8 +1,8 @@
 import type { GradingQuery, GradingQueue, GradingRow } from "@companion/core/contracts/grading";
 import { id, instantInput } from "@companion/core/contracts/common";
-import { and, asc, count, desc, eq, isNotNull, isNull, ne, sql, type SQL } from "drizzle-orm";
+import { and, asc, count, desc, eq, isNotNull, isNull, ne, sql, type Placeholder, type SQL } from "drizzle-orm";
 import { z } from "zod";
-import { onlyRow, type Db } from "../../platform/database/database";
+import { onlyRow, prepared, type Db } from "../../platform/database/database";
 import { ApiError, invalidField } from "../../platform/errors";
 import type { Caller } from "../../platform/feature";
 import type { Platform } from "../../platform/platform";
@@ -15,8 +15,17 @@ const PAGE_SIZE = 50;
 const cursorParts = z.tuple([instantInput, id]);
 const isWaiting = isNull(gradingItems.score);
 
+type Grader = Pick<Caller, "role"> & Record<"id" | "tenantId", string | Placeholder>;
+
+/** Stands for the caller in a prepared statement, which is then run for instructors only. */
+export const anyInstructor: Grader = {
+  role: "instructor",
+  id: sql.placeholder("graderId"),
+  tenantId: sql.placeholder("tenantId"),
+};
+
 /** An instructor grades the courses that they teach, but never their own work. It needs `lessons` joined. */
-export function mayGrade(caller: Caller): SQL | undefined {
+export function mayGrade(caller: Grader): SQL | undefined {
   const { tenantId, userId } = gradingItems;
   return and(eq(tenantId, caller.tenantId), ne(userId, caller.id), teaches(caller, lessons.courseId));
 }
@@ -41,7 +50,7 @@ function pastCursor({ status, cursor }: GradingQuery): SQL | undefined {
   return sql`(${gradingItems.submittedAt}, ${gradingItems.id}) ${beyond} (${data[0]}, ${data[1]})`;
 }
 
-export function listRows(db: Db, caller: Caller, query: GradingQuery, most: number): Promise<GradingRow[]> {
+function listRows(db: Db, caller: Caller, query: GradingQuery, most: number): Promise<GradingRow[]> {
   const [state, direction] = query.status === "waiting" ? [isWaiting, asc] : [isNotNull(gradingItems.score), desc];
   return db
     .select(rowColumns)
@@ -52,6 +61,22 @@ export function listRows(db: Db, caller: Caller, query: GradingQuery, most: numb
     .where(and(state, mayGrade(caller), pastCursor(query)))
     .orderBy(direction(gradingItems.submittedAt), direction(gradingItems.id))
     .limit(most);
+}
+
+const oldestWaiting = prepared((db) =>
+  db
+    .select({ id: gradingItems.id })
+    .from(gradingItems)
+    .innerJoin(lessons, eq(lessons.id, gradingItems.lessonId))
+    .where(and(isWaiting, mayGrade(anyInstructor)))
+    .orderBy(gradingItems.submittedAt, gradingItems.id)
+    .limit(1)
+    .prepare("oldest_waiting_work"),
+);
+
+export async function nextToGrade({ id: graderId, tenantId }: Caller, db: Db): Promise<string | null> {
+  const [next] = await oldestWaiting(db).execute({ graderId, tenantId });
+  return next?.id ?? null;
 }
 
 export async function showQueue(caller: Caller, query: GradingQuery, { db }: Platform): Promise<GradingQueue> {

@@ -1,8 +1,8 @@
 import type { GradingItem } from "@companion/core/contracts/grading";
 import { valuesOf } from "@companion/core/quizzes/answerSheet";
-import { and, eq } from "drizzle-orm";
+import { and, eq, sql } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
-import type { Db } from "../../platform/database/database";
+import { prepared, type Db } from "../../platform/database/database";
 import { notFound } from "../../platform/errors";
 import type { Caller } from "../../platform/feature";
 import { users } from "../accounts/tables";
@@ -10,7 +10,7 @@ import { assignments, submissions } from "../assignments/tables";
 import { courses, lessons } from "../courses/tables";
 import { loadVersion } from "../quizzes/quizVersions";
 import { quizAttempts } from "../quizzes/tables";
-import { mayGrade, rowColumns } from "./queue";
+import { anyInstructor, mayGrade, rowColumns } from "./queue";
 import { gradingItems } from "./tables";
 
 const grader = alias(users, "grader");
@@ -19,9 +19,9 @@ const grader = alias(users, "grader");
 export type ItemToGrade = GradingItem &
   Pick<typeof gradingItems.$inferSelect, "userId" | "lessonId" | "attemptId" | "submissionId" | "gradedBy">;
 
-export async function showItem(caller: Caller, id: string, db: Db): Promise<ItemToGrade> {
+const itemById = prepared((db) => {
   const { userId, lessonId, attemptId, questionId, submissionId, gradedBy, feedback } = gradingItems;
-  const [found] = await db
+  return db
     .select({
       item: { ...rowColumns, userId, lessonId, attemptId, submissionId, gradedBy, feedback },
       graderName: grader.displayName,
@@ -38,7 +38,12 @@ export async function showItem(caller: Caller, id: string, db: Db): Promise<Item
     .leftJoin(quizAttempts, eq(quizAttempts.id, attemptId))
     .leftJoin(submissions, eq(submissions.id, submissionId))
     .leftJoin(assignments, eq(assignments.id, submissions.assignmentId))
-    .where(and(eq(gradingItems.id, id), mayGrade(caller)));
+    .where(and(eq(gradingItems.id, sql.placeholder("id")), mayGrade(anyInstructor)))
+    .prepare("grading_item_by_id");
+});
+
+export async function showItem({ id: graderId, tenantId, role }: Caller, id: string, db: Db): Promise<ItemToGrade> {
+  const [found] = role === "instructor" ? await itemById(db).execute({ id, graderId, tenantId }) : [];
   if (!found) throw notFound("piece of work");
 
   const { item, graderName, attempt, brief, files } = found;
