@@ -19,6 +19,11 @@ test("a prompt and an option may run over lines, and markup stays as typed", asy
   ]);
 });
 
+test("code in a prompt keeps its indents", async () => {
+  const { questions } = await read("  What prints?\n  if x:\n      print(1)\n  A) 1\n  B) Nothing\n  ANSWER: A");
+  expect(questions[0]?.prompt).toBe("What prints?\nif x:\n    print(1)");
+});
+
 test.each([
   ["Q\nA) x\nB) y", 'no line such as "ANSWER: A"'],
   ["Q\nA) x\nB) y\nANSWER: C", "not the letter of an option"],

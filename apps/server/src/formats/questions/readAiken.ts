@@ -7,6 +7,8 @@ const FEEDBACK = /^(?:FEEDBACK|EXPLANATION)\s*:\s*(.*)$/is;
 
 interface Draft {
   line: number;
+  /** The indent of its first line. What a later line has beyond it, as code does, is kept. */
+  margin: number;
   prompt: string[];
   options: { letter: string; text: string }[];
   answer?: string;
@@ -16,6 +18,7 @@ interface Draft {
 interface Line {
   number: number;
   text: string;
+  indent: string;
   afterBlank: boolean;
 }
 
@@ -29,7 +32,7 @@ export function* readAiken(text: string): Generator<BankEntry> {
       yield entry(draft);
       draft = undefined;
     }
-    draft ??= { line: line.number, prompt: [], options: [] };
+    draft ??= { line: line.number, margin: line.indent.length, prompt: [], options: [] };
     add(line, draft, nextIsFirstOption);
   }
   if (draft) yield entry(draft);
@@ -38,7 +41,9 @@ export function* readAiken(text: string): Generator<BankEntry> {
 function filledLines(text: string): Line[] {
   const lines: Line[] = [];
   for (const [index, raw] of text.split("\n").entries()) {
-    if (raw.trim()) lines.push({ number: index + 1, text: raw.trim(), afterBlank: lines.at(-1)?.number !== index });
+    const text = raw.trim();
+    const indent = raw.slice(0, raw.indexOf(text));
+    if (text) lines.push({ number: index + 1, text, indent, afterBlank: lines.at(-1)?.number !== index });
   }
   return lines;
 }
@@ -50,16 +55,17 @@ function startsQuestion({ text, afterBlank }: Line, draft: Draft, nextIsFirstOpt
   return !OPTION.test(text) && !ANSWER.test(text) && (afterBlank || nextIsFirstOption);
 }
 
-function add({ text, afterBlank }: Line, draft: Draft, nextIsFirstOption: boolean): void {
+function add({ text, indent, afterBlank }: Line, draft: Draft, nextIsFirstOption: boolean): void {
   const [, letter, option = ""] = OPTION.exec(text) ?? [];
   const last = draft.options.at(-1);
+  const indented = indent.slice(draft.margin) + text;
   // "I. Heat" and "A. Lincoln wrote…" are part of the prompt while option A is still to come.
   const isOption = letter && (last || (letter.toUpperCase() === "A" && !nextIsFirstOption));
   if (draft.answer !== undefined) draft.feedback = FEEDBACK.exec(text)?.[1];
   else if (ANSWER.test(text)) draft.answer = ANSWER.exec(text)?.[1];
   else if (isOption) draft.options.push({ letter: letter.toUpperCase(), text: option });
   else if (last) last.text += `\n${text}`;
-  else draft.prompt.push(afterBlank && draft.prompt.length > 0 ? `\n${text}` : text);
+  else draft.prompt.push(afterBlank && draft.prompt.length > 0 ? `\n${indented}` : indented);
 }
 
 function entry(draft: Draft): BankEntry {

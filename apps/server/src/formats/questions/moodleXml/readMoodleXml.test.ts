@@ -89,6 +89,18 @@ test("a file that is cut short keeps its whole questions and names the broken on
   });
 });
 
+test("an option whose text is never closed does not swallow its feedback", async () => {
+  const open = `<answer fraction="100"><text>Call<text><feedback><text>Well done</text></feedback></answer>`;
+  const xml = quiz(
+    question("multichoice", open + answer(0, "Wait")),
+    question("multichoice", `${AB}<generalfeedback><text/></generalfeedback>`),
+  );
+  expect(await read(xml)).toMatchObject({
+    questions: [{ type: "single" }],
+    skipped: [{ line: 3, reason: expect.stringContaining("</text> is missing") }],
+  });
+});
+
 test("other XML, and XML nested without end, is refused", async () => {
   await expect(read("<manifest></manifest>")).rejects.toThrow("not Moodle XML");
   await expect(read(`<quiz>${"<a>".repeat(300)}`)).rejects.toThrow("limit of 200");

@@ -10,14 +10,15 @@ import { child, childrenNamed, valueOf, type XmlElement, xmlQuestions } from "./
 
 export function* readMoodleXml(xml: string): Generator<BankEntry> {
   if (!/<(quiz|question)[\s>/]/.test(xml)) throw new UnreadableFile("This is not Moodle XML: it has no <quiz>.", 1);
-  for (const { line, element, whole } of xmlQuestions(xml)) {
+  for (const { line, element, unclosed } of xmlQuestions(xml)) {
     if (element.attributes.type === "category") continue;
     const name = valueOf(child(element, "name")) || undefined;
     yield {
       line,
       label: name ?? valueOf(child(element, "questiontext")),
       read(reading) {
-        if (!whole) throw new Skipped("Its </question> is missing. The file may be cut short");
+        if (unclosed === "question") throw new Skipped("Its </question> is missing. The file may be cut short");
+        if (unclosed) throw new Skipped("A </text> is missing, so one of its texts runs into the next");
         return { name, ...question(element, reading) };
       },
     };

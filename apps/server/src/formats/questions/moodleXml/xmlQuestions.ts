@@ -12,8 +12,8 @@ export interface XmlElement {
 export interface XmlQuestion {
   line: number;
   element: XmlElement;
-  /** False when its end tag is missing, as in a file that was cut short. */
-  whole: boolean;
+  /** The element whose end tag is missing, if any. */
+  unclosed?: "question" | "text";
 }
 
 const DEEPEST = 200;
@@ -24,6 +24,7 @@ export function* xmlQuestions(xml: string): Generator<XmlQuestion> {
   const lineAt = lineCounter(xml);
   const open: { element: XmlElement; line: number; contentStart: number }[] = [];
   const ready: XmlQuestion[] = [];
+  let unclosed: XmlQuestion["unclosed"];
   const parser: Parser = new Parser(
     {
       onopentag(name, attributes) {
@@ -31,7 +32,8 @@ export function* xmlQuestions(xml: string): Generator<XmlQuestion> {
         if (open.length >= DEEPEST) throw new UnreadableFile(`Tags nest deeper than the limit of ${DEEPEST}.`, line);
         const element = { name, attributes, children: [], text: "" };
         const parent = open.at(-1)?.element;
-        if (name !== "question") parent?.children.push(element);
+        if (name === "question") unclosed = undefined;
+        else parent?.children.push(element);
         open.push({ element, line, contentStart: parser.endIndex + 1 });
       },
       ontext(text) {
@@ -43,8 +45,11 @@ export function* xmlQuestions(xml: string): Generator<XmlQuestion> {
         if (!closed) return;
         const { element, line, contentStart } = closed;
         // HTML written straight into <text>, without CDATA, is that text.
-        if (name === "text" && element.children.length > 0) element.text = xml.slice(contentStart, parser.startIndex);
-        if (name === "question") ready.push({ line, element, whole: !implied });
+        if (name === "text" && element.children.length > 0) {
+          element.text = xml.slice(contentStart, parser.startIndex);
+          if (implied) unclosed = name;
+        }
+        if (name === "question") ready.push({ line, element, unclosed: implied ? name : unclosed });
       },
     },
     { xmlMode: true },
