@@ -29,6 +29,22 @@ test.each(["All of the above", "None of these", "neither of the two above.", "To
   },
 );
 
+test.each(["Both A and C", "a & b", "(A), (B) and (C) are correct.", "Neither A nor B", "A y C"])(
+  "“%s” keeps every option in its place",
+  (last) => {
+    const options = ["Heat", "Fuel", "Air", last];
+    expect(ordersOf(publish([{ type: "single", options, correct: last }]))).toEqual(new Set([options.join("|")]));
+  },
+);
+
+test.each([
+  ["A and D", "B and C", "C and E"],
+  ["Width", "Height", "x and y"],
+  ["O", "B", "A and B"],
+])("%s, %s and %s name no options, and are shuffled", (...options) => {
+  expect(ordersOf(publish([{ type: "single", options, correct: options[0] }])).size).toBe(6);
+});
+
 test("True and False keep their places", () => {
   expect(ordersOf(publish([{ type: "true_false", correct: false }]))).toEqual(new Set(["True|False"]));
   expect(ordersOf(publish([{ type: "single", options: ["True", "False"], correct: "True" }])).size).toBe(1);

@@ -24,7 +24,7 @@ function drawQuestions({ settings, questions }: QuizContent, randomInt: RandomIn
 // Every order is equally likely. Avoiding the author's order would itself tell something of the key.
 function arrangeChoices(question: KeyedQuestion, quizShuffles: boolean, randomInt: RandomInt): string[] {
   const { choices } = question;
-  const stays = choices.map((choice) => kindOf(question).keepsPlace?.(choice, quizShuffles) ?? false);
+  const stays = kindOf(question).keepsPlace?.(choices, quizShuffles) ?? [];
   const movers = choices.filter((_, place) => !stays[place]);
   const moved = shuffled(movers, randomInt);
   return choices.map((choice, place) => (stays[place] ? choice : (moved.pop() ?? choice)).id);

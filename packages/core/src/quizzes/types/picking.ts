@@ -2,6 +2,7 @@ import { z } from "zod";
 import type { AnswerLine, AnswerValue, Choice, KeyLine } from "../../contracts/quizzes";
 import { limits } from "../../limits";
 import { authoredText, authoredTexts } from "../authoredValues";
+import { optionLetters } from "../optionLetters";
 import { commonFields, type Identified, type QuestionKind } from "./questionKind";
 
 /** Maps an option's text to the feedback for picking it. */
@@ -102,8 +103,10 @@ function optionFaults(question: WithOptions): string[] {
 export const optionList: Omit<QuestionKind<WithOptions>, "answerFault" | "mark"> = {
   faults: optionFaults,
   offered: ({ options }) => options,
-  keepsPlace: ({ text }, quizShuffles) =>
-    !quizShuffles || TRUTH.test(text) || POINTS_AT_OTHERS.some((wording) => wording.test(text)),
+  keepsPlace(choices, quizShuffles) {
+    const allStay = !quizShuffles || optionLetters(choices) !== null;
+    return choices.map(({ text }) => allStay || TRUTH.test(text) || POINTS_AT_OTHERS.some((words) => words.test(text)));
+  },
   ask: askWithOptions,
   key: ({ correct }) => keyLines(correct),
 };

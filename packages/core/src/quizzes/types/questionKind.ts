@@ -38,7 +38,7 @@ export interface QuestionKind<Authored> {
   /** Texts that are shown beside the prompt but not picked. */
   rows?(question: Authored): string[];
   /** Which choices stay where the author put them. Left out, all are always shuffled. */
-  keepsPlace?(choice: Choice, quizShuffles: boolean): boolean;
+  keepsPlace?(choices: Choice[], quizShuffles: boolean): boolean[];
   /** The fields that the learner gets beside the prompt. */
   ask?(question: Authored & Identified, choices: Choice[]): Record<string, Choice[]>;
   /** Why a value, which is not empty, is no answer to this question; null if it is one. */

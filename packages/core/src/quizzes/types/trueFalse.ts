@@ -25,7 +25,7 @@ const OPTIONS = [true, false].map(wording);
 export const trueFalse: QuestionKind<z.infer<typeof authoredTrueFalse>> = {
   faults: (question) => strayFeedbackFaults(question, OPTIONS),
   offered: () => OPTIONS,
-  keepsPlace: () => true,
+  keepsPlace: (choices) => choices.map(() => true),
   ask: askWithOptions,
   answerFault: onePickFault,
   mark(question, [pick = ""]) {

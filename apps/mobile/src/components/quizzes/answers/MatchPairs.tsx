@@ -53,7 +53,7 @@ export function MatchPairs({ question, value, onChange }: AnswerProps<"matching"
             ) : undefined
           }
         >
-          <PickOne question={{ options: question.right }} value={matches[openRow]} onChange={match} />
+          <PickOne question={{ options: question.right }} unlettered value={matches[openRow]} onChange={match} />
         </Sheet>
       )}
     </View>

@@ -9,11 +9,14 @@ import { QuestionPicture } from "../QuestionPicture";
 interface OptionRowProps {
   role: "radio" | "checkbox";
   option: Choice;
+  /** Given where an option names others by letter. */
+  letter?: string;
   picked: boolean;
   onPress(): void;
 }
 
-export function OptionRow({ role, option, picked, onPress }: OptionRowProps): ReactElement {
+export function OptionRow({ role, option, letter, picked, onPress }: OptionRowProps): ReactElement {
+  const label = letter ? `${letter}. ${option.text}` : option.text;
   const shape = role === "radio" ? "rounded-full" : "rounded-md";
   const tick =
     role === "radio" ? (
@@ -25,7 +28,7 @@ export function OptionRow({ role, option, picked, onPress }: OptionRowProps): Re
     <Tappable
       role={role}
       aria-checked={picked}
-      aria-label={option.text}
+      aria-label={label}
       onPress={onPress}
       className={`min-h-14 flex-row items-center gap-3 rounded-2xl border px-4 py-4 ${picked ? "border-primary bg-primary-tint" : "border-border bg-card"}`}
     >
@@ -36,7 +39,7 @@ export function OptionRow({ role, option, picked, onPress }: OptionRowProps): Re
       </View>
       <View className="flex-1 gap-2">
         <QuestionPicture path={option.imageUrl} place="option" />
-        <Text>{option.text}</Text>
+        <Text>{label}</Text>
       </View>
     </Tappable>
   );
