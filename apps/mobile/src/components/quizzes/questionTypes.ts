@@ -16,6 +16,8 @@ interface TypeView<Type extends QuestionType> {
   rule?: string;
   /** What stands before the learner's answer in a result. */
   answerLead: string;
+  /** What stands before a key of several lines, where any one of them would have done. */
+  alternativesLead?: string;
 }
 
 const views: { [Type in QuestionType]: TypeView<Type> } = {
@@ -33,7 +35,12 @@ const views: { [Type in QuestionType]: TypeView<Type> } = {
     rule: "Each right pair earns its share.",
     answerLead: "You matched",
   },
-  short_answer: { Input: ShortAnswer, instruction: "Short answer", answerLead: "You wrote" },
+  short_answer: {
+    Input: ShortAnswer,
+    instruction: "Short answer",
+    answerLead: "You wrote",
+    alternativesLead: "Accepted answers",
+  },
   essay: {
     Input: Essay,
     instruction: "In your own words",

@@ -20,7 +20,13 @@ export const quizzes: Area<QuizRoutes> = {
   screens: {
     QuizIntro: { component: QuizIntroScreen, path: "quizzes/:quizId", title: "Quiz" },
     QuizRunner: { component: QuizRunnerScreen, path: "attempts/:attemptId/questions", title: "Questions" },
-    QuizResult: { component: QuizResultScreen, path: "attempts/:attemptId", title: "Result" },
+    // The runner has drawn the score already, so it must not slide in a second time.
+    QuizResult: {
+      component: QuizResultScreen,
+      path: "attempts/:attemptId",
+      title: "Result",
+      options: { animation: "fade" },
+    },
     QuizPractice: { component: QuizPracticeScreen, path: "attempts/:attemptId/practice", title: "Practice" },
     GradingQueue: { component: GradingQueueScreen, path: "grading", title: "Grading Queue", instructorsOnly: true },
     Grade: { component: GradeScreen, path: "grading/:itemId", title: "Grade", instructorsOnly: true },

@@ -21,6 +21,7 @@ interface MarkedCardProps {
 
 export function MarkedCard({ question, number, onReview }: MarkedCardProps): ReactElement {
   const { outcome, answer, rightAnswer, working, feedback, review, grader } = question;
+  const { answerLead, alternativesLead } = viewOf(question.type);
   const earned = outcome === "awaiting_grading" ? "–" : formatNumber(question.earned);
 
   return (
@@ -35,14 +36,11 @@ export function MarkedCard({ question, number, onReview }: MarkedCardProps): Rea
         {number ? `${number}. ${question.prompt}` : question.prompt || "The picture"}
       </Text>
       <QuestionPicture path={question.imageUrl} place="review" />
-      {answer.length > 0 && <AnswerLines lead={viewOf(question.type).answerLead} lines={answer} />}
+      {answer.length > 0 && <AnswerLines lead={answerLead} lines={answer} />}
       {working && outcome !== "correct" ? <Text variant="secondaryStrong">{working}</Text> : null}
       {rightAnswer && outcome !== "correct" && (
         <View className="rounded-xl bg-success-tint p-3">
-          <AnswerLines
-            lead={question.type === "short_answer" && rightAnswer.length > 1 ? "Accepted answers" : "Right answer"}
-            lines={rightAnswer}
-          />
+          <AnswerLines lead={(rightAnswer.length > 1 && alternativesLead) || "Right answer"} lines={rightAnswer} />
         </View>
       )}
       {grader && (

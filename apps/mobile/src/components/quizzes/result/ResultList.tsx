@@ -47,7 +47,7 @@ export function ResultList({ result, onReview, onPractise, onRefresh }: ResultLi
       onRefresh={onRefresh}
       ListHeaderComponent={
         <View className="gap-3 pb-3">
-          <ScoreCard result={result} />
+          <ScoreCard result={result} takesFocus />
           <ResultNotices result={result} />
           {result.practiceCount > 0 && (
             <Button

@@ -11,7 +11,7 @@ import { changeOf, verdictOf } from "./wording";
 /** Narrower than this, at normal text size, the verdict goes under the ring. */
 const SIDE_BY_SIDE_WIDTH = 360;
 
-export function ScoreCard({ result }: { result: AttemptResult }): ReactElement {
+export function ScoreCard({ result, takesFocus }: { result: AttemptResult; takesFocus?: boolean }): ReactElement {
   const { title, tone, points, detail } = verdictOf(result);
   const change = changeOf(result);
   const { width, fontScale } = useWindowDimensions();
@@ -19,8 +19,8 @@ export function ScoreCard({ result }: { result: AttemptResult }): ReactElement {
   const align = isStacked ? "text-center" : "";
   const verdict = useRef<View>(null);
   useEffect(() => {
-    if (verdict.current) moveFocus(verdict.current);
-  }, []);
+    if (takesFocus && verdict.current) moveFocus(verdict.current);
+  }, [takesFocus]);
 
   return (
     <Card variant="hero" className={`items-center gap-4 ${isStacked ? "" : "flex-row"}`}>
