@@ -96,3 +96,16 @@ test("a result explains itself, keeps the key until a pass, and leads to practic
   await app.tap("Next lesson: The exit plan");
   await expect(heading(app, "The exit plan")).toBeVisible();
 });
+
+test("the overview of a long quiz opens at the current question", async ({ app, company, learner }) => {
+  const options = ["Heat", "Fuel", "Both A and B"];
+  const many = Array.from({ length: 150 }, (_, at) => ({ type: "single", prompt: `Q${at}`, options, correct: "Heat" }));
+  const { intro } = await assignQuiz(company, learner, { shuffle: true, questions: many });
+  await app.signIn(learner, intro);
+  await app.tap("Start");
+  await expect(app.page.getByRole("radio")).toHaveText(["A. Heat", "B. Fuel", "C. Both A and B"]);
+  await app.tap("All questions");
+  await app.tap("Question 120, unanswered");
+  await app.tap("All questions");
+  await expect(app.button("Question 120, unanswered, current")).toBeInViewport({ ratio: 1 });
+});

@@ -8,10 +8,13 @@ import { IconTile } from "../../common/IconTile";
 import { Pill } from "../../common/Pill";
 import { Text } from "../../common/Text";
 
+/** So that "4 min 40 s" wraps between its two parts. */
+const unitsAttached = (duration: string): string => duration.replace(/(\d) /g, "$1\u00a0");
+
 export function QuizSummary({ quiz }: { quiz: QuizIntro }): ReactElement {
   const { timeLimitSec, total, bestPercent, quizPassed } = quiz;
   const figures = [
-    { value: timeLimitSec === null ? "None" : formatSeconds(timeLimitSec), label: "Time limit" },
+    { value: timeLimitSec === null ? "None" : unitsAttached(formatSeconds(timeLimitSec)), label: "Time limit" },
     { value: `${quiz.passPercent}%`, label: "Pass mark" },
     { value: `${quiz.attemptsLeft} of ${quiz.maxAttempts}`, label: "Attempts left" },
   ];

@@ -1,4 +1,5 @@
-import type { ReactElement } from "react";
+import { useRef, type ReactElement } from "react";
+import { ScrollView, useWindowDimensions } from "react-native";
 import { Button } from "../../common/Button";
 import { Sheet } from "../../common/Sheet";
 import { Text } from "../../common/Text";
@@ -16,6 +17,10 @@ interface OverviewProps {
 export function Overview({ marks, page, onPick, onSubmit, onClose }: OverviewProps): ReactElement {
   const answered = marks.filter(({ completeness }) => completeness === "answered").length;
   const flagged = marks.filter((mark) => mark.flagged).length;
+  const tiles = useRef<ScrollView>(null);
+  const maxHeight = useWindowDimensions().height / 2;
+  const centreOn = (top: number): void =>
+    tiles.current?.scrollTo({ y: Math.max(0, top - maxHeight / 2), animated: false });
   return (
     <Sheet
       open
@@ -26,7 +31,15 @@ export function Overview({ marks, page, onPick, onSubmit, onClose }: OverviewPro
       <Text variant="secondary" tone="muted">
         {answered} of {marks.length} answered{flagged > 0 && ` · ${flagged} flagged`}
       </Text>
-      <PageTiles marks={marks} current={page} onPick={onPick} />
+      <ScrollView
+        ref={tiles}
+        nestedScrollEnabled
+        style={{ maxHeight }}
+        className="-mx-6"
+        contentContainerClassName="px-6"
+      >
+        <PageTiles marks={marks} current={page} onPick={onPick} onCurrentPlaced={centreOn} />
+      </ScrollView>
     </Sheet>
   );
 }

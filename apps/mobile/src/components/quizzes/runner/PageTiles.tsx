@@ -18,9 +18,11 @@ interface PageTilesProps {
   marks: PageMark[];
   current?: number;
   onPick(page: number): void;
+  /** Tells how far down the current question's tile lies. */
+  onCurrentPlaced?(top: number): void;
 }
 
-export function PageTiles({ marks, current, onPick }: PageTilesProps): ReactElement {
+export function PageTiles({ marks, current, onPick, onCurrentPlaced }: PageTilesProps): ReactElement {
   const drawn = useHasPainted() ? marks : marks.slice(0, TILES_ON_A_SCREEN);
   return (
     <View className="flex-row flex-wrap gap-2.5 pt-1.5">
@@ -31,6 +33,7 @@ export function PageTiles({ marks, current, onPick }: PageTilesProps): ReactElem
             key={page}
             aria-label={`Question ${page + 1}, ${words}${flagged ? ", flagged" : ""}${page === current ? ", current" : ""}`}
             onPress={() => onPick(page)}
+            onLayout={page === current ? ({ nativeEvent }) => onCurrentPlaced?.(nativeEvent.layout.y) : undefined}
             className={`min-h-12 min-w-12 items-center justify-center rounded-xl border px-1 ${box}`}
           >
             <Text variant="label" tone={tone} className={page === current ? "underline" : ""}>
