@@ -77,6 +77,22 @@ test("a dropped connection loses nothing, and leaving asks first", async ({ app,
   await expect(heading(app, "Passed")).toBeVisible();
 });
 
+test("answers left unsent when another phone submits are reported", async ({ app, company, learner }) => {
+  const { intro } = await assignQuiz(company, learner, { questions: [questions.single] });
+  await app.signIn(learner, intro);
+  await app.tap("Start");
+  await expect(option(app, "Reception")).toBeVisible();
+  await app.goOffline();
+  await pick(app, "The fire service");
+  const { openAttemptId } = await learner.get(intro);
+  await learner.post(`/attempts/${openAttemptId}/submit`, {});
+
+  app.expectErrors(/status of 409/);
+  await app.goOnline();
+  await expect(app.text("Some answers arrived after the attempt had ended")).toBeVisible();
+  await expect(app.text("0 of 1 point")).toBeVisible();
+});
+
 test("at zero the quiz submits itself, with what is being typed", async ({ app, company, learner }) => {
   const { intro } = await assignQuiz(company, learner, {
     timeLimitSec: 6,

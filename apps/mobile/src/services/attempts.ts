@@ -18,7 +18,7 @@ import { selectPapers } from "@/store/quizzes/papers";
 import { clockRead, selectClock, serverNow } from "@/store/quizzes/serverClock";
 import type { AppThunk } from "@/store/types";
 import { api, asRequestError } from "./api";
-import { attemptReceived, quizzesApi } from "./quizzes";
+import { attemptReceived, forgetOnceSent, quizzesApi } from "./quizzes";
 
 /** The screens underneath refresh after this, so that the score is drawn first. */
 const SCORE_FIRST_MS = 150;
@@ -34,7 +34,7 @@ export const startAttempt =
     const before = getState();
     const { data: attempt } = await client.post<OpenAttempt>(`/quizzes/${quizId}/attempts`);
     for (const { id, quizId: itsQuiz } of selectPapers(before)) {
-      if (itsQuiz === quizId && id !== attempt.id) dispatch(attemptClosed(id));
+      if (itsQuiz === quizId && id !== attempt.id) dispatch(forgetOnceSent(id));
     }
     dispatch(attemptReceived(attempt, selectDraft(before, attempt.id)?.savedRevision ?? 0));
     dispatch(cached(attempt));

@@ -5,6 +5,14 @@ import { afterSleep, clockRead, selectClock } from "@/store/quizzes/serverClock"
 import type { AppDispatch, AppThunk, RootState } from "@/store/types";
 import { api, asRequestError, type RequestError } from "./api";
 
+/** For an attempt that is over. Unsent answers still go out, so that its result can say that they came too late. */
+export const forgetOnceSent =
+  (attemptId: string): AppThunk =>
+  (dispatch, getState) => {
+    const draft = selectDraft(getState(), attemptId);
+    if (draft && unsentAnswers(draft).length === 0) dispatch(attemptClosed(attemptId));
+  };
+
 /** Folds the server's copy of an attempt into the device's. */
 export const attemptReceived =
   (attempt: Attempt, savedWhenAsked: number): AppThunk =>
@@ -14,9 +22,7 @@ export const attemptReceived =
       dispatch(attemptOpened({ attempt, savedWhenAsked }));
       return;
     }
-    // Unsent answers still go out, so that the result can say that they came too late.
-    const draft = selectDraft(getState(), attempt.id);
-    if (draft && unsentAnswers(draft).length === 0) dispatch(attemptClosed(attempt.id));
+    dispatch(forgetOnceSent(attempt.id));
   };
 
 export const quizzesApi = api.injectEndpoints({

@@ -207,3 +207,12 @@ test("an attempt is its learner's alone, and a quiz is for those on its course",
     expect((await outsider.send("POST", `/quizzes/${ana.quizId}/attempts`)).status).toBe(404);
   }
 });
+
+test("answers submitted after another phone's submit are reported, but a save that its submit overtook is not", async () => {
+  const { ana } = await learnerWithQuiz(server, { questions: [single("One"), single("Two")] });
+  const attempt = await ana.start();
+  await ana.submit(attempt, { One: "Right" });
+  expect(await ana.save(attempt, 1, { One: "Wrong" })).toMatchObject({ status: 409 });
+  expect(await ana.submit(attempt, { One: "Right" })).toMatchObject({ percent: 50, lateAnswers: false });
+  expect(await ana.submit(attempt, { Two: "Right" })).toMatchObject({ percent: 50, lateAnswers: true });
+});

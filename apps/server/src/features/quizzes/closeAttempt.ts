@@ -36,10 +36,10 @@ export async function closeIfExpired(tx: Tx, sitting: Sitting, now: Date): Promi
   return scored;
 }
 
-/** Remembers that answers came after the clock had closed the attempt, so that its result can say so. */
+/** Remembers that answers came after the clock or another phone had closed the attempt, so that its result can say so. */
 export async function noteLateAnswers(tx: Tx, closed: Sitting, answers: Answer[]): Promise<Sitting> {
-  const { id, timedOut, sheet } = closed.attempt;
-  if (!timedOut || !wouldChange(sheet, answers)) return closed;
+  const { id, sheet } = closed.attempt;
+  if (!wouldChange(sheet, answers)) return closed;
   await tx.update(quizAttempts).set({ lateAnswers: true }).where(eq(quizAttempts.id, id));
   return amended(closed, { lateAnswers: true });
 }

@@ -29,9 +29,10 @@ export async function saveAnswers(
   const attempt = await platform.transaction(async (tx) => {
     const sitting = await openSitting(caller, attemptId, now, tx);
     refuseFaultyEntries(sitting, save.answers, save.flagged);
-    const { id, status, sheet } = sitting.attempt;
+    const { id, status, sheet, timedOut } = sitting.attempt;
     if (status === "in_progress") await updateSheet(tx).execute({ id, sheet: mergeSave(sheet, save) });
-    else await noteLateAnswers(tx, sitting, mergeSave(sheet, save).answers);
+    // A save that its own submit overtook lost nothing. A phone with answers still unsent follows up with a submit.
+    else if (timedOut) await noteLateAnswers(tx, sitting, mergeSave(sheet, save).answers);
     return sitting.attempt;
   });
   // Refused only now, so that the score of an attempt that has just expired is kept.
