@@ -14,6 +14,8 @@ interface TypeView<Type extends QuestionType> {
   instruction: string;
   /** How it is scored, where that is not plain. */
   rule?: string;
+  /** For an answer that can be left half done. */
+  hasGaps?(value: AnswerValue | undefined): boolean;
   /** What stands before the learner's answer in a result. */
   answerLead: string;
   /** What stands before a key of several lines, where any one of them would have done. */
@@ -33,6 +35,7 @@ const views: { [Type in QuestionType]: TypeView<Type> } = {
     Input: MatchPairs,
     instruction: "Match each row",
     rule: "Each right pair earns its share.",
+    hasGaps: (value) => asList(value).includes(""),
     answerLead: "You matched",
   },
   short_answer: {
@@ -57,5 +60,5 @@ export type Completeness = "answered" | "partly" | "unanswered";
 
 export function completenessOf(question: Question, value: AnswerValue | undefined): Completeness {
   if (isBlank(value)) return "unanswered";
-  return question.type === "matching" && asList(value).includes("") ? "partly" : "answered";
+  return viewOf(question.type).hasGaps?.(value) ? "partly" : "answered";
 }

@@ -34,7 +34,7 @@ export function PageTiles({ marks, current, onPick, onCurrentPlaced }: PageTiles
             aria-label={`Question ${page + 1}, ${words}${flagged ? ", flagged" : ""}${page === current ? ", current" : ""}`}
             onPress={() => onPick(page)}
             onLayout={page === current ? ({ nativeEvent }) => onCurrentPlaced?.(nativeEvent.layout.y) : undefined}
-            className={`min-h-12 min-w-12 items-center justify-center rounded-xl border px-1 ${box}`}
+            className={`min-h-12 min-w-12 items-center justify-center rounded-xl px-1 ${page === current ? "border-[3px]" : "border"} ${box}`}
           >
             <Text variant="label" tone={tone} className={page === current ? "underline" : ""}>
               {page + 1}
