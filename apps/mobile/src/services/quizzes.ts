@@ -16,7 +16,7 @@ export const forgetOnceSent =
 /** Folds the server's copy of an attempt into the device's. */
 export const attemptReceived =
   (attempt: Attempt, savedWhenAsked: number): AppThunk =>
-  (dispatch, getState) => {
+  (dispatch) => {
     if (attempt.status === "in_progress") {
       dispatch(clockRead(Date.parse(attempt.serverTime)));
       dispatch(attemptOpened({ attempt, savedWhenAsked }));

@@ -96,7 +96,9 @@ test("twenty racing starts make one attempt, and twenty racing submits one resul
   const results = await twenty((index) =>
     ana.submit(starts[0]!, { One: index % 2 ? "Right" : "Wrong", "Why?": `${index}` }),
   );
-  expect(new Set(results.map((result) => JSON.stringify(result))).size).toBe(1);
+  expect(new Set(results.map((result) => JSON.stringify({ ...result, lateAnswers: null }))).size).toBe(1);
+  // Each brought another essay, so all but the first are told that theirs did not count.
+  expect(results.filter(({ lateAnswers }) => !lateAnswers)).toHaveLength(1);
   expect(await ana.intro()).toMatchObject({ attemptsUsed: 1 });
   expect(await (await company.addPerson({ role: "instructor" })).get("/grading")).toMatchObject({ waitingCount: 1 });
 });
@@ -119,7 +121,7 @@ describe("saving", () => {
     const result = await ana.submit(attempt);
     expect(result.questions.map(({ outcome }) => outcome)).toEqual(["unanswered", "correct"]);
     expect(await ana.save(attempt, 3, allRight)).toMatchObject({ status: 409, body: { code: "attempt_closed" } });
-    expect(await ana.submit(attempt, allRight)).toEqual(result);
+    expect(await ana.submit(attempt, allRight)).toEqual({ ...result, lateAnswers: true });
   });
 
   test("a faulty answer gets a 400 that says why, and leaves the saved answers alone", async () => {

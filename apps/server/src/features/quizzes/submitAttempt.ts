@@ -6,7 +6,7 @@ import { closeAttempt, noteLateAnswers } from "./closeAttempt";
 import { openSitting } from "./openSitting";
 import { refuseFaultyEntries, scoreWithGrades } from "./sitting";
 
-/** Submitting again gives the same result. */
+/** Submitting again gives the same result. If it brings other answers, the result says that they came too late. */
 export async function submitAttempt(
   caller: Caller,
   attemptId: string,
