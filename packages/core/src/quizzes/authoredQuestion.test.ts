@@ -8,6 +8,7 @@ const pair = { left: "Paper", right: "Water" };
 
 test("scalars kept as typed are read by the field that holds them", () => {
   expect(read({ type: "true_false", correct: "False", points: "0,5" })).toMatchObject({ correct: false, points: 0.5 });
+  expect(read({ type: "true_false", correct: ["true"] })).toMatchObject({ correct: true });
   expect(read({ ...single, options: ["No", "007"], correct: "007" })).toMatchObject({ correct: ["007"], points: 1 });
   expect(quizSettings.parse({ passPercent: "75", shuffle: "no" })).toEqual({
     passPercent: 75,

@@ -15,7 +15,8 @@ import { commonFields, type QuestionKind } from "./questionKind";
 export const authoredTrueFalse = z.strictObject({
   type: z.literal("true_false"),
   ...commonFields,
-  correct: authoredBoolean,
+  // The other types take a list, so `[true]` is an easy thing to write.
+  correct: z.preprocess((key) => (Array.isArray(key) && key.length === 1 ? key[0] : key), authoredBoolean),
   optionFeedback,
 });
 
