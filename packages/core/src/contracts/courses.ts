@@ -101,7 +101,7 @@ export const lessonContent = z.object({
   contentBytes: z.number().nullable(),
   /** The page to open inside a package. */
   launchPath: z.string().nullable(),
-  /** The https address of interactive content that lives elsewhere. Withheld while the lesson is locked. */
+  /** `/files/<contentKey>`, or the https address of interactive content elsewhere. Withheld while it is locked. */
   contentUrl: z.string().nullable(),
   quizId: z.string().nullable(),
   questionCount: z.number().nullable(),

@@ -91,6 +91,8 @@ function contentOf(
 ): Omit<LessonRow, "courseId" | "moduleId" | "order"> {
   const { key, title, type, after, durationSec } = lesson;
   const file = "file" in lesson ? lesson.file : null;
+  const contentKey = file && lessonFileKey(file.sha256);
+  const outsideUrl = "url" in lesson ? lesson.url : null;
   const unpacked = packages.get(lesson);
   return {
     id: idOf(ids, key),
@@ -100,9 +102,9 @@ function contentOf(
     durationSec,
     prerequisiteLessonId: after && idOf(ids, after),
     pageCount: "pageCount" in lesson ? lesson.pageCount : null,
-    contentKey: file && lessonFileKey(file.sha256),
+    contentKey,
     contentBytes: file && file.size,
-    contentUrl: "url" in lesson ? lesson.url : null,
+    contentUrl: contentKey ? `/files/${contentKey}` : outsideUrl,
     launchPath: unpacked?.items[0]?.href ?? null,
     parts: unpacked ? scoParts(unpacked) : [],
     archived: false,

@@ -84,6 +84,8 @@ describe("a first publish", () => {
       { type: "quiz", quizId: expect.any(String) },
       { type: "assignment", assignmentId: expect.any(String) },
     ]);
+    const [video] = await lessonsOf(learner, course.id);
+    expect(await learner.get(video.contentUrl)).toMatchObject({ url: expect.any(String), mime: "video/mp4" });
     expect((await server.anyone.send("GET", course.coverUrl)).headers.get("content-type")).toBe("image/webp");
     expect((await learner.get("/sessions")).items).toMatchObject([{ title: "drill" }]);
   });
