@@ -5,6 +5,7 @@ import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-c
 import { ConfirmHost } from "@/components/common/ConfirmHost";
 import { ErrorBoundary } from "@/components/common/ErrorBoundary";
 import { ToastHost } from "@/components/common/ToastHost";
+import { GestureRoot } from "@/device/gestureRoot";
 import { useOpenStore } from "@/hooks/useOpenStore";
 import { useThemeChoice } from "@/hooks/useThemeChoice";
 import { SignedInNavigator } from "@/navigation/SignedInNavigator";
@@ -44,12 +45,14 @@ function Session(): ReactElement | null {
 
 export function App(): ReactElement {
   return (
-    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-      <ThemeScope className="flex-1">
-        <ErrorBoundary>
-          <Session />
-        </ErrorBoundary>
-      </ThemeScope>
-    </SafeAreaProvider>
+    <GestureRoot>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <ThemeScope className="flex-1">
+          <ErrorBoundary>
+            <Session />
+          </ErrorBoundary>
+        </ThemeScope>
+      </SafeAreaProvider>
+    </GestureRoot>
   );
 }

@@ -1,5 +1,6 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- a mock's factory cannot use imports */
 import { AppState, Linking } from "react-native";
+import "react-native-gesture-handler/jestSetup";
 import { phone as mockPhone } from "./phone";
 
 jest.mock("@react-native-async-storage/async-storage", () =>
