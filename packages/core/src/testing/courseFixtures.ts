@@ -62,5 +62,6 @@ export function newCourse(id: string, lessons: Lesson[], after: string[] = []): 
   };
   const locked = lessons.map((lesson) => ({ ...lesson, lockedReason: lockOf(lesson) }));
   const modules = [{ id: "module", title: "Basics", order: 0, lessons: locked }];
-  return { ...summary, enrollment, lockedReason: lock.lockedReason, modules };
+  const owner = { tenantId: "tenant", certificateTemplateId: null };
+  return { ...summary, ...owner, enrollment, lockedReason: lock.lockedReason, modules };
 }

@@ -7,11 +7,16 @@ import { UsageError } from "../../platform/errors";
 import { damagedBytes } from "../../testing/damagedBytes";
 import { zipOf } from "../../testing/samples";
 import { scratchFolder } from "../../testing/scratch";
-import { MANIFEST_ENTRY, tableEntry } from "./archive";
+import { fileListSha256, MANIFEST_ENTRY, tableEntry } from "./archive";
 import { openBackup } from "./backupReader";
 
 const file = path.join(scratchFolder(), "backup.zip");
-const manifest = { createdAt: "2027-01-31T00:00:00.000Z", schemaVersion: 1, rows: { users: 1 } };
+const manifest = {
+  createdAt: "2027-01-31T00:00:00.000Z",
+  schemaVersion: 1,
+  rows: { users: 1 },
+  fileListSha256: fileListSha256([]),
+};
 const users = '"(1,Ana)"\n';
 
 async function read(bytes: Buffer) {
