@@ -20,32 +20,39 @@ interface ChipRowProps<Value> {
   wrap?: boolean;
 }
 
+interface ChipButtonProps<Value> extends Chip<Value> {
+  isChosen: boolean;
+  onChoose(value: Value): void;
+}
+
+function ChipButton<Value>({ value, label, count, isChosen, onChoose }: ChipButtonProps<Value>): ReactElement {
+  const look = isChosen ? "border-primary-fill bg-primary-fill" : "border-border";
+  return (
+    <Tappable
+      role="radio"
+      aria-checked={isChosen}
+      aria-label={count === undefined ? label : `${label}, ${count}`}
+      onPress={() => onChoose(value)}
+      className={`min-h-11 min-w-11 flex-row items-center justify-center gap-1.5 rounded-2xl border px-3.5 ${look}`}
+    >
+      <Text variant="secondaryStrong" tone={isChosen ? "on-fill" : "ink"}>
+        {label}
+      </Text>
+      {count !== undefined && (
+        <Text variant="secondaryStrong" tone={isChosen ? "on-fill" : "muted"}>
+          {formatNumber(count)}
+        </Text>
+      )}
+    </Tappable>
+  );
+}
+
 export function ChipRow<Value>({ label, chips, chosen, onChoose, wrap }: ChipRowProps<Value>): ReactElement {
   const group = (
     <View role="radiogroup" aria-label={label} className={`flex-row gap-2 ${wrap ? "flex-wrap" : "px-4"}`}>
-      {chips.map(({ value, label: text, count }) => {
-        const isChosen = value === chosen;
-        const look = isChosen ? "border-primary-fill bg-primary-fill" : "border-border";
-        return (
-          <Tappable
-            key={String(value)}
-            role="radio"
-            aria-checked={isChosen}
-            aria-label={count === undefined ? text : `${text}, ${count}`}
-            onPress={() => onChoose(value)}
-            className={`min-h-11 min-w-11 flex-row items-center justify-center gap-1.5 rounded-2xl border px-3.5 ${look}`}
-          >
-            <Text variant="secondaryStrong" tone={isChosen ? "on-fill" : "ink"}>
-              {text}
-            </Text>
-            {count !== undefined && (
-              <Text variant="secondaryStrong" tone={isChosen ? "on-fill" : "muted"}>
-                {formatNumber(count)}
-              </Text>
-            )}
-          </Tappable>
-        );
-      })}
+      {chips.map((chip) => (
+        <ChipButton key={String(chip.value)} {...chip} isChosen={chip.value === chosen} onChoose={onChoose} />
+      ))}
     </View>
   );
   if (wrap) return group;

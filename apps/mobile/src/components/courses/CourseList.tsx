@@ -2,17 +2,18 @@ import type { Enrollment } from "@companion/core/contracts/courses";
 import type { Entry } from "@companion/core/courses/list/entries";
 import { useScrollToTop } from "@react-navigation/native";
 import type { FlashListRef } from "@shopify/flash-list";
-import { useEffect, useRef, type ReactElement } from "react";
+import { useEffect, useRef, useState, type ReactElement } from "react";
 import { List } from "@/components/common/List";
 import { useCourseActions } from "@/hooks/courses/useCourseActions";
-import { useMyCourses } from "@/hooks/courses/useMyCourses";
+import { useMyCourses, type MyCourses } from "@/hooks/courses/useMyCourses";
 import { CourseCard } from "./CourseCard";
 import { CourseListControls } from "./CourseListControls";
 import { CourseRow } from "./CourseRow";
 import { NoMatches } from "./NoMatches";
 
-// Every card drawn ahead is drawn again on each chip, sort and keystroke, so only about two are.
-const DRAW_AHEAD = 150;
+// A chip, a sort or a keystroke draws every mounted card again, so cards out of view wait for the next scroll.
+const drawAhead = { resting: 20, scrolling: 250 };
+const SPARE_CARDS = 1;
 
 interface CourseListProps {
   entries: readonly Entry[];
@@ -21,20 +22,23 @@ interface CourseListProps {
 
 export function CourseList({ entries, onRefresh }: CourseListProps): ReactElement {
   const list = useMyCourses(entries);
-  const { shown, calendar, offlineCourseIds } = list;
+  const { shown, choices, calendar, offlineCourseIds } = list;
   const actions = useCourseActions();
   const scroller = useRef<FlashListRef<Enrollment>>(null);
   useScrollToTop(scroller);
+  const [lastScrolled, setLastScrolled] = useState<MyCourses["choices"]>();
   // Home can set the filters too, and their pills must then be in view.
-  useEffect(() => scroller.current?.scrollToOffset({ offset: 0 }), [list.choices.filters]);
-  const isCompact = list.choices.layout === "rows";
+  useEffect(() => scroller.current?.scrollToOffset({ offset: 0 }), [choices.filters]);
+  const isCompact = choices.layout === "rows";
   const Course = isCompact ? CourseRow : CourseCard;
 
   return (
     <List
       ref={scroller}
       data={shown}
-      drawDistance={DRAW_AHEAD}
+      drawDistance={lastScrolled === choices ? drawAhead.scrolling : drawAhead.resting}
+      maxItemsInRecyclePool={SPARE_CARDS}
+      onScroll={() => setLastScrolled(choices)}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => (
         <Course
