@@ -72,3 +72,22 @@ test("leaving a course and enrolling again brings its progress back", async ({ a
   await expect(app.text("50%")).toBeVisible();
   await expect(app.button(/^Page 2,/)).toBeEnabled();
 });
+
+test("on a narrow phone, the sync mark cuts neither the learner's name nor a tab's title", async ({ app, company }) => {
+  const learner = await company.addPerson({ name: "Anastasia Ferreira" });
+  await makeBusy(company, learner);
+  const isCut = (name: string) =>
+    app.page
+      .getByRole("heading", { name, level: 1 })
+      .evaluate((title) => title.scrollWidth > title.clientWidth || title.scrollHeight > title.clientHeight + 2);
+  await app.page.setViewportSize({ width: 320, height: 640 });
+  await app.signIn(learner, "/courses");
+  await expect(app.button(/^Data protection essentials,/)).toBeVisible();
+  await app.cutOffServer();
+  await app.page.getByRole("checkbox", { name: "Star Data protection essentials" }).click();
+
+  await expect(app.button("1 change waiting to sync")).toBeVisible();
+  expect(await isCut("My Courses")).toBe(false);
+  await app.openTab("Home");
+  expect(await isCut("Anastasia Ferreira")).toBe(false);
+});
