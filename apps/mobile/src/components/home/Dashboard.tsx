@@ -11,13 +11,13 @@ import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { ContinueCard } from "./ContinueCard";
 import { Deadlines } from "./Deadlines";
 
-export function Dashboard({ entries, onRefresh }: { entries: readonly Entry[]; onRefresh(): unknown }): ReactElement {
+export function Dashboard({ entries }: { entries: readonly Entry[] }): ReactElement {
   const home = useHome(entries);
   const navigation = useAppNavigation();
   const hasCourses = entries.length > 0;
 
   return (
-    <ScrollBody onRefresh={onRefresh} className="gap-5 px-4 pb-6">
+    <ScrollBody onRefresh={home.refresh} className="gap-5 px-4 pb-6">
       {!hasCourses && <NoCourses />}
       {home.featured && <ContinueCard enrollment={home.featured} />}
       {hasCourses && <FigureStrip figures={home.figures} />}

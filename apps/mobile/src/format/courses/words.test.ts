@@ -12,6 +12,10 @@ test.each<[Partial<Enrollment>, string]>([
   [{ minutesLeft: 90 }, "Not started, 0% complete, 4 lessons, 1 h 30 min"],
   [{ lockedReason: "Finish “Basics” first" }, "Locked, 0% complete, 4 lessons, 40 min, Finish “Basics” first"],
   [
+    { status: "in_progress", standing: "awaiting_grading" },
+    "Awaiting grading, 0% complete, 0 of 4 lessons, 40 min left",
+  ],
+  [
     {
       status: "in_progress",
       percent: 75,

@@ -4,6 +4,9 @@ import type { Entry } from "@companion/core/courses/list/entries";
 import type { Figure } from "@/components/common/FigureStrip";
 import { dueMark, statusWords, type Mark } from "@/format/courses/cardWords";
 import { formatNumber } from "@/format/quantities";
+import { assignmentsApi } from "@/services/assignments";
+import { coursesApi } from "@/services/courses";
+import { sessionsApi } from "@/services/sessions";
 import { choicesChanged, everything } from "@/store/courses/choices";
 import { useAppDispatch } from "@/store/hooks";
 import { useAssignmentDeadlines } from "../assignments/useAssignmentDeadlines";
@@ -11,6 +14,8 @@ import { useAppNavigation } from "../useAppNavigation";
 import { useCalendar } from "./useCalendar";
 
 const COURSES_SHOWN = 5;
+
+const afresh = { forceRefetch: true, subscribe: false };
 
 export interface Deadline {
   id: string;
@@ -29,6 +34,8 @@ export interface Home {
   deadlineCount: number;
   isOnPath: boolean;
   showDueCourses(): void;
+  /** Asks again for all that Home shows. */
+  refresh(): Promise<unknown>;
 }
 
 export function useHome(entries: readonly Entry[]): Home {
@@ -62,5 +69,11 @@ export function useHome(entries: readonly Entry[]): Home {
       dispatch(choicesChanged({ ...everything, filters: ["overdue", "due_soon"] }));
       navigation.navigate("Tabs", { screen: "MyCourses" });
     },
+    refresh: () =>
+      Promise.all([
+        dispatch(coursesApi.endpoints.enrollments.initiate(undefined, afresh)),
+        dispatch(assignmentsApi.endpoints.assignmentDeadlines.initiate(undefined, afresh)),
+        dispatch(sessionsApi.endpoints.sessions.initiate(undefined, afresh)),
+      ]),
   };
 }

@@ -32,7 +32,7 @@ export function HomeScreen({ navigation }: ScreenProps<"Home">): ReactElement {
         <CatalogButton />
         <Bell />
       </TabHeader>
-      <QueryView query={courses}>{(entries) => <Dashboard entries={entries} onRefresh={courses.refetch} />}</QueryView>
+      <QueryView query={courses}>{(entries) => <Dashboard entries={entries} />}</QueryView>
     </Screen>
   );
 }
