@@ -1,3 +1,5 @@
 import { defineConfig } from "vitest/config";
 
-export default defineConfig({ test: { include: ["scripts/install/*.test.ts"], testTimeout: 20 * 60_000 } });
+export default defineConfig({
+  test: { include: ["scripts/install/*.test.ts"], testTimeout: 30 * 60_000, hookTimeout: 5 * 60_000 },
+});
