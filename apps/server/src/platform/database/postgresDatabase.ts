@@ -13,6 +13,8 @@ export async function openPostgres(connectionString: string, log: Log): Promise<
     idleTimeoutMillis: 0,
     connectionTimeoutMillis: 30_000,
     keepAlive: true,
+    // A statement goes out without waiting for the last one's reply, which spares "begin" its round trip.
+    pipeline: true,
   });
   // A lost connection fails its query and leaves the pool. Unheard, its error event would end the process.
   pool.on("error", (error) => log.warn({ err: error }, "A database connection was lost"));
@@ -29,8 +31,7 @@ export async function openPostgres(connectionString: string, log: Log): Promise<
       handles.set(client, handle);
       let broken = false;
       try {
-        await client.query("begin");
-        const result = await work(handle);
+        const [, result] = await Promise.all([client.query("begin"), work(handle)]);
         const { command } = await client.query("commit");
         if (command !== "COMMIT") throw new Error("A failed statement was ignored, so the transaction rolled back.");
         return result;
