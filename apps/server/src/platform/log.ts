@@ -19,5 +19,8 @@ function describeError(thrown: unknown): object {
 /** JSON lines on standard output. A request is logged by its route's pattern, as its URL may hold a token. */
 export function createLog(level: Settings["logLevel"]): Log {
   const serializers = { err: describeError, req: () => undefined, res: () => undefined };
-  return pino({ level, serializers, timestamp: pino.stdTimeFunctions.isoTime }, destination({ sync: false }));
+  return pino(
+    { level, serializers, timestamp: pino.stdTimeFunctions.isoTime },
+    destination({ sync: false, minLength: 8192, periodicFlush: 250 }),
+  );
 }

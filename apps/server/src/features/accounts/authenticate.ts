@@ -1,7 +1,7 @@
 import { DAY_MS } from "@companion/core/time/zones";
-import { and, eq, gt, sql } from "drizzle-orm";
+import { eq, sql } from "drizzle-orm";
 import type { FastifyRequest } from "fastify";
-import { prepared } from "../../platform/database/database";
+import { preparedSql } from "../../platform/database/preparedSql";
 import { ApiError } from "../../platform/errors";
 import type { Caller } from "../../platform/feature";
 import type { Platform } from "../../platform/platform";
@@ -15,26 +15,13 @@ export function signInExpiry(now: Date): string {
   return new Date(now.getTime() + LIFETIME_MS).toISOString();
 }
 
-const liveSignIn = prepared((db) =>
-  db
-    .select({
-      id: users.id,
-      tenantId: users.tenantId,
-      role: users.role,
-      displayName: users.displayName,
-      timezone: users.timezone,
-      expiresAt: signIns.expiresAt,
-    })
-    .from(signIns)
-    .innerJoin(users, eq(users.id, signIns.userId))
-    .where(
-      and(
-        eq(signIns.tokenHash, sql.placeholder("tokenHash")),
-        gt(signIns.expiresAt, sql.placeholder("now")),
-        eq(users.standing, "active"),
-      ),
-    )
-    .prepare("live_sign_in"),
+const liveSignIn = preparedSql<{ tokenHash: string; now: string }, { caller: Caller; expiresAt: string }>(
+  "live_sign_in",
+  sql`select expires_at "expiresAt", json_build_object('id', id, 'tenantId', tenant_id, 'role', role,
+        'displayName', display_name, 'timezone', timezone, 'tokenHash', token_hash) as caller
+      from ${signIns} join ${users} on id = user_id
+      where token_hash = ${sql.placeholder("tokenHash")} and expires_at > ${sql.placeholder("now")}
+        and standing = 'active'`,
 );
 
 export function bearerToken(request: FastifyRequest): string {
@@ -44,16 +31,15 @@ export function bearerToken(request: FastifyRequest): string {
 export async function authenticate(token: string, platform: Platform): Promise<Caller> {
   const now = platform.now();
   const tokenHash = hashToken(token);
-  const [found] = await liveSignIn(platform.db).execute({ tokenHash, now: now.toISOString() });
+  const [found] = await liveSignIn(platform.db, { tokenHash, now: now.toISOString() });
   if (!found) throw new ApiError(401, "session_expired", "Session expired");
 
-  const { expiresAt, ...person } = found;
-  const renewedOverADayAgo = Date.parse(expiresAt) - now.getTime() < LIFETIME_MS - DAY_MS;
+  const renewedOverADayAgo = Date.parse(found.expiresAt) - now.getTime() < LIFETIME_MS - DAY_MS;
   if (renewedOverADayAgo) {
     await platform.db
       .update(signIns)
       .set({ expiresAt: signInExpiry(now) })
       .where(eq(signIns.tokenHash, tokenHash));
   }
-  return { ...person, tokenHash };
+  return found.caller;
 }

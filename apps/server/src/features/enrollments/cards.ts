@@ -46,12 +46,12 @@ export function withLock(card: Enrollment): Enrollment {
   return Object.assign(card, pathLock(card.status, card.lockedBy));
 }
 
-// Any fixed order will do: the app sorts for itself, and the list's ETag has to hold.
+// In no set order, since the app sorts for itself. Rows that nobody has written come the same way, so the ETag holds.
 const cardList = preparedSql<{ userId: string }, { plain: string | null; waiting: Enrollment[] | null }>(
   "card_list",
   sql`select string_agg(row_to_json(card)::text, ',') filter (where "lockedBy" = '[]') as plain,
         json_agg(card) filter (where "lockedBy" <> '[]') as waiting
-      from (select * from ${cards} unordered order by "courseId") card`,
+      from ${cards} card`,
 );
 
 /** The JSON of every enrollment of a learner. Only the cards that wait on a path are parsed on the way. */

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { eq, sql } from "drizzle-orm";
-import { rowsOf, type Tx } from "../../platform/database/database";
+import type { Tx } from "../../platform/database/database";
+import { preparedSql } from "../../platform/database/preparedSql";
 import { notifications, type Message } from "./tables";
 
 /** Few enough that telling them holds up no other request, even on the embedded database. */
@@ -14,18 +15,22 @@ export function preview(text: string): string {
   return characters.slice(0, PREVIEW_CHARACTERS).join("") + (characters.length > PREVIEW_CHARACTERS ? "…" : "");
 }
 
+const param = sql.placeholder;
+
+const insertForEach = preparedSql<Required<Message> & { userIds: readonly string[] }, { user_id: string }>(
+  "notify",
+  sql`insert into ${notifications} (user_id, cause, kind, title, body, deep_link)
+      select user_id, ${param("cause")}, ${param("kind")}, ${param("title")}, ${param("body")}, ${param("deepLink")}
+      from unnest(${param("userIds")}::uuid[]) as user_id
+      on conflict do nothing
+      returning user_id`,
+);
+
 /** Tells any number of people, in one statement. Their open apps hear of it after the commit. */
 export async function notify(tx: Tx, userIds: readonly string[], message: Message): Promise<void> {
   if (userIds.length === 0) return;
   const { kind, title, body, deepLink, cause = randomUUID() } = message;
-  const told = await rowsOf<{ user_id: string }>(
-    tx,
-    sql`insert into ${notifications} (user_id, cause, kind, title, body, deep_link)
-        select user_id, ${cause}, ${kind}, ${title}, ${body}, ${deepLink}
-        from unnest(${sql.param(userIds)}::uuid[]) as user_id
-        on conflict do nothing
-        returning user_id`,
-  );
+  const told = await insertForEach(tx, { userIds, cause, kind, title, body, deepLink });
   tx.emit({ userIds: told.map((row) => row.user_id), signal: { type: "notified", cause } });
 }
 

@@ -48,6 +48,11 @@ export async function createHttpApp({ settings, log }: Platform): Promise<App> {
       useDefaults: false,
       directives: { defaultSrc: "'none'", styleSrc: "'unsafe-inline'", imgSrc: "data:", frameAncestors: "'none'" },
     },
+    // These speak only to Flash, Internet Explorer and filters that browsers have dropped.
+    xDownloadOptions: false,
+    xPermittedCrossDomainPolicies: false,
+    xXssProtection: false,
+    xDnsPrefetchControl: false,
     strictTransportSecurity: settings.publicUrl.startsWith("https:") && { includeSubDomains: false },
   });
   await app.register(rateLimit, {
@@ -55,6 +60,7 @@ export async function createHttpApp({ settings, log }: Platform): Promise<App> {
     max: settings.rateLimit,
     timeWindow: "1 minute",
     cache: 50_000,
+    addHeadersOnExceeding: { "x-ratelimit-limit": false, "x-ratelimit-remaining": false, "x-ratelimit-reset": false },
     keyGenerator: (request) => request.caller?.id ?? request.ip,
     errorResponseBuilder: (_request, { max }) =>
       new ApiError(429, "rate_limited", `Too many requests: the limit is ${max} a minute. Try again shortly.`),
