@@ -55,10 +55,12 @@ const cardList = preparedSql<{ userId: string }, { plain: string | null; waiting
 );
 
 /** The JSON of every enrollment of a learner. Only the cards that wait on a path are parsed on the way. */
-export async function cardListJson(db: Db, learnerId: string): Promise<string> {
+export async function cardListJson(db: Db, learnerId: string): Promise<Buffer> {
   const { plain, waiting } = onlyRow(await cardList(db, { userId: learnerId }));
-  const parts = [...(plain ? [plain] : []), ...(waiting ?? []).map((card) => JSON.stringify(withLock(card)))];
-  return `{"items":[${parts.join(",")}]}`;
+  const locked = (waiting ?? []).map((card) => JSON.stringify(withLock(card))).join(",");
+  // Encoded once and apart: one curly quote in a lock's reason would make the whole text slow to encode.
+  const parts = ['{"items":[', plain ?? "", plain && locked ? "," : "", locked, "]}"];
+  return Buffer.concat(parts.map((part) => Buffer.from(part)));
 }
 
 const oneCard = preparedSql<{ userId: string; courseId: string }, { card: Enrollment }>(

@@ -8,6 +8,6 @@ import type { FastifySerializerCompiler } from "fastify/types/schema";
 export const asBuilt: FastifySerializerCompiler<unknown> = () => (reply) => JSON.stringify(reply);
 
 /** The same for a reply that the database has already written as JSON. */
-export function sendJson(reply: FastifyReply, json: string): FastifyReply {
+export function sendJson(reply: FastifyReply, json: Buffer): FastifyReply {
   return reply.type("application/json; charset=utf-8").send(json);
 }
