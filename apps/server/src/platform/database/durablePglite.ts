@@ -27,6 +27,7 @@ const settings = [
   "wal_sync_method=fsync",
   "timezone=UTC",
   "shared_buffers=32MB",
+  "random_page_cost=1.1",
   // Lesser messages quote people's text, which could pass for a PANIC.
   "log_min_messages=panic",
   "log_line_prefix=",

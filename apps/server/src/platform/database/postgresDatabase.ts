@@ -13,6 +13,8 @@ export async function openPostgres(connectionString: string, log: Log): Promise<
     idleTimeoutMillis: 0,
     connectionTimeoutMillis: 30_000,
     keepAlive: true,
+    // The default is for spinning disks, and has the planner read every course to list a learner's twenty.
+    options: "-c random_page_cost=1.1",
     // A statement goes out without waiting for the last one's reply, which spares "begin" its round trip.
     pipeline: true,
   });
