@@ -16,7 +16,6 @@ export const limits = {
   staffListBytes: 50 * MB,
   staffListRows: 200_000,
   publishedFileBytes: 4 * GB,
-  publishedPdfBytes: 2 * GB - 1,
   unpackedPackageBytes: 4 * GB,
   filesInPackage: 50_000,
   uploadBytes: 50 * MB,

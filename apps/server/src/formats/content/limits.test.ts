@@ -9,7 +9,7 @@ import { readContentFolder } from "./readContentFolder";
 test.each([
   ["a.mp4", "type: video, file: a.mp4", limits.publishedFileBytes, "4 GB"],
   ["a.zip", "type: scorm12, file: a.zip", limits.publishedFileBytes, "4 GB"],
-  ["a.pdf", "type: pdf, file: a.pdf", limits.publishedPdfBytes, "2 GB"],
+  ["a.pdf", "type: pdf, file: a.pdf", limits.publishedFileBytes, "4 GB"],
   ["a.gift", "type: quiz, questions: a.gift", limits.questionBankBytes, "50 MB"],
   ["course.yaml", "type: assignment, brief: Go", limits.contentFileBytes, "10 MB"],
 ])("%s is refused by its size, a byte past the limit", async (name, fields, limit, inWords) => {

@@ -1,7 +1,5 @@
-// What the files themselves say: a video's length, a PDF's pages, a picture at the size that phones show.
+// What the files themselves say: a video's length, and a picture at the size that phones show.
 // The libraries load on first use, since most commands and every server start need none of them.
-import { readFile } from "node:fs/promises";
-import { fileTypeFromFile } from "file-type";
 import { UnreadableFile } from "../unreadableFile";
 
 const STATED_LENGTH_SLACK_SEC = 3;
@@ -30,21 +28,6 @@ export async function readVideo(path: string): Promise<VideoFacts> {
     throw new UnreadableFile("This cannot be read as a video, or is cut short. Export it as MP4 (H.264).");
   } finally {
     input.dispose();
-  }
-}
-
-export async function countPages(path: string): Promise<number> {
-  if ((await fileTypeFromFile(path))?.mime !== "application/pdf") {
-    throw new UnreadableFile("Lessons of this type are shown as PDF. Export it as PDF.");
-  }
-  const { ParseSpeeds, PDFDocument } = await import("@cantoo/pdf-lib");
-  try {
-    // The empty password opens a PDF that only restricts editing.
-    const pdf = await PDFDocument.load(await readFile(path), { password: "", parseSpeed: ParseSpeeds.Fastest });
-    if (pdf.getPageCount() === 0) throw new Error("No pages");
-    return pdf.getPageCount();
-  } catch {
-    throw new UnreadableFile("The PDF is damaged, or needs a password. Export it again without one.");
   }
 }
 

@@ -1,9 +1,10 @@
 import type { PublishedFile, PublishedLesson } from "@companion/core/contracts/publishing";
 import { limits } from "@companion/core/limits";
 import { checkPackage } from "./checkPackage";
+import { countPages } from "./countPages";
 import { deadlineOf } from "./dateFields";
 import type { Field } from "./Field";
-import { countPages, readVideo } from "./media";
+import { readVideo } from "./media";
 import type { Reading } from "./reading";
 import { readQuestions } from "./readQuestions";
 import { lessonFields } from "./schemas";
@@ -25,10 +26,9 @@ export async function readLesson(reading: Reading, course: CourseFacts, field: F
   /** The lesson's file, with what `inspect` learns from it. */
   function withFile<Facts>(
     inspect: (path: string) => Promise<Facts>,
-    maxBytes?: number,
   ): Promise<(Facts & { file: PublishedFile }) | null> {
     return fileField.attempt(async () => {
-      const found = await reading.files.find(fileField.text() ?? "", field.file, maxBytes);
+      const found = await reading.files.find(fileField.text() ?? "", field.file);
       return reading.files.once(field.at("type").text() ?? "", found, async (path) => ({
         ...(await inspect(path)),
         file: await reading.files.addLessonFile(found),
@@ -46,7 +46,7 @@ export async function readLesson(reading: Reading, course: CourseFacts, field: F
     }
     case "pdf":
     case "document": {
-      const pdf = await withFile(async (path) => ({ pageCount: await countPages(path) }), limits.publishedPdfBytes);
+      const pdf = await withFile(async (path) => ({ pageCount: await countPages(path) }));
       if (pdf) noteIfOverruled(field.at("pageCount"), lesson.pageCount, pdf.pageCount);
       return pdf && { ...base, type: lesson.type, ...pdf };
     }
