@@ -15,14 +15,14 @@ import { refuseIfFaulty } from "./refusal";
 export async function importStaff(
   admin: AdminClient,
   file: string,
-  onProgress: (text: string) => void,
+  { encoding, onProgress }: { encoding?: string; onProgress?: (text: string) => void } = {},
 ): Promise<ImportReport & { notes: Finding[] }> {
   const details = await stat(file).catch(() => null);
   if (!details || details.isDirectory()) throw new UsageError(`${file}: There is no such file.`);
   if (details.size > limits.staffListBytes) {
     throw new UsageError(`${file}: The file is larger than the limit of ${sizeInWords(limits.staffListBytes)}.`);
   }
-  const list = await readStaffList(await readFile(file), file);
+  const list = await readStaffList(await readFile(file), file, encoding);
   refuseIfFaulty(list.faults, "Nobody was imported.");
 
   const hashes = await hashPasswords(admin, list.people, onProgress);
@@ -38,7 +38,7 @@ export async function importStaff(
 async function hashPasswords(
   admin: AdminClient,
   people: StaffMember[],
-  onProgress: (text: string) => void,
+  onProgress?: (text: string) => void,
 ): Promise<Map<string, string>> {
   const hashes = new Map<string, string>();
   const given = people.flatMap(({ email, password }) => (password ? [{ email, password }] : []));
@@ -64,7 +64,7 @@ async function hashPasswords(
     );
     if (Date.now() - reportedAt < 2_000) continue;
     reportedAt = Date.now();
-    onProgress(`Hashing passwords: ${hashes.size} of ${given.length}`);
+    onProgress?.(`Hashing passwords: ${hashes.size} of ${given.length}`);
   }
   return hashes;
 }

@@ -14,6 +14,7 @@ import { refuseIfFaulty } from "./refusal";
 export interface PublishOptions {
   dryRun?: boolean;
   skipUnsupported?: boolean;
+  encoding?: string;
   onProgress?: (text: string) => void;
 }
 
@@ -31,10 +32,11 @@ export async function publishFolder(
   folder: string,
   options: PublishOptions = {},
 ): Promise<PublishedFolder> {
-  const { dryRun, skipUnsupported, onProgress = () => undefined } = options;
+  const { dryRun, skipUnsupported, encoding, onProgress = () => undefined } = options;
   const { publication, files, faults, notes } = await readContentFolder(folder, {
     published: await admin.request<AlreadyPublished>("GET", "/content"),
     skipUnsupported,
+    encoding,
     onReading: ({ shownAs, size }) =>
       size > WORTH_A_LINE_BYTES && onProgress(`Reading ${shownAs} (${sizeInWords(size)})`),
   });

@@ -1,10 +1,11 @@
 import { writeFileSync } from "node:fs";
 import path from "node:path";
+import iconv from "iconv-lite";
 import { expect, test } from "vitest";
 import { runCli } from "../testing/cli";
 import { scratchFolder } from "../testing/scratch";
 
-function check(name: string, text: string, ...options: string[]) {
+function check(name: string, text: string | Buffer, ...options: string[]) {
   const file = path.join(scratchFolder(), name);
   writeFileSync(file, text);
   return runCli(["questions", "check", file, ...options]);
@@ -38,4 +39,11 @@ test("a missing file is named", async () => {
     exitCode: 1,
     stderr: "gone.gift: There is no such file.\n",
   });
+});
+
+test("--encoding takes the names that people know, and refuses others", async () => {
+  const bank = iconv.encode("Dvořák? {T}", "cp1250");
+  expect((await check("bank.gift", bank)).stderr).toMatch(/bank\.gift:1: The file is not UTF-8/);
+  expect((await check("bank.gift", bank, "--encoding", "Windows-1250", "--json")).stdout).toContain("Dvořák?");
+  expect((await check("bank.gift", bank, "--encoding", "czech")).stderr).toContain("such as windows-1250");
 });

@@ -1,33 +1,51 @@
+import { isUtf8 } from "node:buffer";
 import iconv from "iconv-lite";
 import { chardet } from "jschardet";
+import { NOT_WESTERN } from "./notWestern";
 import { UnreadableFile } from "./unreadableFile";
 
-/** Offered more code pages, the detector takes a list with a few accented names for Czech or Russian. */
-const ENCODINGS = ["utf-8", "utf-16-le", "utf-16-be", "cp1252"];
+/** Offered more code pages, the detector reads one Western list in ten as Czech or Russian: Muñoz as Muńoz. */
+const DETECTED = ["utf-8", "utf-16-le", "utf-16-be", "cp1252"];
 const LETTERS_SHOWN = 20;
-
-export const SAVE_AS_UTF8 = 'Save the file as UTF-8 ("CSV UTF-8" in Excel)';
+const WAY_OUT = 'Save it as UTF-8 ("CSV UTF-8" in Excel), or name its encoding, as in --encoding windows-1250.';
 
 export interface FileText {
   /** Without a byte order mark, and with `\n` at every line's end. */
   text: string;
-  /** A file that is not Unicode does not say what its accented letters are, so its author has to check them. */
+  /** Which letters were taken for Western European, in a file that does not say. */
   codePageNote?: { line: number; reason: string };
 }
 
-export function readText(bytes: Uint8Array): FileText {
-  const { encoding } = chardet.detect(bytes, { includeEncodings: ENCODINGS, maxBytes: bytes.length + 1 });
+/** Unicode is known by its bytes. Any other file is in `codePage`, or else has to read well as Western European. */
+export function readText(bytes: Uint8Array, codePage?: string): FileText {
+  const { encoding } = chardet.detect(bytes, { includeEncodings: DETECTED, maxBytes: bytes.length + 1 });
   if (!encoding) throw new UnreadableFile("This is not a text file. Save it as UTF-8 text.");
-  const text = iconv.decode(bytes, encoding).replace(/\r\n?/g, "\n");
-  return { text, codePageNote: /^utf/i.test(encoding) ? undefined : noteOnLetters(text) };
+  // The detector still says UTF-8 if it finds a byte order mark, or a bad byte at the very end.
+  const isUnicode = /^utf-16/i.test(encoding) || isUtf8(bytes);
+  const text = iconv.decode(bytes, isUnicode ? encoding : (codePage ?? "cp1252")).replace(/\r\n?/g, "\n");
+  if (isUnicode) return { text };
+
+  const misread = (codePage ? [/\uFFFD/] : NOT_WESTERN).map((sign) => sign.exec(text)).find(Boolean);
+  if (misread) {
+    const reading = `The file is not UTF-8, and as ${codePage ?? "Western European (windows-1252)"} this line has`;
+    throw new UnreadableFile(`${reading} "${misread[0]}". ${WAY_OUT}`, lineCounter(text)(misread.index));
+  }
+  return { text, codePageNote: codePage ? undefined : noteOnLetters(text) };
+}
+
+/** The code page that an XML file names. Latin-1 is left out: tools write that for Windows-1252, which is the default. */
+export function declaredCodePage(bytes: Uint8Array): string | undefined {
+  const start = String.fromCharCode(...bytes.subarray(0, 200));
+  const [, name] = /^\s*<\?xml[^>]*encoding=["'](?!utf|us-ascii|iso-8859-1\b)([\w-]+)/i.exec(start) ?? [];
+  return name && iconv.encodingExists(name) ? name : undefined;
 }
 
 function noteOnLetters(text: string): FileText["codePageNote"] {
   const first = text.search(/\P{ASCII}/u);
   if (first === -1) return undefined;
   const letters = [...new Set(text.replace(/[\p{ASCII}\s]+/gu, ""))].slice(0, LETTERS_SHOWN).join(" ");
-  const reading = `The file is not UTF-8, and was read as Western European (Windows-1252), which gives ${letters}`;
-  return { line: lineCounter(text)(first), reason: `${reading}. Are those wrong? ${SAVE_AS_UTF8}.` };
+  const reading = `The file is not UTF-8, and was read as Western European (windows-1252), which gives ${letters}`;
+  return { line: lineCounter(text)(first), reason: `${reading}. Are those wrong? ${WAY_OUT}` };
 }
 
 /** Turns offsets into line numbers in one pass over the text, provided that the offsets never go back. */

@@ -2,6 +2,7 @@ import type { ImportReport, Standing, StandingReport } from "@companion/core/con
 import { describeFinding } from "../../formats/findings";
 import { connect } from "../adminClient";
 import { type AddCommand, collect, commandGroup, tenantCommand, type TenantOptions } from "../command";
+import { encodingOption, type EncodingOptions } from "../encodingOption";
 import { printProgress, printResult } from "../output";
 import { counted } from "../refusal";
 
@@ -34,12 +35,14 @@ export const peopleCommand: AddCommand = (program) => {
     summary: "Add and update people and their groups from a CSV or XLSX staff list",
     example: "people import staff.csv --tenant acme",
     changesData: true,
-  }).action(async (file: string, options: TenantOptions) => {
-    const { importStaff } = await import("../importStaff");
-    const report = await importStaff(connect(options), file, printProgress);
-    const notes = report.notes.map((note) => `Note: ${describeFinding(note)}`);
-    printResult(options, report, [...notes, ...describeImport(report)].join("\n"));
-  });
+  })
+    .addOption(encodingOption())
+    .action(async (file: string, options: TenantOptions & EncodingOptions) => {
+      const { importStaff } = await import("../importStaff");
+      const report = await importStaff(connect(options), file, { ...options, onProgress: printProgress });
+      const notes = report.notes.map((note) => `Note: ${describeFinding(note)}`);
+      printResult(options, report, [...notes, ...describeImport(report)].join("\n"));
+    });
 
   for (const { name, standing, summary, done } of standingCommands) {
     tenantCommand(people, {

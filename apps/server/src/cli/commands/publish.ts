@@ -2,6 +2,7 @@ import type { CourseReport } from "@companion/core/contracts/publishReport";
 import { describeFinding } from "../../formats/findings";
 import { connect } from "../adminClient";
 import { type AddCommand, tenantCommand, type TenantOptions } from "../command";
+import { encodingOption, type EncodingOptions } from "../encodingOption";
 import { printProgress, printResult } from "../output";
 import type { PublishedFolder } from "../publishFolder";
 import { counted } from "../refusal";
@@ -14,7 +15,8 @@ export const publishCommand: AddCommand = (program) => {
     changesData: true,
   })
     .option("--skip-unsupported", "leave out the questions in a bank that cannot be kept, and publish the rest")
-    .action(async (folder: string, options: TenantOptions & { skipUnsupported?: boolean }) => {
+    .addOption(encodingOption())
+    .action(async (folder: string, options: TenantOptions & EncodingOptions & { skipUnsupported?: boolean }) => {
       const { publishFolder } = await import("../publishFolder");
       const report = await publishFolder(connect(options), folder, { ...options, onProgress: printProgress });
       printResult(options, report, describePublish(report).join("\n"));

@@ -3,6 +3,7 @@ import type { QuestionBank, Remark } from "../../formats/questions/readQuestionB
 import { UnreadableFile } from "../../formats/unreadableFile";
 import { UsageError } from "../../platform/errors";
 import { commandGroup, localCommand, type AddCommand, type OutputOptions } from "../command";
+import { encodingOption, type EncodingOptions } from "../encodingOption";
 import { printResult } from "../output";
 
 export const questionsCommand: AddCommand = (program) => {
@@ -10,21 +11,23 @@ export const questionsCommand: AddCommand = (program) => {
     usage: "check <file>",
     summary: "Show what a question bank holds, and what publishing it would skip or change",
     example: "questions check bank.gift --json",
-  }).action(async (file: string, options: OutputOptions) => {
-    const bank = await read(file);
-    const { questions, skipped, notes } = bank;
-    printResult(options, { questions, skipped, notes }, options.json ? "" : report(file, bank));
-  });
+  })
+    .addOption(encodingOption())
+    .action(async (file: string, options: OutputOptions & EncodingOptions) => {
+      const bank = await read(file, options);
+      const { questions, skipped, notes } = bank;
+      printResult(options, { questions, skipped, notes }, options.json ? "" : report(file, bank));
+    });
 };
 
-async function read(file: string): Promise<QuestionBank> {
+async function read(file: string, { encoding }: EncodingOptions): Promise<QuestionBank> {
   const { readQuestionBank, refuseLargeBank } = await import("../../formats/questions/readQuestionBank");
   try {
     const found = await stat(file).catch(() => null);
     if (!found) throw new UnreadableFile("There is no such file.");
     if (found.isDirectory()) throw new UnreadableFile("This is a folder. Name one bank file.");
     refuseLargeBank(found.size);
-    return await readQuestionBank(await readFile(file), file);
+    return await readQuestionBank(await readFile(file), file, encoding);
   } catch (error) {
     if (!(error instanceof UnreadableFile)) throw error;
     throw new UsageError(`${file}${error.line ? `:${error.line}` : ""}: ${error.message}`);

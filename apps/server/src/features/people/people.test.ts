@@ -1,6 +1,7 @@
 import { join } from "node:path";
 import { DAY_MS } from "@companion/core/time/zones";
 import { eq } from "drizzle-orm";
+import iconv from "iconv-lite";
 import { describe, expect, test } from "vitest";
 import { AdminClient } from "../../cli/adminClient";
 import { importStaff } from "../../cli/importStaff";
@@ -17,7 +18,7 @@ const { db } = server.platform;
 function importList(company: Company, text: string, dryRun = false) {
   const admin = new AdminClient({ ...server, tenant: company.key, dryRun });
   const files = { "staff.csv": text.replaceAll("@,", `@${company.key}.example,`) };
-  return inFolder(files, (folder) => importStaff(admin, join(folder, "staff.csv"), () => undefined));
+  return inFolder(files, (folder) => importStaff(admin, join(folder, "staff.csv")));
 }
 const addressOf = (name: string, company: Company) => `${name}@${company.key}.example`;
 const login = (email: string, password = PASSWORD) => server.anyone.send("POST", "/auth/login", { email, password });
@@ -84,6 +85,18 @@ describe("importing", () => {
     );
     expect(await headcount(company)).toBe(0);
     expect(await db.$count(groups, eq(groups.tenantId, company.id))).toBe(0);
+  });
+
+  test("by the command, takes a Czech list only once its encoding is named", async () => {
+    const company = await server.company();
+    const email = addressOf("jiri", company);
+    const files = { "staff.csv": iconv.encode(`email,name,password\n${email},Jiří Dvořák,${PASSWORD}`, "cp1250") };
+    await inFolder(files, async (folder) => {
+      const command = ["people", "import", join(folder, "staff.csv"), "--tenant", company.key];
+      expect((await server.cli(...command)).stderr).toContain("staff.csv:2: The file is not UTF-8");
+      await server.cli(...command, "--encoding", "windows-1250");
+    });
+    expect((await signIn(server, email)).user.displayName).toBe("Jiří Dvořák");
   });
 
   test("by the command, names a bad row and keeps nothing", async () => {

@@ -17,6 +17,7 @@ const LISTS = ["paths", "sessions", "certificates"];
 export interface ReadOptions {
   published: AlreadyPublished;
   skipUnsupported?: boolean;
+  encoding?: string;
   onReading?: (file: FoundFile) => void;
 }
 
@@ -31,7 +32,8 @@ export async function readContentFolder(folder: string, options: ReadOptions): P
   if (!root) throw new UsageError(`${folder}: There is no such folder.`);
   const findings: Findings = { faults: [], notes: [] };
   const files = new ContentFiles(root, options.onReading ?? (() => undefined));
-  const reading = { files, findings, published: options.published, skipUnsupported: options.skipUnsupported ?? false };
+  const { published, skipUnsupported = false, encoding } = options;
+  const reading = { files, findings, published, skipUnsupported, encoding };
 
   const names = await namesIn(root);
   const courses = await readCourses(reading, root);
@@ -47,9 +49,9 @@ export async function readContentFolder(folder: string, options: ReadOptions): P
 
   // An entry with a fault of its own still exists, so that naming it is no second fault.
   const known = {
-    ...options.published,
-    courses: [...options.published.courses, ...courses.keys.map((key) => ({ key, lessonTypes: {} }))],
-    certificates: [...options.published.certificates, ...templates.fields.keys()],
+    ...published,
+    courses: [...published.courses, ...courses.keys.map((key) => ({ key, lessonTypes: {} }))],
+    certificates: [...published.certificates, ...templates.fields.keys()],
   };
   for (const { list, key, field, reason } of referenceFaults(publication, known)) {
     ({ courses, paths, sessions })[list].fields

@@ -72,10 +72,10 @@ function readInline(field: Field): Written[] {
   ];
 }
 
-function readBank({ files, findings, skipUnsupported }: Reading, field: Field): Promise<Written[] | null> {
+function readBank({ files, findings, skipUnsupported, encoding }: Reading, field: Field): Promise<Written[] | null> {
   return field.attempt(async () => {
     const { path, shownAs: file } = await files.find(field.text() ?? "", field.file, limits.questionBankBytes);
-    const bank = await readQuestionBank(await readFile(path), file);
+    const bank = await readQuestionBank(await readFile(path), file, encoding);
     for (const note of bank.notes) findings.notes.push({ file, ...note });
     for (const { line, reason } of bank.skipped) {
       if (skipUnsupported) findings.notes.push({ file, line, reason: `Left out: ${reason}` });

@@ -31,7 +31,7 @@ const syntaxAdvice: Partial<Record<YAMLError["code"], string>> = {
 };
 
 /** The file's top value, or null once its syntax faults are reported. Every scalar stays the text that was typed. */
-export function readYaml(bytes: Uint8Array, file: string, findings: Findings): Field | null {
+export function readYaml(bytes: Uint8Array, file: string, findings: Findings, codePage?: string): Field | null {
   const lines = new LineCounter();
   const options = {
     schema: "failsafe",
@@ -40,7 +40,7 @@ export function readYaml(bytes: Uint8Array, file: string, findings: Findings): F
     resolveKnownTags: false,
     prettyErrors: false,
   } as const;
-  const { text, codePageNote } = readText(bytes);
+  const { text, codePageNote } = readText(bytes, codePage);
   if (codePageNote) findings.notes.push({ file, ...codePageNote });
   const document = parseDocument(text, { ...options, lineCounter: lines, logLevel: "error" });
   const fieldAt = (offset = 0, value?: unknown): Field =>

@@ -15,15 +15,17 @@ export interface Reading {
   findings: Findings;
   published: AlreadyPublished;
   skipUnsupported: boolean;
+  /** Of the files that are not Unicode. */
+  encoding?: string;
 }
 
-export async function openYaml({ files, findings }: Reading, file: string): Promise<Field | null> {
+export async function openYaml({ files, findings, encoding }: Reading, file: string): Promise<Field | null> {
   try {
     const { path } = await files.find(file, ".", limits.contentFileBytes);
-    return readYaml(await readFile(path), file, findings);
+    return readYaml(await readFile(path), file, findings, encoding);
   } catch (error) {
     if (!(error instanceof UnreadableFile)) throw error;
-    findings.faults.push({ file, line: null, reason: error.message });
+    findings.faults.push({ file, line: error.line ?? null, reason: error.message });
     return null;
   }
 }

@@ -1,4 +1,5 @@
 import { readFileSync } from "node:fs";
+import iconv from "iconv-lite";
 import { expect, test } from "vitest";
 import { sharedCases } from "../../testing/sharedCases";
 import { readManifest } from "./readManifest";
@@ -49,4 +50,11 @@ test.each([
       { id: "x#2", launchData: "level=2" },
     ],
   });
+});
+
+test("a manifest is read in the code page that it names, and is refused if it needs one and names none", () => {
+  const russian = manifest.replace("Sécurité &amp; santé", "Охрана труда");
+  const named = russian.replace("?>", ' encoding="windows-1251"?>');
+  expect(readManifest(iconv.encode(named, "cp1251")).title).toBe("Охрана труда");
+  expect(() => readManifest(iconv.encode(russian, "cp1251"))).toThrow("Save it as UTF-8");
 });

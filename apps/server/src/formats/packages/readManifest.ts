@@ -1,6 +1,6 @@
 import type { PackageItem, ScormVersion } from "@companion/core/contracts/files";
 import { DomUtils, parseDocument } from "htmlparser2";
-import { readText } from "../text";
+import { declaredCodePage, readText } from "../text";
 import { PackageFault } from "./PackageFault";
 
 type Element = ReturnType<typeof DomUtils.findAll>[number];
@@ -39,9 +39,9 @@ export function readManifest(bytes: Buffer): Manifest {
 
 function manifestText(bytes: Buffer): string {
   try {
-    return readText(bytes).text;
+    return readText(bytes, declaredCodePage(bytes)).text;
   } catch {
-    throw new PackageFault("imsmanifest.xml is not a text file.");
+    throw new PackageFault("imsmanifest.xml is not UTF-8 text, and does not say what it is. Save it as UTF-8.");
   }
 }
 

@@ -26,11 +26,16 @@ test.each(Object.entries(banks))("%s in a .txt file reads the same however it wa
   }
 });
 
-test.each(Object.values(banks))("bank %# asks for its letters to be checked unless it is Unicode", async (text) => {
-  const notesIn = async (encoding: string) =>
-    (await readQuestionBank(iconv.encode(text.replace(PROMPT, "Кто звонил?"), encoding), "bank.txt")).notes;
-  expect(await notesIn("cp1251")).toMatchObject([{ reason: expect.stringMatching(/not UTF-8.*Ê ò î.*as UTF-8/) }]);
-  expect(await notesIn("utf8")).toEqual([]);
+test.each(Object.values(banks))("bank %# in another code page is refused until that is named", async (text) => {
+  const bytes = iconv.encode(text.replace(PROMPT, "Кто звонил?"), "cp1251");
+  await expect(readQuestionBank(bytes, "bank.txt")).rejects.toThrow("--encoding");
+  expect(await readQuestionBank(bytes, "bank.txt", "cp1251")).toMatchObject({ questions: [{ prompt: "Кто звонил?" }] });
+});
+
+test.each(["windows-1251", "utf8"])("XML that says windows-1251 needs no option, saved as %s", async (encoding) => {
+  const text = `<?xml version="1.0" encoding="windows-1251"?>${banks.XML.replace(PROMPT, "Кто звонил?")}`;
+  const bank = await readQuestionBank(iconv.encode(text, encoding), "bank.xml");
+  expect(bank).toMatchObject({ questions: [{ prompt: "Кто звонил?" }], notes: [] });
 });
 
 test("a bank over the limit is refused by its size", async () => {

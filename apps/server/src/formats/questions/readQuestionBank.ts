@@ -2,7 +2,7 @@ import { limits } from "@companion/core/limits";
 import { type AuthoredQuestion, questionFaults } from "@companion/core/quizzes/authoredQuestion";
 import { hasHeader } from "../tables/csv";
 import { isWorkbook, readTable } from "../tables/readTable";
-import { readText } from "../text";
+import { declaredCodePage, readText } from "../text";
 import { UnreadableFile } from "../unreadableFile";
 import { readGift } from "./gift/readGift";
 import { readMoodleXml } from "./moodleXml/readMoodleXml";
@@ -35,13 +35,13 @@ export function refuseLargeBank(size: number): void {
 }
 
 /** Reads GIFT, Aiken, Moodle XML, CSV or XLSX. Many banks end in .txt, so the content tells which. */
-export async function readQuestionBank(bytes: Uint8Array, fileName: string): Promise<QuestionBank> {
+export async function readQuestionBank(bytes: Uint8Array, fileName: string, codePage?: string): Promise<QuestionBank> {
   refuseLargeBank(bytes.length);
   if (!isWorkbook(bytes)) {
-    const { text, codePageNote } = readText(bytes);
+    const { text, codePageNote } = readText(bytes, declaredCodePage(bytes) ?? codePage);
     if (!isTable(text, fileName)) return collect(readerFor(text, fileName)(text), codePageNote ? [codePageNote] : []);
   }
-  const { rows, notes } = await readTable(bytes, questionColumns);
+  const { rows, notes } = await readTable(bytes, questionColumns, codePage);
   return collect(readQuestionRows(rows), notes);
 }
 

@@ -5,7 +5,6 @@ import type { z } from "zod";
 import { DateError, readTimeZone } from "../dates";
 import type { Findings } from "../findings";
 import { readTable, type TableRow } from "../tables/readTable";
-import { SAVE_AS_UTF8 } from "../text";
 import { UnreadableFile } from "../unreadableFile";
 
 /** A field that is undefined is one that the list says nothing about, so the person keeps what they have. */
@@ -43,13 +42,10 @@ const columns = {
 };
 type Row = TableRow<keyof typeof columns>;
 
-/** No Western name holds these signs, or such runs of accented letters. */
-const NOT_A_WESTERN_NAME = /[¡-©¬®¯±-³µ¶¸¹¼-¿×÷ƒˆ˜‚„†‡‰‹›\uFFFD]|[À-ÿ]{4}|(?<!\p{L})[À-ÿ]{2,} [À-ÿ]{2}/u;
-
-export async function readStaffList(bytes: Uint8Array, file: string): Promise<StaffList> {
+export async function readStaffList(bytes: Uint8Array, file: string, codePage?: string): Promise<StaffList> {
   const list: StaffList = { people: [], faults: [], notes: [] };
   try {
-    const table = await readTable(bytes, { columns, required: ["email"], maxRows: limits.staffListRows });
+    const table = await readTable(bytes, { columns, required: ["email"], maxRows: limits.staffListRows }, codePage);
     const cells = table.rows[0]?.cells;
     if (!cells) throw new UnreadableFile("There is nobody under the header.", table.headerLine);
     if (cells.name === undefined && (cells.firstName === undefined || cells.lastName === undefined)) {
@@ -57,22 +53,11 @@ export async function readStaffList(bytes: Uint8Array, file: string): Promise<St
     }
     list.notes = table.notes.map((note) => ({ file, ...note }));
     list.people = readPeople(table.rows, (line, reason) => list.faults.push({ file, line, reason }));
-    if (table.lettersInDoubt) refuseMisreadNames(list.people);
   } catch (error) {
     if (!(error instanceof UnreadableFile)) throw error;
     list.faults.push({ file, line: error.line ?? null, reason: error.message });
   }
   return list;
-}
-
-/** A name is printed on certificates, which are made once. */
-function refuseMisreadNames(people: StaffMember[]): void {
-  const misread = people.find(({ name }) => NOT_A_WESTERN_NAME.test(name));
-  if (!misread) return;
-  throw new UnreadableFile(
-    `This name reads "${misread.name}": the file is in a code page other than Western European. ${SAVE_AS_UTF8}, or as XLSX.`,
-    misread.line,
-  );
 }
 
 function readPeople(rows: Row[], fault: (line: number, reason: string) => void): StaffMember[] {

@@ -13,7 +13,7 @@ const cells = { email: "jo@example.com", name: "José O’Brien" };
 
 test.each([",", ";", "\t", "|"])("cells are split at %j", async (separator) => {
   const table = await read(`email${separator}name\n${cells.email}${separator}${cells.name}\n`);
-  expect(table).toEqual({ headerLine: 1, rows: [{ line: 2, cells }], notes: [], lettersInDoubt: false });
+  expect(table).toEqual({ headerLine: 1, rows: [{ line: 2, cells }], notes: [] });
 });
 
 test.each(["utf8", "utf16le", "utf16be", "windows-1252"])("a file saved as %s reads the same", async (encoding) => {
@@ -67,6 +67,5 @@ test("a workbook is read from the sheet that has the header, with its cells as t
     headerLine: 3,
     rows: [{ line: 4, cells: { email: "a", name: "0.3", role: "TRUE" } }],
     notes: [{ line: 3, reason: 'The sheet "Leavers" is not read.' }],
-    lettersInDoubt: false,
   });
 });

@@ -19,8 +19,6 @@ export interface Table<Column extends string> {
   rows: TableRow<Column>[];
   /** To tell the user: columns and sheets that were not read, and letters that may have been misread. */
   notes: { line: number; reason: string }[];
-  /** The file is not Unicode, so its accented letters may be those of another code page. */
-  lettersInDoubt: boolean;
 }
 
 export const isWorkbook = (bytes: Uint8Array): boolean => bytes[0] === 0x50 && bytes[1] === 0x4b && bytes[2] === 0x03;
@@ -29,9 +27,10 @@ export const isWorkbook = (bytes: Uint8Array): boolean => bytes[0] === 0x50 && b
 export async function readTable<Column extends string>(
   bytes: Uint8Array,
   layout: TableLayout<Column>,
+  codePage?: string,
 ): Promise<Table<Column>> {
   if (bytes.length > TABLE_MB * 1024 * 1024) throw new UnreadableFile(`The file is over the limit of ${TABLE_MB} MB.`);
-  const csv = isWorkbook(bytes) ? undefined : readText(bytes);
+  const csv = isWorkbook(bytes) ? undefined : readText(bytes, codePage);
   const sheets = csv ? [{ name: "", rows: csvRows(csv.text, layout) }] : await workbookSheets(bytes);
   const [first, ...others] = sheets.filter((sheet) => findHeader(sheet.rows, layout) !== -1);
   const [header, ...body] = first?.rows.slice(findHeader(first.rows, layout)) ?? [];
@@ -52,7 +51,6 @@ export async function readTable<Column extends string>(
     headerLine: header.line,
     rows: body.filter((row) => !isHeaderAgain(row)).map((row) => named(row, columns)),
     notes,
-    lettersInDoubt: csv?.codePageNote !== undefined,
   };
 }
 
