@@ -154,6 +154,12 @@ describe("leaving", () => {
     expect(await people(other, "transcript", ana.email)).toMatchObject({ exitCode: 1, stdout: "" });
   });
 
+  test("one call takes at most 1,000 people", async () => {
+    const emails = Array.from({ length: 1_001 }, (_, n) => `p${n}@example.com`);
+    const reply = await (await server.company()).admin.send("PUT", "/people/standing", { emails, standing: "removed" });
+    expect(reply.body.message).toContain("at most 1,000 people");
+  });
+
   test("someone removed has no tenant, and another tenant cannot remove them", async () => {
     const [company, other] = [await server.company(), await server.company()];
     const ana = await company.addPerson();

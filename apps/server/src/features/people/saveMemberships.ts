@@ -8,31 +8,45 @@ export interface Membership {
   userId: string;
 }
 
-/** Ids by group key. */
-export type GroupIds = ReadonlyMap<string, string>;
+export interface Moves {
+  joined: Membership[];
+  left: Membership[];
+}
+
+export interface Groups {
+  /** By key. */
+  ids: ReadonlyMap<string, string>;
+  /** By id. */
+  names: ReadonlyMap<string, string>;
+  added: number;
+}
 
 const keyOf = (name: string): string => name.toLowerCase();
 
 /** Adds the groups that are new. A group keeps the letter case in which it was first written. */
-export async function saveGroups(tx: Tx, tenantId: string, names: string[]): Promise<{ ids: GroupIds; added: number }> {
+export async function saveGroups(tx: Tx, tenantId: string, names: string[]): Promise<Groups> {
   const firstSpellings = [...new Map(names.toReversed().map((name) => [keyOf(name), name]))];
   let added = 0;
   for (const chunk of chunks(firstSpellings, 1_000)) {
     const rows = chunk.map(([key, name]) => ({ tenantId, key, name }));
     added += (await tx.insert(groups).values(rows).onConflictDoNothing().returning({ id: groups.id })).length;
   }
-  const all = await tx.select({ key: groups.key, id: groups.id }).from(groups).where(eq(groups.tenantId, tenantId));
-  return { ids: new Map(all.map(({ key, id }) => [key, id])), added };
+  const all = await tx.select().from(groups).where(eq(groups.tenantId, tenantId));
+  return {
+    ids: new Map(all.map(({ key, id }) => [key, id])),
+    names: new Map(all.map(({ id, name }) => [id, name])),
+    added,
+  };
 }
 
 /** Puts each person whose groups are given in exactly those. */
 export async function saveMemberships(
   tx: Tx,
   people: { id: string; groups?: string[] }[],
-  groupIds: GroupIds,
-): Promise<{ joined: Membership[]; left: Membership[] }> {
+  { ids }: Groups,
+): Promise<Moves> {
   const listed = people.flatMap(({ id, groups: names }) =>
-    names ? [{ id, groups: names.map((name) => groupIds.get(keyOf(name))) }] : [],
+    names ? [{ id, groups: names.map((name) => ids.get(keyOf(name))) }] : [],
   );
   if (listed.length === 0) return { joined: [], left: [] };
   const given = sql`json_to_recordset(${JSON.stringify(listed)}::text::json) as given (id uuid, groups uuid[])`;
