@@ -25,11 +25,26 @@ export class AdminClient {
 
   /** A stream is sent as bytes, anything else as JSON. A refusal is thrown as an ApiError. */
   async request<Reply>(method: string, path: string, body?: object): Promise<Reply> {
-    return (await json(await whileWaiting(this.open(method, path, body)))) as Reply;
+    const bytes = this.download(method, path, body);
+    return whileWaiting(json(bytes) as Promise<Reply>).catch((error: unknown) => {
+      if (!(error instanceof SyntaxError)) throw error;
+      throw new UsageError(
+        `${this.address.url} did not answer as a Learning Companion server does. Check the address.`,
+      );
+    });
   }
 
-  /** The reply as a stream. */
-  async open(method: string, path: string, body?: object): Promise<IncomingMessage> {
+  /** The reply's bytes, as they come. */
+  async *download(method: string, path: string, body?: object): AsyncGenerator<Buffer> {
+    const reply = await this.open(method, path, body);
+    try {
+      yield* reply;
+    } catch {
+      throw new UsageError(`The answer from ${this.address.url} was cut short. See the server's log, and try again.`);
+    }
+  }
+
+  private async open(method: string, path: string, body?: object): Promise<IncomingMessage> {
     const { url, adminKey, tenant, dryRun } = this.address;
     const target = new URL(`/admin${tenant === undefined ? "" : `/tenants/${encodeURIComponent(tenant)}`}${path}`, url);
     if (dryRun) target.searchParams.set("dryRun", "true");

@@ -12,7 +12,10 @@ import { printResult, whileWaiting } from "../output";
 async function download(file: string, options: ServerOptions): Promise<void> {
   const partial = `${file}.${randomUUID()}.partial`;
   try {
-    await writeFile(partial, await connect(options).open("GET", "/backup"), { mode: 0o600, flush: true });
+    await writeFile(partial, connect(options).download("GET", "/backup"), { mode: 0o600, flush: true });
+    // A proxy can end a download early without saying so.
+    const { openBackup } = await import("../../features/backup/backupReader");
+    (await openBackup(partial, "The download")).close();
     await rename(partial, file);
   } finally {
     await rm(partial, { force: true });

@@ -1,5 +1,6 @@
 import { createHash } from "node:crypto";
 import { readFileSync, rmSync, statSync, writeFileSync } from "node:fs";
+import { writeFile } from "node:fs/promises";
 import path from "node:path";
 import { buffer } from "node:stream/consumers";
 import { sql } from "drizzle-orm";
@@ -17,9 +18,11 @@ import { zipOf } from "../../testing/samples";
 import { scratchFolder } from "../../testing/scratch";
 import { startTestServer } from "../../testing/testServer";
 import { fileListSha256, tableNames } from "./archive";
+import { openBackup } from "./backupReader";
+import { writeBackup } from "./writeBackup";
 
 const server = await startTestServer();
-await busyCompany(await server.company());
+await busyCompany(await server.company("Acme\u2028Ltd"));
 await server.sweep();
 const scratch = scratchFolder();
 afterAll(() => rmSync(scratch, { recursive: true }));
@@ -57,6 +60,22 @@ async function everythingAt(variables: Variables) {
 test("a backup is one file that only its owner can read", () => {
   expect(saved.exitCode, saved.stderr).toBe(0);
   expect(statSync(backup).mode & 0o077).toBe(0);
+});
+
+test("a file that is deleted while a backup runs does not stop it", async () => {
+  const { storage } = server.platform;
+  await storage.put("files/replaced", Buffer.from("old photo"), 9);
+  async function* list(folder: string) {
+    for await (const key of storage.list(folder)) {
+      if (key === "files/replaced") await storage.remove(key);
+      yield key;
+    }
+  }
+  const during = path.join(scratch, "during.zip");
+  await writeFile(during, await writeBackup({ ...server.platform, storage: { ...storage, list } }));
+  const [whole, next] = [await openBackup(backup), await openBackup(during)];
+  expect(next.manifest.fileListSha256).toBe(whole.manifest.fileListSha256);
+  for (const each of [whole, next]) each.close();
 });
 
 test.each(onPostgres ? ["embedded", "PostgreSQL"] : ["embedded"])(

@@ -14,9 +14,9 @@ export interface BackupReader {
   close(): void;
 }
 
-export async function openBackup(file: string): Promise<BackupReader> {
+export async function openBackup(file: string, shownAs = file): Promise<BackupReader> {
   function refuse(cause: Error): never {
-    throw new UsageError(`${file} is not a whole Learning Companion backup: ${cause.message}`);
+    throw new UsageError(`${shownAs} is not a whole Learning Companion backup: ${cause.message}`);
   }
   const zip = await openPromise(file, { autoClose: false }).catch(refuse);
   const entries = new Map<string, Entry>();
@@ -32,7 +32,7 @@ export async function openBackup(file: string): Promise<BackupReader> {
       }
       if (checksum !== entry.crc32) throw new Error("its checksum is wrong");
     } catch (error) {
-      throw new UsageError(`${file} is damaged at ${name}: ${(error as Error).message}`);
+      throw new UsageError(`${shownAs} is damaged at ${name}: ${(error as Error).message}`);
     }
   }
   const read = (name: string): Readable => Readable.from(checkedBytes(name), { objectMode: false });

@@ -1,4 +1,3 @@
-import { createInterface } from "node:readline";
 import type { Readable } from "node:stream";
 import { sql } from "drizzle-orm";
 import { rowsOf, type Db } from "../../platform/database/database";
@@ -6,6 +5,17 @@ import { tableEntry } from "./archive";
 import type { BackupReader } from "./backupReader";
 
 const ROWS_PER_INSERT = 2_000;
+
+/** Not readline: from Node 24 on it also ends a line at U+2028, which text pasted from a word processor holds. */
+async function* linesOf(input: Readable): AsyncGenerator<string> {
+  let unfinished = "";
+  for await (const chunk of input.setEncoding("utf8") as AsyncIterable<string>) {
+    const lines = chunk.split("\n");
+    lines[0] = unfinished + lines[0];
+    unfinished = lines.pop() ?? "";
+    yield* lines;
+  }
+}
 
 async function loadTable(tx: Db, table: string, input: Readable): Promise<void> {
   const name = sql.identifier(table);
@@ -27,7 +37,7 @@ async function loadTable(tx: Db, table: string, input: Readable): Promise<void> 
     );
     batch = [];
   }
-  for await (const line of createInterface({ input })) {
+  for await (const line of linesOf(input)) {
     if (batch.push(JSON.parse(line) as string) === ROWS_PER_INSERT) await insertBatch();
   }
   await insertBatch();
