@@ -1,11 +1,12 @@
 import type { Assigned, DueDate } from "@companion/core/contracts/assigning";
+import { DAY_MS } from "@companion/core/time/zones";
 import { Option } from "commander";
 import { DateError, readDayOrMoment, readDays } from "../../formats/dates";
 import { UsageError } from "../../platform/errors";
 import { connect } from "../adminClient";
 import { assigneesOf, withAssigneeOptions, type AssigneeOptions } from "../assignees";
 import { tenantCommand, type AddCommand } from "../command";
-import { printResult } from "../output";
+import { printProgress, printResult } from "../output";
 
 type AssignOptions = AssigneeOptions & { due?: string; dueIn?: string };
 
@@ -22,6 +23,12 @@ function dueDateOf({ due, dueIn }: AssignOptions): DueDate | undefined {
   }
 }
 
+/** A day has ended everywhere 36 hours after it began in UTC. */
+function hasPassed(due: DueDate | undefined): boolean {
+  if (!due || "inDays" in due) return false;
+  return ("at" in due ? Date.parse(due.at) : Date.parse(due.day) + 1.5 * DAY_MS) < Date.now();
+}
+
 export const assignCommand: AddCommand = (program) => {
   const command = tenantCommand(program, {
     usage: "assign",
@@ -35,6 +42,8 @@ export const assignCommand: AddCommand = (program) => {
     .action(async (options: AssignOptions) => {
       const request = { ...assigneesOf(options), due: dueDateOf(options) };
       const result = await connect(options).request<Assigned>("POST", "/assign", request);
+      if (hasPassed(request.due))
+        printProgress(`Note: ${options.due} has passed, so unfinished work is overdue at once.`);
       const figures = `People: ${result.people}. New enrollments: ${result.added}. Updated: ${result.updated}.`;
       printResult(
         options,

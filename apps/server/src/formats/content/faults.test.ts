@@ -44,6 +44,17 @@ describe("what is refused", () => {
     expect((await read({ "courses/c/course.yaml": text })).faults).toEqual([expect.stringMatching(fault)]);
   });
 
+  test.each([
+    ["[1,000]", ["1,000 could be one item or two"]],
+    ["[3,5 kg, 4 kg]", ["3,5 kg could be one item or two"]],
+    ["[“Stop, drop”, Roll]", ["Use straight quotes"]],
+    ['["1,000", 1000, 2, “Roll”,Drop]', []],
+  ])("the answers %s are not split where the author may not mean it", async (answers, causes) => {
+    const questions = `[{ type: short_answer, prompt: How much?, correct: ${answers} }]`;
+    const { faults } = await read(courseWith(`{ key: a, title: A, type: quiz, questions: ${questions} }`));
+    expect(faults).toEqual(causes.map((cause) => expect.stringContaining(cause)));
+  });
+
   test("text cut short by # is pointed out", async () => {
     const { notes } = await read(
       courseWith("key: a\n        title: Rule #1\n        type: assignment # fine\n        brief: Go"),

@@ -1,5 +1,6 @@
-import { type Document, isMap, isScalar, LineCounter, type Node, parseDocument, visit, type YAMLError } from "yaml";
+import { type Document, isScalar, LineCounter, parseDocument, visit, type YAMLError } from "yaml";
 import { readText } from "../text";
+import { checkNodes, MOST_ALIASES } from "./checkNodes";
 import { Field } from "./Field";
 import type { Findings } from "../findings";
 
@@ -20,9 +21,6 @@ const TEXT_FIELDS = new Set([
 const KEYWORD_FIELDS = new Set(["type", "mode", "showAnswers"]);
 /** Their keys are options, not fields. */
 const MAPS_OF_TEXT = new Set(["optionFeedback", "optionImages"]);
-
-const MOST_ALIASES = 5_000;
-const MOST_FIELDS = 100;
 
 const syntaxAdvice: Partial<Record<YAMLError["code"], string>> = {
   BLOCK_AS_IMPLICIT_KEY: 'Check the indentation, and put text that holds ": " in quotes.',
@@ -70,32 +68,6 @@ function adviceOn({ pos, code }: YAMLError, text: string): string {
   if (/^ *\t/.test(fromLine)) return "Indent with spaces, not tabs.";
   if (fromLine.startsWith("```")) return "Remove the lines that start with ```.";
   return syntaxAdvice[code] ?? "";
-}
-
-/** In one pass: the library's own checks of keys and aliases take time by the square of their number. */
-function checkNodes(document: Document, at: (node: Node) => Field): void {
-  const anchors = new Set<string | undefined>();
-  let aliases = 0;
-  visit(document, {
-    Alias(_, alias) {
-      if (!anchors.has(alias.source)) at(alias).fault(`Put "*${alias.source}" in quotes, or define it with &.`);
-      if ((aliases += 1) === MOST_ALIASES + 1) at(alias).fault(`A file holds at most ${MOST_ALIASES} aliases.`);
-    },
-    Value(_, node) {
-      anchors.add(node.anchor);
-      if (isScalar(node) && node.type === "PLAIN" && /^[^\s#]/.test(node.comment ?? "")) {
-        at(node).note(`"#${node.comment}" after "${String(node.value)}" is read as a comment. Use quotes to keep it.`);
-      }
-      if (!isMap(node)) return;
-      if (node.items.length > MOST_FIELDS) return at(node).fault(`An entry has at most ${MOST_FIELDS} fields.`);
-      const names = new Set<unknown>();
-      for (const name of node.items.map(({ key }) => key).filter(isScalar)) {
-        if (names.has(name.value))
-          at(name).fault(`"${String(name.value)}" is given twice. Is a "- " missing before it?`);
-        names.add(name.value);
-      }
-    },
-  });
 }
 
 /** Leaves out blank fields, and spells keywords one way: `In person` is `in_person`, and `SCORM 1.2` is `scorm12`. */
