@@ -5,6 +5,7 @@ import path from "node:path";
 import type { Readable } from "node:stream";
 import { limits } from "@companion/core/limits";
 import { lookup } from "mime-types";
+import { sizeInWords } from "../../formats/sizeInWords";
 import { ApiError } from "../../platform/errors";
 import { randomToken } from "../../platform/tokens";
 import { findFilesByHash, storageKeyOf, storedFile, type FileStore, type StoredFile } from "./storedFiles";
@@ -54,15 +55,12 @@ async function spoolTo(spool: string, file: NewFile): Promise<Pick<StoredFile, "
     // Left open on a refusal, or the sender would see a broken connection and not the reason.
     for await (const chunk of body instanceof Uint8Array ? [body] : body.iterator({ destroyOnReturn: false })) {
       size += chunk.length;
-      if (size > maxBytes) throw new ApiError(413, "too_large", `${name} is over the limit of ${sizeText(maxBytes)}.`);
+      if (size > maxBytes)
+        throw new ApiError(413, "too_large", `${name} is over the limit of ${sizeInWords(maxBytes)}.`);
       hash.update(chunk);
       yield chunk;
     }
   }
   await writeFile(spool, measured());
   return { size, sha256: hash.digest("hex") };
-}
-
-function sizeText(bytes: number): string {
-  return bytes >= 2 ** 30 ? `${bytes / 2 ** 30} GB` : `${bytes / 2 ** 20} MB`;
 }

@@ -4,6 +4,7 @@ import { limits } from "@companion/core/limits";
 import { expect, test } from "vitest";
 import { inFolder } from "../../testing/contentFolder";
 import { courseWith, published, read, readData } from "../../testing/readContent";
+import { zipOf } from "../../testing/samples";
 import { readContentFolder } from "./readContentFolder";
 
 test.each([
@@ -41,4 +42,22 @@ test.each([
 test("a YAML file holds at most 5,000 aliases", async () => {
   const { faults } = await read({ "paths.yaml": `- &a x\n${"- *a\n".repeat(5_001)}` });
   expect(faults).toEqual(["paths.yaml:5002: A file holds at most 5000 aliases."]);
+});
+
+test.each([
+  ["key", 100, (key: string) => ({ lessons: [{ key, title: "A", type: "interactive" as const }] })],
+  ["title", 300, (title: string) => ({ title, lessons: [{ key: "a", type: "interactive" as const }] })],
+  ["summary", 5_000, (summary: string) => ({ summary, lessons: [{ key: "a", type: "interactive" as const }] })],
+])("a %s holds %i characters, and no more", async (field, most, course) => {
+  const faultsWith = async (length: number) => (await readData({ courses: { c: course("x".repeat(length)) } })).faults;
+  expect(await faultsWith(most)).toEqual([]);
+  expect(await faultsWith(most + 1)).toEqual([
+    expect.stringContaining(`${field}: Expected at most ${most} characters`),
+  ]);
+});
+
+test("a manifest holds at most 20 MB", async () => {
+  const file = zipOf({ "imsmanifest.xml": " ".repeat(20 * 2 ** 20 + 1) });
+  const { faults } = await readData({ courses: { c: { lessons: [{ key: "a", type: "scorm12", file }] } } });
+  expect(faults).toEqual([expect.stringContaining("the limit of 20 MB")]);
 });

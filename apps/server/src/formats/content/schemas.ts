@@ -65,7 +65,6 @@ export const lessonFields = z.discriminatedUnion("type", [
     allowLate: authoredBoolean.default(false),
   }),
 ]);
-export type LessonFields = z.infer<typeof lessonFields>;
 
 export const pathFields = z.strictObject({
   key,

@@ -9,7 +9,7 @@ import { PackageFault } from "./PackageFault";
 /** Files by their path in the zip. Each opens as a stream that fails if it is not the size that it claimed. */
 export type ZipFiles = ReadonlyMap<string, ZippedFile>;
 
-export interface ZippedFile {
+interface ZippedFile {
   size: number;
   open(): Readable;
 }

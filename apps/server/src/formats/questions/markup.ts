@@ -21,7 +21,7 @@ const FORMATTING = words(
 const EMPTY_ELEMENTS = words("br hr img col source track wbr embed meta link");
 const END_TAG_OPTIONAL = words("p li td th tr dt dd");
 
-export const asTyped = ({ source }: Markup): Readable => ({ text: source.trim(), pictures: [], lost: [] });
+const asTyped = ({ source }: Markup): Readable => ({ text: source.trim(), pictures: [], lost: [] });
 
 /** HTML becomes text. What only looks like it, such as "the <html> tag" or "a<b", stays as typed. */
 export function readable(markup: Markup): Readable {

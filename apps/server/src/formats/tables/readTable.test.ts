@@ -69,3 +69,15 @@ test("a workbook is read from the sheet that has the header, with its cells as t
     notes: [{ line: 3, reason: 'The sheet "Leavers" is not read.' }],
   });
 });
+
+test("a workbook that would unpack to more than 400 MB is refused unopened", async () => {
+  const bytes = await writeWorkbook([["Email", "Name"]]).toBuffer();
+  // The size that the zip's directory states for its last entry.
+  bytes.writeUInt32LE(400 * 2 ** 20, bytes.lastIndexOf("PK\x01\x02") + 24);
+  await expect(readTable(bytes, layout)).rejects.toThrow("the limit of 400 MB");
+});
+
+test("the header may stand under 50 rows of titles, and no more", async () => {
+  expect((await read(`${"Title\n".repeat(50)}email,name`)).headerLine).toBe(51);
+  await expect(read(`${"Title\n".repeat(51)}email,name`)).rejects.toThrow("No header row");
+});
