@@ -1,5 +1,5 @@
 import type { AchievementCode } from "../contracts/achievements";
-import { daysBetween, endOfDay, type Day } from "../time/zones";
+import { addDays, endOfDay, type Day } from "../time/zones";
 import type { DayOfLearning } from "./weeks";
 
 /** What one learner has done. Each list is oldest first. */
@@ -17,9 +17,10 @@ interface AchievementRule {
   earnedAt(history: LearningHistory): string | undefined;
 }
 
+/** No day is listed twice, so a streak is where going back some places in the list goes back as many days. */
 function dayEndingStreak(days: readonly DayOfLearning[], length: number): Day | undefined {
   const active = days.filter(({ seconds }) => seconds > 0).map(({ day }) => day);
-  return active.find((day, index) => daysBetween(active[index - length + 1] ?? day, day) === length - 1);
+  return active.find((day, index) => active[index - (length - 1)] === addDays(day, -(length - 1)));
 }
 
 function dayReaching(days: readonly DayOfLearning[], goalSeconds: number): Day | undefined {

@@ -1,8 +1,5 @@
 export const MAX_COMMENT_DEPTH = 2;
 
-/** A thread is read whole, in one reply. */
-export const MAX_COMMENTS = 5_000;
-
 export interface Placement {
   parentId: string | null;
   depth: number;

@@ -2,6 +2,7 @@
 import { z } from "zod";
 import { instant, instantInput } from "./common";
 import { enrollmentSources, enrollmentStatuses, standings } from "./courses";
+import { accountStandings } from "./people";
 
 const names = z.array(z.string().trim().min(1).max(300)).default([]);
 
@@ -50,7 +51,7 @@ export type ProgressReportQuery = z.infer<typeof progressReportQuery>;
 export const progressReportRow = z.object({
   email: z.string(),
   name: z.string(),
-  account: z.enum(["active", "deactivated", "removed"]),
+  account: z.enum(accountStandings),
   timezone: z.string(),
   course: z.string(),
   courseTitle: z.string(),

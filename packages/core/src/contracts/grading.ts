@@ -1,8 +1,7 @@
 import { z } from "zod";
+import { limits } from "../limits";
 import { uploadedFile } from "./assignments";
 import { instant, pageOf, pageQuery } from "./common";
-
-const FEEDBACK_CHARACTERS = 5_000;
 
 /** An essay answer or an assignment submission, as a row of the queue. */
 export const gradingRow = z.object({
@@ -45,7 +44,7 @@ export type GradingItem = z.infer<typeof gradingItem>;
  */
 export const gradeRequest = z.object({
   score: z.number(),
-  feedback: z.string().trim().max(FEEDBACK_CHARACTERS, "Use at most 5,000 characters").default(""),
+  feedback: z.string().trim().max(limits.graderFeedbackCharacters, "Use at most 5,000 characters").default(""),
 });
 export type GradeRequest = z.infer<typeof gradeRequest>;
 

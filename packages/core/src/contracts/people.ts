@@ -49,12 +49,12 @@ export type ImportReport = z.infer<typeof importReport>;
 export const importedPassword = z.object({ email: z.string(), passwordHash: z.string() });
 export type ImportedPassword = z.infer<typeof importedPassword>;
 
-export const standings = ["active", "deactivated", "removed"] as const;
-export type Standing = (typeof standings)[number];
+export const accountStandings = ["active", "deactivated", "removed"] as const;
+export type Standing = (typeof accountStandings)[number];
 
 export const standingChange = z.object({
   emails: z.array(email).min(1, "Name at least one person").max(1_000, "Name at most 1,000 people at a time"),
-  standing: z.enum(standings),
+  standing: z.enum(accountStandings),
 });
 export type StandingChange = z.infer<typeof standingChange>;
 

@@ -1,11 +1,10 @@
 import { z } from "zod";
+import { limits } from "../limits";
 import { id, instant, instantInput } from "./common";
 
 /** In the order that progress moves: it never goes back. */
 export const progressStatuses = ["not_started", "in_progress", "completed"] as const;
 export type ProgressStatus = (typeof progressStatuses)[number];
-
-export const MAX_WATCHED_RANGES = 2_000;
 
 const second = z.number().min(0).max(10_000_000);
 const page = z.int().min(0).max(1_000_000);
@@ -28,7 +27,7 @@ export const progressSave = z.object({
   furthestPage: page.optional(),
   watched: z
     .array(z.tuple([second, second]).refine(([from, to]) => from <= to, "A range cannot end before it starts"))
-    .max(MAX_WATCHED_RANGES, `A save holds at most ${MAX_WATCHED_RANGES} ranges`)
+    .max(limits.watchedRangesInSave, `A save holds at most ${limits.watchedRangesInSave} ranges`)
     .optional(),
   /** The day in the learner's time zone that `timeSpentSec` belongs to. */
   day: z.iso

@@ -4,6 +4,7 @@ import { limits } from "../limits";
 import { authoredQuestion } from "../quizzes/authoredQuestion";
 import { quizSettings } from "../quizzes/quizSettings";
 import { instantInput, listOf } from "./common";
+import { sessionModes } from "./sessions";
 
 /** Names a course, lesson, path, session or certificate for good, whatever its title becomes. */
 export const contentKey = z.string().min(1).max(100);
@@ -88,7 +89,7 @@ export const publishedSession = z.object({
   title,
   /** A course key; null opens the session to the whole tenant. */
   course: contentKey.nullable(),
-  mode: z.enum(["in_person", "virtual"]),
+  mode: z.enum(sessionModes),
   startAt: instantInput,
   endAt: instantInput,
   venueName: z.string().nullable(),

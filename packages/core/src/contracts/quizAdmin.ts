@@ -2,7 +2,7 @@
 import { z } from "zod";
 import { email } from "./accounts";
 import { instant } from "./common";
-import { questionTypes } from "./quizzes";
+import { questionType } from "./quizzes";
 
 /** The keys of a course and of one of its quiz lessons. */
 export const quizAddress = z.object({ course: z.string().max(100), quiz: z.string().max(100) });
@@ -77,7 +77,7 @@ export const questionRow = z.object({
   /** Its place in the quiz as published now; null for one that has been reworded or removed. */
   number: z.int().nullable(),
   name: z.string().nullable(),
-  type: z.enum(questionTypes),
+  type: questionType,
   prompt: z.string(),
   asked: z.int(),
   correct: z.int(),

@@ -2,16 +2,13 @@ import { z } from "zod";
 import { limits } from "../limits";
 import { instant } from "./common";
 
-export const questionTypes = ["single", "multiple", "true_false", "matching", "short_answer", "essay"] as const;
-export type QuestionType = (typeof questionTypes)[number];
-
 const choice = z.object({ id: z.string(), text: z.string(), imageUrl: z.string().optional() });
 export type Choice = z.infer<typeof choice>;
 
 const asked = { id: z.string(), prompt: z.string(), points: z.number(), imageUrl: z.string().nullable() };
 
 /** A question as it is put to a learner. Nothing in it tells the key. */
-export const question = z.discriminatedUnion("type", [
+const question = z.discriminatedUnion("type", [
   z.object({ type: z.literal("single"), ...asked, options: z.array(choice) }),
   z.object({ type: z.literal("multiple"), ...asked, options: z.array(choice) }),
   z.object({ type: z.literal("true_false"), ...asked, options: z.array(choice) }),
@@ -20,7 +17,10 @@ export const question = z.discriminatedUnion("type", [
   z.object({ type: z.literal("essay"), ...asked }),
 ]);
 export type Question = z.infer<typeof question>;
+export type QuestionType = Question["type"];
 export type QuestionOf<Type extends QuestionType> = Extract<Question, { type: Type }>;
+
+export const questionType = z.enum(question.options.map(({ shape }) => shape.type.value));
 
 const questionId = z.string().max(100);
 
@@ -52,7 +52,6 @@ export type AnswersSaved = z.infer<typeof answersSaved>;
 
 /** POST /attempts/:id/submit. These answers are laid over the saved ones. */
 export const submitRequest = z.object({ answers: answers.optional() });
-export type SubmitRequest = z.infer<typeof submitRequest>;
 
 const attemptIdentity = {
   id: z.string(),
@@ -97,7 +96,7 @@ export type KeyLine = z.infer<typeof keyLine>;
 
 export const markedQuestion = z.object({
   ...asked,
-  type: z.enum(questionTypes),
+  type: questionType,
   outcome: z.enum(outcomes),
   earned: z.number(),
   feedback: z.string().nullable(),

@@ -21,6 +21,7 @@ function withSave(lesson: Lesson, save: PendingProgress): Lesson {
   return { ...advance(lesson, lesson, save), ...point, ...(save.scormCompleted && { status: "completed" }) };
 }
 
+/** Gives `course` itself back if none of the saves is for one of its lessons. */
 function courseWithSaves(course: Course, enrollment: Enrollment, pending: readonly PendingProgress[]): Course {
   const lessons = new Map(course.modules.flatMap((module) => module.lessons).map((lesson) => [lesson.id, lesson]));
   let { lastLessonId, lastOpenedAt } = enrollment;
@@ -85,8 +86,9 @@ export function enrollmentsWithPending(
   if (pending.length === 0) return enrollments;
   const moved = enrollments.map((enrollment) => {
     const outline = outlineOf(enrollment.courseId);
-    const saved = outline && courseWithSaves(outline, enrollment, pending);
-    return (saved !== outline && saved?.enrollment) || enrollment;
+    if (!outline) return enrollment;
+    const saved = courseWithSaves(outline, enrollment, pending);
+    return saved === outline ? enrollment : (saved.enrollment ?? enrollment);
   });
   const completedCourseIds = completedCourseIdsOf(moved);
   return moved.map((enrollment) => unlocked(enrollment, completedCourseIds));

@@ -2,7 +2,7 @@ import type { Answer, AnswerValue, SaveAnswersRequest } from "../contracts/quizz
 import { kindOf } from "./authoredQuestion";
 import { isBlank } from "./isBlank";
 import type { KeyedQuestion } from "./quizContent";
-import { quoted } from "./types/picking";
+import { quoted } from "./quoted";
 
 type Stamp = Pick<SaveAnswersRequest, "deviceId" | "revision">;
 

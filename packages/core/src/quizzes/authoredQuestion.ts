@@ -1,9 +1,9 @@
 import { z } from "zod";
 import type { QuestionType } from "../contracts/quizzes";
+import type { QuestionKind } from "./questionKind";
 import { authoredEssay, essay } from "./types/essay";
 import { authoredMatching, matching } from "./types/matching";
 import { authoredMultiple, multiple } from "./types/multiple";
-import type { QuestionKind } from "./types/questionKind";
 import { authoredShortAnswer, shortAnswer } from "./types/shortAnswer";
 import { authoredSingle, single } from "./types/single";
 import { authoredTrueFalse, trueFalse } from "./types/trueFalse";

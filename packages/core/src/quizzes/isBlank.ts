@@ -1,6 +1,7 @@
 import type { AnswerValue } from "../contracts/quizzes";
 
 /** Nothing picked, no pair made, or nothing but spaces typed. */
-export function isBlank(value: AnswerValue | undefined): boolean {
-  return [value ?? ""].flat().every((part) => part.trim() === "");
+export function isBlank(value: AnswerValue = ""): boolean {
+  const parts = typeof value === "string" ? [value] : value;
+  return parts.every((part) => part.trim() === "");
 }

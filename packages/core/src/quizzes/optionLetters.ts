@@ -1,3 +1,4 @@
+// Matches a whole option such as "Both A and C", "(a), (b) & (c)" or "A y B only", and captures the list.
 const LETTER = String.raw`\(?[a-z]\)?`;
 const JOINT = "(?:,? (?:and|or|nor|y|e|et|und) |, ?| ?& ?)";
 const LEAD = "(?:(?:both|either|neither|only|options?|answers?|choices?) )*";

@@ -11,6 +11,7 @@ export type Paper = [questionId: string, ...choiceIds: string[]][];
 
 function shuffled<Item>(items: Item[], randomInt: RandomInt): Item[] {
   const rest = [...items];
+  // As from a hat: once for each item, one of those that are left.
   return items.flatMap(() => rest.splice(randomInt(rest.length), 1));
 }
 
@@ -27,6 +28,7 @@ function arrangeChoices(question: KeyedQuestion, quizShuffles: boolean, randomIn
   const stays = kindOf(question).keepsPlace?.(choices, quizShuffles) ?? [];
   const movers = choices.filter((_, place) => !stays[place]);
   const moved = shuffled(movers, randomInt);
+  // Each place that is not kept takes the next of the shuffled choices.
   return choices.map((choice, place) => (stays[place] ? choice : (moved.pop() ?? choice)).id);
 }
 

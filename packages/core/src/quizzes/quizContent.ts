@@ -1,8 +1,8 @@
 import type { MarkedQuestion } from "../contracts/quizzes";
 import { kindOf, type AuthoredQuestion } from "./authoredQuestion";
 import { optionPictures } from "./pictures";
+import type { Identified } from "./questionKind";
 import type { QuizSettings } from "./quizSettings";
-import type { Identified } from "./types/questionKind";
 
 export type ReviewLink = NonNullable<MarkedQuestion["review"]>;
 
@@ -31,9 +31,11 @@ export function identifyQuestions(
     const offered = (kind.offered?.(question) ?? []).map((text) => ({ text, imageUrl: pictures.get(text) }));
     const { type, prompt, image, review = "" } = question;
     const inAnyOrder = offered.map((choice) => JSON.stringify(choice)).sort();
-    const look = JSON.stringify([type, prompt, image, kind.rows?.(question), inAnyOrder]);
-    timesSeen.set(look, (timesSeen.get(look) ?? 0) + 1);
-    const id = digest(`${timesSeen.get(look)} ${look}`);
+    const appearance = JSON.stringify([type, prompt, image, kind.rows?.(question), inAnyOrder]);
+    // Questions that look the same are told apart by which comes first.
+    const occurrence = (timesSeen.get(appearance) ?? 0) + 1;
+    timesSeen.set(appearance, occurrence);
+    const id = digest(`${occurrence} ${appearance}`);
     const choices = offered.map((choice) => ({ id: digest(`${id} ${choice.text}`), ...choice }));
     return { ...question, id, choices, reviewLink: reviewLinks.get(review) ?? null };
   });

@@ -2,9 +2,6 @@ import { z } from "zod";
 import { limits } from "../limits";
 import { authoredBoolean, authoredNumber } from "./authoredValues";
 
-export const showAnswersRules = ["when_passed", "when_finished", "always", "never"] as const;
-export type ShowAnswers = (typeof showAnswersRules)[number];
-
 const WEEK_SEC = 604_800;
 
 function wholeNumber(least: number, most: number): z.ZodType<number> {
@@ -18,7 +15,7 @@ export const quizSettings = z.object({
   maxAttempts: wholeNumber(1, 1_000).default(3),
   timeLimitSec: wholeNumber(1, WEEK_SEC).nullable().default(null),
   shuffle: authoredBoolean.default(true),
-  showAnswers: z.enum(showAnswersRules).default("when_passed"),
+  showAnswers: z.enum(["when_passed", "when_finished", "always", "never"]).default("when_passed"),
   /** Each attempt gets this many questions from the bank; null gives it all of them. */
   draw: wholeNumber(1, limits.questionsInQuiz).nullable().default(null),
 });

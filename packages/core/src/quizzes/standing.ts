@@ -1,3 +1,4 @@
+import type { Standing } from "../contracts/courses";
 import type { AttemptSummary, QuizIntro, RightAnswerState } from "../contracts/quizzes";
 import type { QuizSettings } from "./quizSettings";
 
@@ -5,7 +6,7 @@ type Rules = Pick<QuizSettings, "maxAttempts" | "showAnswers">;
 type PastAttempt = Pick<AttemptSummary, "id" | "status" | "percent" | "passed" | "counts">;
 
 /** Where a learner stands on a quiz, over all their attempts. */
-export type Standing = Pick<
+export type QuizStanding = Pick<
   QuizIntro,
   | "maxAttempts"
   | "attemptsUsed"
@@ -30,7 +31,7 @@ function rightAnswerState({ showAnswers }: Rules, passed: boolean, attemptsLeft:
   }
 }
 
-export function standingOf(rules: Rules, extraAttempts: number, attempts: PastAttempt[]): Standing {
+export function standingOf(rules: Rules, extraAttempts: number, attempts: PastAttempt[]): QuizStanding {
   const maxAttempts = rules.maxAttempts + extraAttempts;
   const attemptsLeft = Math.max(0, maxAttempts - attempts.length);
   const open = attempts.find((attempt) => attempt.status === "in_progress");
@@ -57,7 +58,7 @@ export function mayHaveSeenAnswers(rules: Rules, attempts: PastAttempt[]): boole
 }
 
 /** What holds up a learner who has not passed, for the course card and reports. */
-export function holdUpOf(standing: Standing, attempts: PastAttempt[]): "awaiting_grading" | "out_of_attempts" | null {
+export function holdUpOf(standing: QuizStanding, attempts: PastAttempt[]): Standing | null {
   if (standing.quizPassed) return null;
   if (attempts.some((attempt) => attempt.status === "awaiting_grading")) return "awaiting_grading";
   return standing.attemptsLeft === 0 && standing.openAttemptId === null ? "out_of_attempts" : null;

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
-import { MAX_COMMENTS, placeReply } from "@companion/core/community/threads";
+import { placeReply } from "@companion/core/community/threads";
 import { DELETED_TEXT, type Comment, type CommentText, type NewComment } from "@companion/core/contracts/community";
+import { limits } from "@companion/core/limits";
 import { eq, sql } from "drizzle-orm";
 import type { Tx } from "../../platform/database/database";
 import { ApiError, notFound } from "../../platform/errors";
@@ -40,8 +41,8 @@ export function addComment(caller: Caller, postId: string, given: NewComment, pl
     if (isReplay) return readComment(tx, ownedBy(caller, await commentIn(tx, post.id, id)).id);
 
     if (isGone(post)) throw notFound("post");
-    if (post.commentCount >= MAX_COMMENTS) {
-      const limit = MAX_COMMENTS.toLocaleString("en");
+    if (post.commentCount >= limits.commentsInPost) {
+      const limit = limits.commentsInPost.toLocaleString("en");
       throw new ApiError(409, "thread_full", `A post holds at most ${limit} comments. Start a new one.`);
     }
     await recount(tx, postId, 1);

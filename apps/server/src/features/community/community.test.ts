@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { MAX_COMMENTS } from "@companion/core/community/threads";
+import { limits } from "@companion/core/limits";
 import { eq } from "drizzle-orm";
 import { expect, test } from "vitest";
 import { startTestServer } from "../../testing/testServer";
@@ -167,7 +167,7 @@ test("a full thread refuses a comment and names the limit, accepts a replay, and
   const { ben, post, path, say, bodies } = await discussion();
   await server.platform.db
     .update(posts)
-    .set({ commentCount: MAX_COMMENTS - 1 })
+    .set({ commentCount: limits.commentsInPost - 1 })
     .where(eq(posts.id, post.id));
   const last = await say(ben, "The last word");
 

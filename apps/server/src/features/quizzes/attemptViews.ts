@@ -2,7 +2,7 @@ import type { AttemptResult, OpenAttempt, QuizIntro } from "@companion/core/cont
 import { percentOf, pointsShortOf } from "@companion/core/quizzes/exact";
 import { ask } from "@companion/core/quizzes/paper";
 import { isWorthPractising, reveal } from "@companion/core/quizzes/reveal";
-import { holdUpOf, type Standing } from "@companion/core/quizzes/standing";
+import { holdUpOf, type QuizStanding } from "@companion/core/quizzes/standing";
 import { and, eq } from "drizzle-orm";
 import type { Db } from "../../platform/database/database";
 import { users } from "../accounts/tables";
@@ -31,7 +31,7 @@ export function openView(sitting: Sitting, now: Date): OpenAttempt {
   };
 }
 
-export async function standingView(db: Db, record: QuizRecord): Promise<Standing & Pick<QuizIntro, "contacts">> {
+export async function standingView(db: Db, record: QuizRecord): Promise<QuizStanding & Pick<QuizIntro, "contacts">> {
   const standing = standingIn(record);
   if (holdUpOf(standing, record.attempts) !== "out_of_attempts") return { ...standing, contacts: [] };
   const contacts = await db

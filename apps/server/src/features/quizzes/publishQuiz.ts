@@ -2,7 +2,7 @@ import { hash } from "node:crypto";
 import { questionFaults, type AuthoredQuestion } from "@companion/core/quizzes/authoredQuestion";
 import { identifyQuestions, type ReviewLink } from "@companion/core/quizzes/quizContent";
 import { quizFaults, type QuizSettings } from "@companion/core/quizzes/quizSettings";
-import { quoted } from "@companion/core/quizzes/types/picking";
+import { quoted } from "@companion/core/quizzes/quoted";
 import { and, eq, inArray, sql } from "drizzle-orm";
 import type { Tx } from "../../platform/database/database";
 import { ApiError } from "../../platform/errors";

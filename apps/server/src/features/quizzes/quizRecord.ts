@@ -1,7 +1,7 @@
 import type { AnswerSheet } from "@companion/core/quizzes/answerSheet";
 import type { Paper } from "@companion/core/quizzes/paper";
 import type { QuizContent } from "@companion/core/quizzes/quizContent";
-import { standingOf, type Standing } from "@companion/core/quizzes/standing";
+import { standingOf, type QuizStanding } from "@companion/core/quizzes/standing";
 import { and, desc, eq, getTableColumns, sql, type SQL } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 import { prepared, type Db, type Tx } from "../../platform/database/database";
@@ -115,7 +115,7 @@ export async function lockRecord(tx: Tx, userId: string, attemptId: string): Pro
   return recordOf(tx, await lockedByAttempt(tx).execute({ userId, attemptId }), "attempt");
 }
 
-export function standingIn({ current, extraAttempts, attempts }: QuizRecord): Standing {
+export function standingIn({ current, extraAttempts, attempts }: QuizRecord): QuizStanding {
   return standingOf(current.settings, extraAttempts, attempts);
 }
 

@@ -17,7 +17,9 @@ export interface Calendar {
 
 export function calendarAt(now: number, timeZone: string, write: DateWriter): Calendar {
   const today = dayIn(now, timeZone);
-  return { now, timeZone, write, today, soonUntil: endOfDay(addDays(today, DUE_SOON_DAYS), timeZone).getTime() + 999 };
+  // A day ends at 23:59:59, and the thousandths of that second belong to it too.
+  const soonUntil = endOfDay(addDays(today, DUE_SOON_DAYS), timeZone).getTime() + 999;
+  return { now, timeZone, write, today, soonUntil };
 }
 
 export type Urgency = "overdue" | "soon" | "later";

@@ -9,6 +9,7 @@ const latestFirst = (moment: number | null): number => (moment === null ? LAST :
 /** The first number leads and the second breaks its ties. Titles break what ties are left. */
 type SortKey = readonly [number, number];
 
+/** What is pressing, then what is begun, then what can be begun, then what is locked, then what is done. */
 function upNext({ enrollment, due, lastOpened, completed }: Entry, calendar: Calendar): SortKey {
   if (due !== null && urgencyOf(due, calendar) !== "later") return [0, due];
   if (enrollment.status === "in_progress") return [1, latestFirst(lastOpened)];

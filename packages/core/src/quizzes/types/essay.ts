@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { limits } from "../../limits";
-import { commonFields, type QuestionKind } from "./questionKind";
-import { typedTextFault } from "./typing";
+import { commonFields, type QuestionKind } from "../questionKind";
+import { typedTextFault } from "./shared/typedText";
 
 export const authoredEssay = z.strictObject({ type: z.literal("essay"), ...commonFields });
 

@@ -2,8 +2,11 @@ import Fraction from "fraction.js";
 import { z } from "zod";
 import { limits } from "../../limits";
 import { authoredText, authoredTexts } from "../authoredValues";
-import { answerLine, quoted, repeatsIn, unknownIdFault } from "./picking";
-import { commonFields, type QuestionKind } from "./questionKind";
+import { commonFields, type QuestionKind } from "../questionKind";
+import { quoted } from "../quoted";
+import { repeatsIn } from "./shared/authoringFaults";
+import { answerLine } from "./shared/marking";
+import { unknownIdFault } from "./shared/picks";
 
 export const authoredMatching = z.strictObject({
   type: z.literal("matching"),

@@ -1,10 +1,12 @@
-import Fraction from "fraction.js";
 import { z } from "zod";
 import { limits } from "../../limits";
 import { authoredTexts } from "../authoredValues";
-import { answerLine, feedbackFor, keyLines, optionFeedback, quoted, strayFeedbackFaults } from "./picking";
-import { commonFields, type QuestionKind } from "./questionKind";
-import { isLongerThan, typedTextFault } from "./typing";
+import { commonFields, type QuestionKind } from "../questionKind";
+import { quoted } from "../quoted";
+import { unknownOptionFaults } from "./shared/authoringFaults";
+import { allOrNothing, keyLines } from "./shared/marking";
+import { feedbackFor, optionFeedback } from "./shared/optionFeedback";
+import { isLongerThan, typedTextFault } from "./shared/typedText";
 
 export const authoredShortAnswer = z.strictObject({
   type: z.literal("short_answer"),
@@ -35,15 +37,15 @@ export const shortAnswer: QuestionKind<z.infer<typeof authoredShortAnswer>> = {
       ...correct
         .filter((text) => isLongerThan(limits.shortAnswerCharacters, text))
         .map((text) => `${quoted(text)} is longer than the ${limits.shortAnswerCharacters} characters one can type`),
-      ...strayFeedbackFaults(question, correct),
+      ...unknownOptionFaults("optionFeedback", question.optionFeedback, correct),
     ];
   },
   answerFault: (_question, value) => typedTextFault(value, limits.shortAnswerCharacters),
   mark(question, [typed = ""]) {
     const given = comparable(typed);
     const match = question.correct.find((accepted) => comparable(accepted) === given);
-    const line = match === undefined ? answerLine(typed, false) : answerLine(typed, true, feedbackFor(question, match));
-    return { credit: new Fraction(match === undefined ? 0 : 1), lines: [line] };
+    if (match === undefined) return allOrNothing(typed, false, null);
+    return allOrNothing(typed, true, feedbackFor(question, match));
   },
   key: ({ correct }) => keyLines(correct),
 };

@@ -1,16 +1,10 @@
-import Fraction from "fraction.js";
 import { z } from "zod";
 import { authoredBoolean } from "../authoredValues";
-import {
-  answerLine,
-  askWithOptions,
-  feedbackFor,
-  keyLines,
-  onePickFault,
-  optionFeedback,
-  strayFeedbackFaults,
-} from "./picking";
-import { commonFields, type QuestionKind } from "./questionKind";
+import { commonFields, type QuestionKind } from "../questionKind";
+import { unknownOptionFaults } from "./shared/authoringFaults";
+import { allOrNothing, keyLines } from "./shared/marking";
+import { feedbackFor, optionFeedback } from "./shared/optionFeedback";
+import { onePickFault } from "./shared/picks";
 
 export const authoredTrueFalse = z.strictObject({
   type: z.literal("true_false"),
@@ -24,14 +18,11 @@ const wording = (truth: boolean): string => (truth ? "True" : "False");
 const OPTIONS = [true, false].map(wording);
 
 export const trueFalse: QuestionKind<z.infer<typeof authoredTrueFalse>> = {
-  faults: (question) => strayFeedbackFaults(question, OPTIONS),
+  faults: (question) => unknownOptionFaults("optionFeedback", question.optionFeedback, OPTIONS),
   offered: () => OPTIONS,
   keepsPlace: (choices) => choices.map(() => true),
-  ask: askWithOptions,
+  ask: (_question, options) => ({ options }),
   answerFault: onePickFault,
-  mark(question, [pick = ""]) {
-    const right = pick === wording(question.correct);
-    return { credit: new Fraction(right ? 1 : 0), lines: [answerLine(pick, right, feedbackFor(question, pick))] };
-  },
+  mark: (question, [pick = ""]) => allOrNothing(pick, pick === wording(question.correct), feedbackFor(question, pick)),
   key: ({ correct }) => keyLines([wording(correct)]),
 };

@@ -1,4 +1,4 @@
-import type { AnswerValue } from "../../contracts/quizzes";
+import type { AnswerValue } from "../../../contracts/quizzes";
 
 export function isLongerThan(characters: number, text: string): boolean {
   // An emoji is one character but two code units, so only a text that may be too long is counted.

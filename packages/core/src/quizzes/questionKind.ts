@@ -1,6 +1,14 @@
 import type Fraction from "fraction.js";
-import type { AnswerLine, AnswerValue, Choice, KeyLine } from "../../contracts/quizzes";
-import { authoredNumber, authoredText } from "../authoredValues";
+import type {
+  AnswerLine,
+  AnswerValue,
+  Choice,
+  KeyLine,
+  Question,
+  QuestionOf,
+  QuestionType,
+} from "../contracts/quizzes";
+import { authoredNumber, authoredText } from "./authoredValues";
 
 /** What an author may write on a question of any type. */
 export const commonFields = {
@@ -29,22 +37,25 @@ export interface Marking {
   working?: string;
 }
 
-/** All that differs between question types. */
-export interface QuestionKind<Authored> {
+/** What the contract has a question of this type send, beyond what every question does. */
+type OwnFields<Type extends QuestionType> = Type extends unknown ? Omit<QuestionOf<Type>, keyof Question> : never;
+
+/** All that differs between question types. Each has a file in `types/`, and is listed in `authoredQuestion.ts`. */
+export interface QuestionKind<Authored extends { type: QuestionType }> {
   /** Why the question cannot be answered rightly, each as a sentence. */
   faults(question: Authored): string[];
   /** The texts that a learner picks from, in the author's order. */
   offered?(question: Authored): string[];
-  /** Texts that are shown beside the prompt but not picked. */
+  /** Texts that are shown beside the prompt but not picked. To a regrade, a question with others is another one. */
   rows?(question: Authored): string[];
   /** Which choices stay where the author put them. Left out, all are always shuffled. */
   keepsPlace?(choices: Choice[], quizShuffles: boolean): boolean[];
   /** The fields that the learner gets beside the prompt. */
-  ask?(question: Authored & Identified, choices: Choice[]): Record<string, Choice[]>;
+  ask?(question: Authored & Identified, choices: Choice[]): OwnFields<Authored["type"]>;
   /** Why a value, which is not empty, is no answer to this question; null if it is one. */
   answerFault(question: Authored & Identified, value: AnswerValue): string | null;
   /** Marks an answer that is not blank, given as the texts picked or typed. */
   mark(question: Authored, texts: string[]): Marking;
-  /** The right answer, to display. Left out where there is none. */
+  /** The right answer, to display. Left out for a type that a person grades. */
   key?(question: Authored): KeyLine[];
 }
