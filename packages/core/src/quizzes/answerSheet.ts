@@ -64,10 +64,10 @@ export function mergeSave(sheet: AnswerSheet, save: SaveAnswersRequest): AnswerS
   };
 }
 
-/** The sheet as it is handed in: the last answers laid over the saved ones, with no more use for stamps. */
+/** The sheet as it is handed in: the last answers laid over the saved ones. */
 export function finalSheet(sheet: AnswerSheet, lastAnswers: Answer[]): AnswerSheet {
-  const values = valuesOf([...sheet.answers, ...lastAnswers]);
-  return { ...EMPTY_SHEET, answers: [...values].map(([questionId, value]) => ({ questionId, value })) };
+  const byQuestion = new Map([...sheet.answers, ...lastAnswers].map((entry) => [entry.questionId, entry]));
+  return { ...sheet, answers: [...byQuestion.values()] };
 }
 
 /** Whether any of these answers differs from what the sheet holds. */

@@ -1,4 +1,5 @@
 import { expect, test } from "vitest";
+import { lessonsIn } from "../../testing/learning";
 import { essay, publishQuizCourse, quizTaker, single } from "../../testing/quizzes";
 import { auditedIn, resultsToldTo } from "../../testing/records";
 import { startTestServer } from "../../testing/testServer";
@@ -78,6 +79,14 @@ test("a corrected grade changes the result but withdraws no completion, and both
     { action: "essay.grade", actorId: dana.id },
     { action: "essay.correct", actorId: eli.id, details: { before: { score: 4 }, after: { score: 1 } } },
   ]);
+});
+
+test("a lesson that stays completed after a corrected grade is never shown as out of attempts", async () => {
+  const { company, course, quiz, dana, ana, gradePath } = await classWithEssays();
+  await dana.post(gradePath, { score: 4 });
+  await dana.put(gradePath, { score: 0 });
+  await publishQuizCourse(company, { ...quiz, maxAttempts: 1 });
+  expect(await lessonsIn(ana.person, course)).toMatchObject([{ status: "completed", standing: null }]);
 });
 
 test("instructors grade their own courses and those that name nobody, and never their own work", async () => {

@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { eq } from "drizzle-orm";
 import { expect, test } from "vitest";
 import type { Person } from "../../testing/company";
+import { assignedCourse, finish } from "../../testing/learning";
 import { publishCourse } from "../../testing/publishContent";
 import { hoursAhead } from "../../testing/sampleSession";
 import { startTestServer } from "../../testing/testServer";
@@ -116,4 +117,18 @@ test("unfinished work earns one reminder, on entering its last day, in the learn
   ]);
   expect(reminders[0].body).toContain(new Date(Date.parse(dueAt) + 9 * 3_600_000).toISOString().slice(11, 16));
   expect(await listed(ben, "deadline")).toEqual([]);
+});
+
+test("an assignment added to a completed course is neither on Home nor reminded of", async () => {
+  const company = await server.company();
+  const [ana, ben] = [await company.addPerson(), await company.addPerson()];
+  const { lessons } = await assignedCourse(company, [ana, ben], "reading", { lessons: [plan] });
+  await finish(ana, lessons.plan);
+  const dueAt = hoursAhead(3, server.platform.now().getTime());
+  await publishCourse(company, "reading", { lessons: [plan, { key: "work", type: "assignment", dueAt }] });
+
+  await server.sweep("deadline reminders");
+  const owed = async (person: Person) => [(await person.get("/assignments")).items, await listed(person, "deadline")];
+  expect(await owed(ana)).toEqual([[], []]);
+  expect(await owed(ben)).toMatchObject([[{ title: "work" }], [{ title: "work is due soon" }]]);
 });

@@ -16,6 +16,7 @@ interface Reminder {
   userIds: string[];
 }
 
+/** As on Home, an assignment added to a course that someone has completed is not owed by them. */
 const unfinishedWork = sql`
   select e.user_id, e.due_at, c.title, '/courses/' || c.id as deep_link
   from enrollments e join courses c on c.id = e.course_id
@@ -24,7 +25,7 @@ const unfinishedWork = sql`
   select e.user_id, a.due_at, l.title, '/assignments/' || a.id
   from assignments a
   join lessons l on l.id = a.lesson_id and not l.archived
-  join enrollments e on e.course_id = l.course_id and e.status <> 'withdrawn'
+  join enrollments e on e.course_id = l.course_id and e.status in ('not_started', 'in_progress')
   where not exists (
     select from submissions s
     where s.assignment_id = a.id and s.user_id = e.user_id and s.status not in ('draft', 'withdrawn'))`;

@@ -47,7 +47,7 @@ async function markWhoIsOutOfAttempts(tx: Tx, quizId: string, lessonId: string, 
           from ${quizAttempts} where quiz_id = ${quizId} group by user_id) as tried
     left join ${quizAllowances} as allowance on allowance.quiz_id = ${quizId} and allowance.user_id = tried.user_id
     where progress.lesson_id = ${lessonId} and progress.user_id = tried.user_id
-      and progress.standing is distinct from 'awaiting_grading'`);
+      and progress.completed_at is null and progress.standing is distinct from 'awaiting_grading'`);
 }
 
 /**

@@ -1,5 +1,6 @@
 import type { AnswersSaved, SaveAnswersRequest } from "@companion/core/contracts/quizzes";
 import { mergeSave } from "@companion/core/quizzes/answerSheet";
+import { GRACE_MS, isPastDeadline } from "@companion/core/quizzes/deadline";
 import { eq, sql } from "drizzle-orm";
 import { prepared } from "../../platform/database/database";
 import { placeholders } from "../../platform/database/placeholders";
@@ -29,10 +30,14 @@ export async function saveAnswers(
   const attempt = await platform.transaction(async (tx) => {
     const sitting = await openSitting(caller, attemptId, now, tx);
     refuseFaultyEntries(sitting, save.answers, save.flagged);
-    const { id, status, sheet, timedOut } = sitting.attempt;
-    if (status === "in_progress") await updateSheet(tx).execute({ id, sheet: mergeSave(sheet, save) });
-    // A save that its own submit overtook lost nothing. A phone with answers still unsent follows up with a submit.
-    else if (timedOut) await noteLateAnswers(tx, sitting, mergeSave(sheet, save).answers);
+    const { id, status, timedOut, deadlineAt } = sitting.attempt;
+    const sheet = mergeSave(sitting.attempt.sheet, save);
+    if (status === "in_progress") {
+      await updateSheet(tx).execute({ id, sheet });
+    } else if (timedOut && isPastDeadline(deadlineAt, now, GRACE_MS)) {
+      // Before then only a submit closes an attempt, and a save that its own submit overtook has lost nothing.
+      await noteLateAnswers(tx, sitting, sheet.answers);
+    }
     return sitting.attempt;
   });
   // Refused only now, so that the score of an attempt that has just expired is kept.

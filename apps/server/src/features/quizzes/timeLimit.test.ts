@@ -67,6 +67,21 @@ test("answers saved too late are refused, and the result says so", async () => {
   expect(await ana.show(attempt)).toMatchObject({ status: "graded", percent: 50, lateAnswers: true });
 });
 
+test("a delayed save that was overtaken, by the submit at the deadline or by a newer save, is no late answer", async () => {
+  const [submitted, expired] = [await halfAnswered(), await halfAnswered()];
+  async function afterDelayedSave({ ana, attempt }: typeof expired) {
+    expect((await ana.save(attempt, 2, { Two: "Wrong" })).status).toBe(409);
+    return ana.show(attempt);
+  }
+  await expired.ana.save(expired.attempt, 3, { Two: "Right" });
+  server.travel(601 * SECOND);
+  await submitted.ana.submit(submitted.attempt, { Two: "Right" });
+
+  expect(await afterDelayedSave(submitted)).toMatchObject({ percent: 100, timedOut: true, lateAnswers: false });
+  server.travel(30 * SECOND);
+  expect(await afterDelayedSave(expired)).toMatchObject({ percent: 100, timedOut: true, lateAnswers: false });
+});
+
 test("an expired attempt is not resumed, even before the sweep has come by", async () => {
   const { ana } = await halfAnswered();
   server.travel(631 * SECOND);
