@@ -2,9 +2,9 @@ import type { LearningHistory } from "@companion/core/achievements/achievements"
 import { and, eq, isNotNull, sql } from "drizzle-orm";
 import { prepared, type Db } from "../../platform/database/database";
 import type { Caller } from "../../platform/feature";
+import { lessons } from "../courses/tables";
 import { enrollments } from "../enrollments/tables";
 import { lessonDays, lessonProgress } from "../progress/tables";
-import { lessons } from "../courses/tables";
 
 const userId = sql.placeholder("userId");
 

@@ -26,6 +26,7 @@ export async function showEffort(caller: Caller, { db, now }: Platform): Promise
   const history = await learningHistory(caller, db);
   let held = await achievementsOf(db).execute({ userId });
 
+  // What a day of learning earns is dated at its end, which for today is still to come.
   const latest = now().toISOString();
   const fresh = achievementCodes
     .filter((code) => !held.some((achievement) => achievement.code === code))

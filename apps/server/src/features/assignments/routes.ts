@@ -1,9 +1,9 @@
 import { assignment, assignmentDeadline, draftRequest, handInRequest } from "@companion/core/contracts/assignments";
 import { idParams, listOf } from "@companion/core/contracts/common";
 import type { Routes } from "../../platform/feature";
-import { handIn, saveDraft, withdraw } from "./changeSubmission";
 import { listDeadlines } from "./listDeadlines";
 import { showAssignment } from "./showAssignment";
+import { handIn, saveDraft, withdraw } from "./submitting";
 import { uploadRoute } from "./uploadRoute";
 
 export const routes: Routes = async (app, platform) => {

@@ -14,13 +14,14 @@ export const uploadRoute: Routes = async (app, platform) => {
     "/uploads",
     { schema: { consumes: ["multipart/form-data"], querystring: uploadQuery, response: { 200: uploadedFile } } },
     async (request) => {
+      const part = await request.file().catch(() => undefined);
       try {
-        const part = await request.file().catch(() => undefined);
         if (!part) throw notAFile();
         const { file, filename } = part;
-        return await receiveUpload(request.caller, { file, filename: request.query.name ?? filename }, platform).catch(
-          (error: Error) => Promise.reject(file.errored || file.readableAborted ? notAFile() : error),
-        );
+        return await receiveUpload(request.caller, { file, filename: request.query.name ?? filename }, platform);
+      } catch (error) {
+        const wasCutShort = part?.file.errored || part?.file.readableAborted;
+        throw wasCutShort ? notAFile() : error;
       } finally {
         // Some clients read no reply until all of their request has been taken.
         request.raw.unpipe().resume();

@@ -38,7 +38,7 @@ export async function tryToMakePdf(certificate: CertificateRow, platform: Platfo
   try {
     await storePdf(certificate, platform);
   } catch (error) {
-    platform.log.error({ err: error, certificate: certificate.id }, "A certificate's PDF was not made, and will be");
+    platform.log.error({ err: error, certificate: certificate.id }, "A certificate's PDF was not made this time");
   }
 }
 

@@ -17,10 +17,15 @@ export async function publishTemplates(
   const outcomes: PublishOutcome[] = [];
   for (const template of templates) {
     const known = byKey.get(template.key);
-    const same = known && wording.every((field) => known[field] === template[field]);
-    if (!known) await tx.insert(certificateTemplates).values({ ...template, tenantId });
-    else if (!same) await tx.update(certificateTemplates).set(template).where(eq(certificateTemplates.id, known.id));
-    outcomes.push(known ? (same ? "unchanged" : "updated") : "added");
+    if (!known) {
+      await tx.insert(certificateTemplates).values({ ...template, tenantId });
+      outcomes.push("added");
+    } else if (wording.some((field) => known[field] !== template[field])) {
+      await tx.update(certificateTemplates).set(template).where(eq(certificateTemplates.id, known.id));
+      outcomes.push("updated");
+    } else {
+      outcomes.push("unchanged");
+    }
   }
   return outcomes;
 }

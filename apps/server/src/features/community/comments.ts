@@ -7,14 +7,15 @@ import type { Tx } from "../../platform/database/database";
 import { ApiError, notFound } from "../../platform/errors";
 import type { Caller } from "../../platform/feature";
 import type { Platform } from "../../platform/platform";
-import { notify, preview, rewordNotifications, withdrawNotifications } from "../notifications/notify";
+import { notify, rewordNotifications, withdrawNotifications } from "../notifications/notify";
+import { preview } from "../notifications/preview";
 import { findComment, lockComment, lockPost, ownedBy, type CommentRow } from "./locking";
 import { isGone, readComment } from "./reading";
 import { comments, posts, reports } from "./tables";
 
 const causeOf = (commentId: string): string => `comment:${commentId.toLowerCase()}`;
 
-async function recount(tx: Tx, postId: string, change: 1 | -1): Promise<void> {
+async function adjustCommentCount(tx: Tx, postId: string, change: 1 | -1): Promise<void> {
   await tx
     .update(posts)
     .set({ commentCount: sql`${posts.commentCount} + ${change}` })
@@ -45,7 +46,7 @@ export function addComment(caller: Caller, postId: string, given: NewComment, pl
       const limit = limits.commentsInPost.toLocaleString("en");
       throw new ApiError(409, "thread_full", `A post holds at most ${limit} comments. Start a new one.`);
     }
-    await recount(tx, postId, 1);
+    await adjustCommentCount(tx, postId, 1);
 
     const deepLink = `/posts/${post.id}?commentId=${id.toLowerCase()}`;
     // One cause, so that someone who wrote both the comment and the post hears once.
@@ -71,7 +72,7 @@ export async function eraseComment(tx: Tx, { id, postId, deleted }: CommentRow):
   if (deleted) return;
   await tx.update(comments).set({ deleted: true, body: DELETED_TEXT, editedAt: null }).where(eq(comments.id, id));
   await tx.delete(reports).where(eq(reports.targetId, id));
-  await recount(tx, postId, -1);
+  await adjustCommentCount(tx, postId, -1);
   await withdrawNotifications(tx, causeOf(id));
 }
 

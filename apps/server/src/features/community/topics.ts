@@ -22,11 +22,11 @@ export async function listTopics(caller: Caller, { db }: Platform): Promise<List
 
 /** Counts a post out of one topic, into another, or both. */
 export async function recountTopics(tx: Tx, tenantId: string, move: { from?: string; to?: string }): Promise<void> {
-  const changes = [
-    { name: move.from, postCount: -1 },
-    { name: move.to, postCount: 1 },
-  ].flatMap(({ name, postCount }) => (name === undefined ? [] : { tenantId, key: topicKey(name), name, postCount }));
-  if (changes[0]?.key === changes[1]?.key) return;
+  const change = (name: string | undefined, postCount: number): (typeof topics.$inferInsert)[] =>
+    name === undefined ? [] : [{ tenantId, key: topicKey(name), name, postCount }];
+  const changes = [...change(move.from, -1), ...change(move.to, 1)];
+  const staysPut = changes[0]?.key === changes[1]?.key;
+  if (staysPut) return;
   await tx
     .insert(topics)
     // In one order, so that two posts trading topics cannot deadlock.

@@ -1,34 +1,19 @@
 import type { GradingQuery, GradingQueue, GradingRow } from "@companion/core/contracts/grading";
 import { id, instantInput } from "@companion/core/contracts/common";
-import { and, asc, count, desc, eq, isNotNull, isNull, ne, sql, type Placeholder, type SQL } from "drizzle-orm";
+import { and, asc, count, desc, eq, isNotNull, isNull, sql, type SQL } from "drizzle-orm";
 import { z } from "zod";
 import { onlyRow, prepared, type Db } from "../../platform/database/database";
 import { ApiError, invalidField } from "../../platform/errors";
 import type { Caller } from "../../platform/feature";
 import type { Platform } from "../../platform/platform";
-import { teaches } from "../access/courseTies";
 import { users } from "../accounts/tables";
 import { courses, lessons } from "../courses/tables";
+import { anyInstructor, mayGrade } from "./mayGrade";
 import { gradingItems } from "./tables";
 
 const PAGE_SIZE = 50;
 const cursorParts = z.tuple([instantInput, id]);
 const isWaiting = isNull(gradingItems.score);
-
-type Grader = Pick<Caller, "role"> & Record<"id" | "tenantId", string | Placeholder>;
-
-/** Stands for the caller in a prepared statement, which is then run for instructors only. */
-export const anyInstructor: Grader = {
-  role: "instructor",
-  id: sql.placeholder("graderId"),
-  tenantId: sql.placeholder("tenantId"),
-};
-
-/** An instructor grades the courses that they teach, but never their own work. It needs `lessons` joined. */
-export function mayGrade(caller: Grader): SQL | undefined {
-  const { tenantId, userId } = gradingItems;
-  return and(eq(tenantId, caller.tenantId), ne(userId, caller.id), teaches(caller, lessons.courseId));
-}
 
 export const rowColumns = {
   id: gradingItems.id,
@@ -46,8 +31,9 @@ function pastCursor({ status, cursor }: GradingQuery): SQL | undefined {
   if (cursor === undefined) return undefined;
   const { data } = cursorParts.safeParse(cursor.split("_"));
   if (!data) throw invalidField("cursor", "Expected the nextCursor of an earlier page");
+  const [submittedAt, lastId] = data;
   const beyond = sql.raw(status === "waiting" ? ">" : "<");
-  return sql`(${gradingItems.submittedAt}, ${gradingItems.id}) ${beyond} (${data[0]}, ${data[1]})`;
+  return sql`(${gradingItems.submittedAt}, ${gradingItems.id}) ${beyond} (${submittedAt}, ${lastId})`;
 }
 
 function listRows(db: Db, caller: Caller, query: GradingQuery, most: number): Promise<GradingRow[]> {

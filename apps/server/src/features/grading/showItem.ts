@@ -10,7 +10,8 @@ import { assignments, submissions } from "../assignments/tables";
 import { courses, lessons } from "../courses/tables";
 import { loadVersion } from "../quizzes/quizVersions";
 import { quizAttempts } from "../quizzes/tables";
-import { anyInstructor, mayGrade, rowColumns } from "./queue";
+import { anyInstructor, mayGrade } from "./mayGrade";
+import { rowColumns } from "./queue";
 import { gradingItems } from "./tables";
 
 const grader = alias(users, "grader");

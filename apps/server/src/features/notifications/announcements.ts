@@ -9,8 +9,8 @@ import type { Platform } from "../../platform/platform";
 import { isEnrolled, teaches } from "../access/courseTies";
 import { users } from "../accounts/tables";
 import { courses } from "../courses/tables";
-import { preview } from "./notify";
 import { notifyCourse } from "./notifyCourse";
+import { preview } from "./preview";
 import { announcements } from "./tables";
 
 function taughtCourses(db: Db, caller: Caller, condition?: SQL): Promise<TaughtCourse[]> {

@@ -27,7 +27,7 @@ const unreadOfUser = prepared((db) =>
     .prepare("unread_count"),
 );
 
-export async function countUnread(caller: Caller, db: Db): Promise<UnreadCount> {
+async function countUnread(caller: Caller, db: Db): Promise<UnreadCount> {
   return onlyRow(await unreadOfUser(db).execute({ userId: caller.id }));
 }
 
@@ -40,7 +40,8 @@ export async function listNotifications(
   return { ...toPage(rows), ...(await countUnread(caller, db)) };
 }
 
-function announceChange(caller: Caller, { db, events }: Platform): Promise<UnreadCount> {
+/** The person's other devices update their badges too. */
+function shareUnreadCount(caller: Caller, { db, events }: Platform): Promise<UnreadCount> {
   events.publish({ userIds: [caller.id], signal: { type: "inbox_changed" } });
   return countUnread(caller, db);
 }
@@ -52,7 +53,7 @@ export async function markRead(caller: Caller, id: string, platform: Platform): 
     .where(and(eq(notifications.id, id), eq(notifications.userId, caller.id)))
     .returning({ id: notifications.id });
   if (marked.length === 0) throw notFound("notification");
-  return announceChange(caller, platform);
+  return shareUnreadCount(caller, platform);
 }
 
 export async function markAllRead(caller: Caller, platform: Platform): Promise<UnreadCount> {
@@ -60,5 +61,5 @@ export async function markAllRead(caller: Caller, platform: Platform): Promise<U
     .update(notifications)
     .set({ read: true })
     .where(and(eq(notifications.userId, caller.id), not(notifications.read)));
-  return announceChange(caller, platform);
+  return shareUnreadCount(caller, platform);
 }

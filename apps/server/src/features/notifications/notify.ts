@@ -7,14 +7,6 @@ import { notifications, type Message } from "./tables";
 /** Few enough that telling them holds up no other request, even on the embedded database. */
 export const PEOPLE_PER_BATCH = 200;
 
-const PREVIEW_CHARACTERS = 200;
-
-/** The start of a long text, for a notification's body. */
-export function preview(text: string): string {
-  const characters = [...text.trim().replace(/\s+/g, " ")];
-  return characters.slice(0, PREVIEW_CHARACTERS).join("") + (characters.length > PREVIEW_CHARACTERS ? "…" : "");
-}
-
 const param = sql.placeholder;
 
 const insertForEach = preparedSql<Required<Message> & { userIds: readonly string[] }, { user_id: string }>(

@@ -8,8 +8,7 @@ import type { Db } from "../../platform/database/database";
 import { users } from "../accounts/tables";
 import { courseInstructors } from "../courses/tables";
 import { standingIn, type QuizRecord } from "./quizRecord";
-import type { Sitting } from "./sitting";
-import type { ScoredSitting } from "./storeScore";
+import type { ScoredSitting, Sitting } from "./sitting";
 
 type Identity = Pick<OpenAttempt, "id" | "number" | "startedAt" | "quizId" | "lessonId" | "courseId" | "title">;
 

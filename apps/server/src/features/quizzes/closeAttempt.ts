@@ -4,9 +4,10 @@ import { isExpired, isPastDeadline } from "@companion/core/quizzes/deadline";
 import { eq } from "drizzle-orm";
 import type { Tx } from "../../platform/database/database";
 import { gradingItems } from "../grading/tables";
-import { amended, scoreOf, type Sitting } from "./sitting";
-import { storeScore, tellLearner, type ScoredSitting } from "./storeScore";
+import { amended, scoreOf, type ScoredSitting, type Sitting } from "./sitting";
+import { storeScore } from "./storeScore";
 import { quizAttempts } from "./tables";
+import { tellLearner } from "./tellLearner";
 
 /** Scores an open attempt, and sends its written answers for grading. */
 export async function closeAttempt(tx: Tx, open: Sitting, lastAnswers: Answer[], now: Date): Promise<ScoredSitting> {

@@ -1,28 +1,18 @@
-import { GRACE_MS, isExpired } from "@companion/core/quizzes/deadline";
+import { GRACE_MS } from "@companion/core/quizzes/deadline";
 import { and, eq, lt, sql } from "drizzle-orm";
 import type { Sweep } from "../../platform/feature";
-import type { Platform } from "../../platform/platform";
 import { closeIfExpired } from "./closeAttempt";
-import { readRecord, type QuizRecord } from "./quizRecord";
 import { lockSitting } from "./sitting";
 import { quizAttempts } from "./tables";
 
-/** The learner's record, after scoring an attempt of theirs whose time has run out. */
-export async function readSettledRecord(userId: string, quizId: string, platform: Platform): Promise<QuizRecord> {
-  const record = await readRecord(platform.db, userId, quizId);
-  const now = platform.now();
-  const open = record.focus;
-  if (!open || !isExpired(open, now)) return record;
-  await platform.transaction(async (tx) => closeIfExpired(tx, await lockSitting(tx, userId, open.id), now));
-  return readRecord(platform.db, userId, quizId);
-}
-
+/** Scores the attempts whose time has run out while no app was there to submit them. */
 export const expireAttempts: Sweep = {
   name: "expired attempts",
   schedule: "*/10 * * * * *",
   async run(platform) {
     const now = platform.now();
     const overdue = and(
+      // Written out, so that the planner can match it to the partial index.
       sql`${quizAttempts.status} = 'in_progress'`,
       lt(quizAttempts.deadlineAt, new Date(now.getTime() - GRACE_MS).toISOString()),
     );

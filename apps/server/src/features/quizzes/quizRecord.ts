@@ -40,6 +40,7 @@ const { paper, sheet, ...attemptColumns } = getTableColumns(quizAttempts);
 const userId = sql.placeholder("userId");
 const attemptId = sql.placeholder("attemptId");
 
+/** A row for each attempt. Only the one `inFocus` brings its paper and sheet, which are large. */
 // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Drizzle's builders are only usable inferred.
 function selectRecord(db: Db, inFocus: SQL) {
   return db
@@ -122,5 +123,5 @@ export function standingIn({ current, extraAttempts, attempts }: QuizRecord): Qu
 /** Null for a quiz with no time limit. */
 export function timeLimitIn({ current, extraTimeSec }: QuizRecord): number | null {
   const { timeLimitSec } = current.settings;
-  return timeLimitSec && timeLimitSec + extraTimeSec;
+  return timeLimitSec === null ? null : timeLimitSec + extraTimeSec;
 }

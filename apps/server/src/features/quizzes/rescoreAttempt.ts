@@ -1,6 +1,7 @@
 import type { Tx } from "../../platform/database/database";
 import { lockSitting, scoreWithGrades } from "./sitting";
-import { storeScore, tellLearner } from "./storeScore";
+import { storeScore } from "./storeScore";
+import { tellLearner } from "./tellLearner";
 
 /** Follows a grade being given or corrected. The learner hears of it once nothing is left to grade. */
 export async function rescoreAttempt(tx: Tx, userId: string, attemptId: string, now: Date): Promise<void> {

@@ -17,6 +17,10 @@ export interface Sitting {
   passPercent: number;
 }
 
+export interface ScoredSitting extends Sitting {
+  score: Score;
+}
+
 export async function sittingOf(db: Db, record: QuizRecord, attempt = record.focus): Promise<Sitting> {
   if (!attempt) throw notFound("attempt");
   const given = await loadVersion(db, attempt.versionId);

@@ -3,15 +3,10 @@ import { holdUpOf } from "@companion/core/quizzes/standing";
 import { eq, sql } from "drizzle-orm";
 import { placeholders } from "../../platform/database/placeholders";
 import { prepared, type Tx } from "../../platform/database/database";
-import { notify } from "../notifications/notify";
 import { recordOutcome } from "../progress/recordOutcome";
 import { standingIn, type QuizRecord } from "./quizRecord";
-import { amended, type Sitting } from "./sitting";
+import { amended, type ScoredSitting, type Sitting } from "./sitting";
 import { quizAttempts } from "./tables";
-
-export interface ScoredSitting extends Sitting {
-  score: Score;
-}
 
 const updateAttempt = prepared((db) =>
   db
@@ -44,15 +39,4 @@ export async function storeScore(tx: Tx, unscored: Sitting, score: Score, now: D
   await updateAttempt(tx).execute(sitting.attempt);
   await reportStanding(tx, sitting.attempt.userId, sitting.record, now);
   return { ...sitting, score };
-}
-
-/** For a result that came about while the learner was not looking. */
-export async function tellLearner(tx: Tx, { attempt, record, score }: ScoredSitting, news: string): Promise<void> {
-  const verdict = `You scored ${score.percent}% and ${score.passed ? "passed" : "did not pass"}.`;
-  await notify(tx, [attempt.userId], {
-    kind: "quiz_result",
-    title: `${news}: ${record.quiz.title}`,
-    body: score.passed === null ? "Your written answers are awaiting grading." : verdict,
-    deepLink: `/attempts/${attempt.id}`,
-  });
 }

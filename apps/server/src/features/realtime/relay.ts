@@ -1,5 +1,5 @@
 import { notification } from "@companion/core/contracts/notifications";
-import { and, count, eq, gt, not, sql } from "drizzle-orm";
+import { and, count, eq, gt, not, sql, type SQL } from "drizzle-orm";
 import type { Db } from "../../platform/database/database";
 import type { Signal } from "../../platform/events";
 import type { Platform } from "../../platform/platform";
@@ -7,8 +7,7 @@ import { signIns, users } from "../accounts/tables";
 import { notifications } from "../notifications/tables";
 import type { Switchboard } from "./Switchboard";
 
-const sentTo = (userIds: string[]): ReturnType<typeof sql> =>
-  sql`${notifications.userId} = any(${sql.param(userIds)}::uuid[])`;
+const sentTo = (userIds: string[]): SQL => sql`${notifications.userId} = any(${sql.param(userIds)}::uuid[])`;
 
 async function sendUnreadCounts(board: Switchboard, userIds: string[], db: Db): Promise<void> {
   const rows = await db

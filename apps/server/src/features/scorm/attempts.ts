@@ -22,8 +22,8 @@ const attemptsInLesson = prepared((db) =>
 
 export async function openScormLesson(
   caller: Caller,
-  db: Db,
   lessonId: string,
+  db: Db,
 ): Promise<EnrolledLesson & { version: ScormVersion }> {
   const lesson = await openLesson(db, caller, lessonId);
   const { type } = lesson;
@@ -31,15 +31,15 @@ export async function openScormLesson(
   return { ...lesson, version: type === "scorm12" ? "1.2" : "2004" };
 }
 
-export function showAttempt(version: ScormVersion, { seen, deviceId, ...row }: AttemptRow): ScormAttempt {
+export function attemptView(version: ScormVersion, { seen, deviceId, ...row }: AttemptRow): ScormAttempt {
   const cmi = JSON.parse(row.cmi) as Cmi;
   return { ...row, version, cmi, ...outcomeOf(version, cmi) };
 }
 
 /** What each part that the caller has begun resumes from. */
-export async function listAttempts(caller: Caller, db: Db, lessonId: string): Promise<List<ScormAttempt>> {
-  const { version, parts } = await openScormLesson(caller, db, lessonId);
+export async function listAttempts(caller: Caller, lessonId: string, db: Db): Promise<List<ScormAttempt>> {
+  const { version, parts } = await openScormLesson(caller, lessonId, db);
   const rows = await attemptsInLesson(db).execute({ userId: caller.id, lessonId });
   const liveIds = new Set(parts.map(({ id }) => id));
-  return { items: rows.filter(({ partId }) => liveIds.has(partId)).map((row) => showAttempt(version, row)) };
+  return { items: rows.filter(({ partId }) => liveIds.has(partId)).map((row) => attemptView(version, row)) };
 }

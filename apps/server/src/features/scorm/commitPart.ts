@@ -1,3 +1,4 @@
+import type { ScormVersion } from "@companion/core/contracts/files";
 import type { Cmi, ScormAttempt, ScormCommit } from "@companion/core/contracts/scorm";
 import { momentOfSave } from "@companion/core/progress/resumePoint";
 import { withCommit, type PartRecord } from "@companion/core/scorm/commits";
@@ -5,30 +6,26 @@ import { allPartsComplete, type ScormPart } from "@companion/core/scorm/parts";
 import { oversizeValues } from "@companion/core/scorm/sizeLimits";
 import { and, eq, sql } from "drizzle-orm";
 import { onlyRow, prepared } from "../../platform/database/database";
+import { placeholders } from "../../platform/database/placeholders";
+import { preparedSql } from "../../platform/database/preparedSql";
 import { ApiError, invalidField, notFound } from "../../platform/errors";
 import type { Caller } from "../../platform/feature";
 import type { Platform } from "../../platform/platform";
 import { recordOutcome } from "../progress/recordOutcome";
-import { ofLearnerAndLesson, openScormLesson, showAttempt, type AttemptRow } from "./attempts";
+import { ofLearnerAndLesson, openScormLesson, attemptView, type AttemptRow } from "./attempts";
 import { scormAttempts } from "./tables";
 
-const { placeholder } = sql;
-
 // One learner's commits to a lesson take turns, or two last parts could each find the other unfinished.
-const takeTurn = prepared((db) =>
-  db
-    .select({
-      held: sql`pg_advisory_xact_lock(hashtext(${placeholder("userId")}), hashtext(${placeholder("lessonId")}))`,
-    })
-    .from(sql`(select) as nothing`)
-    .prepare("scorm_take_turn"),
+const takeTurn = preparedSql<{ userId: string; lessonId: string }, unknown>(
+  "scorm_take_turn",
+  sql`select pg_advisory_xact_lock(hashtext(${sql.placeholder("userId")}), hashtext(${sql.placeholder("lessonId")}))`,
 );
 
 const attemptAtPart = prepared((db) =>
   db
     .select()
     .from(scormAttempts)
-    .where(and(ofLearnerAndLesson, eq(scormAttempts.partId, placeholder("partId"))))
+    .where(and(ofLearnerAndLesson, eq(scormAttempts.partId, sql.placeholder("partId"))))
     .prepare("scorm_attempt_at_part"),
 );
 
@@ -43,16 +40,18 @@ const completedParts = prepared((db) =>
 const saveAttempt = prepared((db) =>
   db
     .insert(scormAttempts)
-    .values({
-      userId: placeholder("userId"),
-      lessonId: placeholder("lessonId"),
-      partId: placeholder("partId"),
-      cmi: placeholder("cmi"),
-      completed: placeholder("completed"),
-      deviceId: placeholder("deviceId"),
-      committedAt: placeholder("committedAt"),
-      seen: placeholder("seen"),
-    })
+    .values(
+      placeholders(scormAttempts, [
+        "userId",
+        "lessonId",
+        "partId",
+        "cmi",
+        "completed",
+        "deviceId",
+        "committedAt",
+        "seen",
+      ]),
+    )
     .onConflictDoUpdate({
       target: [scormAttempts.userId, scormAttempts.lessonId, scormAttempts.partId],
       set: {
@@ -69,30 +68,22 @@ const saveAttempt = prepared((db) =>
 
 export async function commitPart(
   caller: Caller,
-  platform: Platform,
   lessonId: string,
   commit: ScormCommit,
+  platform: Platform,
 ): Promise<ScormAttempt> {
-  const { version, parts, study } = await openScormLesson(caller, platform.db, lessonId);
-  const key = { userId: caller.id, lessonId, partId: partIdOf(parts, commit.partId) };
-  const [oversize] = oversizeValues(version, commit.cmi);
-  if (oversize) {
-    const limit = oversize.limit.toLocaleString("en");
-    throw new ApiError(
-      400,
-      "cmi_too_long",
-      `${oversize.element} holds at most ${limit} characters in SCORM ${version}.`,
-    );
-  }
+  const { id, version, parts, study } = await openScormLesson(caller, lessonId, platform.db);
+  const key = { userId: caller.id, lessonId: id, partId: partIdOf(parts, commit.partId) };
+  refuseOversize(version, commit.cmi);
   const now = platform.now();
   const committedAt = momentOfSave(commit.occurredAt, now);
 
   return platform.transaction(async (tx) => {
-    await takeTurn(tx).execute(key);
+    await takeTurn(tx, key);
     const [row] = await attemptAtPart(tx).execute(key);
     const before = row && recordOf(row);
     const record = withCommit(version, before, { ...commit, committedAt });
-    if (row && record === before) return showAttempt(version, row);
+    if (row && record === before) return attemptView(version, row);
 
     const values = {
       ...key,
@@ -105,13 +96,21 @@ export async function commitPart(
     const isDone = allPartsComplete(parts, new Set(completed.map(({ partId }) => partId)));
     const completedAt = isDone ? committedAt.toISOString() : null;
     await recordOutcome(tx, { userId: caller.id, lessonId, now, opened: true, completedAt }, study);
-    return showAttempt(version, saved);
+    return attemptView(version, saved);
   });
 }
 
+function refuseOversize(version: ScormVersion, cmi: Cmi): void {
+  const [oversize] = oversizeValues(version, cmi);
+  if (!oversize) return;
+  const limit = oversize.limit.toLocaleString("en");
+  throw new ApiError(400, "cmi_too_long", `${oversize.element} holds at most ${limit} characters in SCORM ${version}.`);
+}
+
 function partIdOf(parts: ScormPart[], given: string | undefined): string {
-  if (given === undefined && parts.length > 1)
+  if (given === undefined && parts.length > 1) {
     throw invalidField("partId", "This package has several parts: name one.");
+  }
   const part = given === undefined ? parts[0] : parts.find(({ id }) => id === given);
   if (!part) throw notFound("part");
   return part.id;

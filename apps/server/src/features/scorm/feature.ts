@@ -9,13 +9,15 @@ export const scormFeature: Feature = {
     // Without the usual refusal of characters that are not text: compressed suspend data holds them.
     app.setValidatorCompiler(validatorCompiler);
 
-    app.get("/scorm/:lessonId", { schema: { params: scormParams, response: { 200: scormAttempts } } }, (request) =>
-      listAttempts(request.caller, platform.db, request.params.lessonId),
+    app.get(
+      "/scorm/:lessonId",
+      { schema: { params: scormParams, response: { 200: scormAttempts } } },
+      ({ caller, params }) => listAttempts(caller, params.lessonId, platform.db),
     );
     app.post(
       "/scorm/:lessonId/commit",
       { schema: { params: scormParams, body: scormCommit, response: { 200: scormAttempt } } },
-      ({ caller, params, body }) => commitPart(caller, platform, params.lessonId, body),
+      ({ caller, params, body }) => commitPart(caller, params.lessonId, body, platform),
     );
   },
 };

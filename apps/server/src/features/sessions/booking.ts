@@ -6,8 +6,9 @@ import { onlyRow, prepared, type Tx } from "../../platform/database/database";
 import { ApiError, notFound } from "../../platform/errors";
 import type { Caller } from "../../platform/feature";
 import type { Platform } from "../../platform/platform";
-import { countSeats, fillSeats, type SessionRow } from "./fillSeats";
-import { visibleTo, waitlistPlace } from "./reading";
+import { adjustSeatCount, fillSeats, type SessionRow } from "./fillSeats";
+import { waitlistPlace } from "./reading";
+import { visibleTo } from "./sessionTies";
 import { sessionEnrollments, sessions } from "./tables";
 
 /** Bookings of one session happen one at a time, so a seat is never given twice. */
@@ -53,7 +54,7 @@ export function enroll(caller: Caller, sessionId: string, platform: Platform): P
         target: [sessionEnrollments.userId, sessionEnrollments.sessionId],
         set: { status, turn: sql`excluded.turn`, createdAt: sql`excluded.created_at` },
       });
-    if (status === "enrolled") await countSeats(tx, session, 1);
+    if (status === "enrolled") await adjustSeatCount(tx, session, 1);
     return onlyRow(await bookingsOf(tx, caller, sessionId));
   });
 }
@@ -70,7 +71,7 @@ export function cancelEnrollment(caller: Caller, sessionId: string, platform: Pl
     }
 
     await tx.update(sessionEnrollments).set({ status: "cancelled" }).where(eq(sessionEnrollments.id, booking.id));
-    if (hasSeat(booking.status)) await fillSeats(tx, await countSeats(tx, session, -1), now);
+    if (hasSeat(booking.status)) await fillSeats(tx, await adjustSeatCount(tx, session, -1), now);
     return { ...booking, status: "cancelled", waitlistPlace: null };
   });
 }

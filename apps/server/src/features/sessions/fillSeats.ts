@@ -34,7 +34,7 @@ const promoteNextInLine = prepared((db) => {
     .prepare("promote_next_in_line");
 });
 
-export async function countSeats(tx: Tx, session: SessionRow, change: number): Promise<SessionRow> {
+export async function adjustSeatCount(tx: Tx, session: SessionRow, change: number): Promise<SessionRow> {
   await addToCount(tx).execute({ sessionId: session.id, change });
   return { ...session, enrolledCount: session.enrolledCount + change };
 }
@@ -45,7 +45,7 @@ export async function fillSeats(tx: Tx, session: SessionRow, now: Date): Promise
   const promoted = await promoteNextInLine(tx).execute({ sessionId: session.id, seats: seatsLeft(session) });
   if (promoted.length === 0) return;
 
-  await countSeats(tx, session, promoted.length);
+  await adjustSeatCount(tx, session, promoted.length);
   const userIds = promoted.map(({ userId }) => userId);
   tx.emit({ userIds, signal: { type: "session_promoted", sessionId: session.id } });
   await notify(tx, userIds, {

@@ -40,8 +40,8 @@ async function update(tx: Tx, before: SessionRow, fields: Fields, now: Date): Pr
   const after = { ...before, ...fields };
   if (isDeepStrictEqual(before, after)) return "unchanged";
   await tx.update(sessions).set(fields).where(eq(sessions.id, before.id));
-  if (!hasEnded(after, now) && timeAndPlace.some((field) => before[field] !== after[field]))
-    await tellOfMove(tx, after);
+  const hasMoved = timeAndPlace.some((field) => before[field] !== after[field]);
+  if (hasMoved && !hasEnded(after, now)) await tellOfMove(tx, after);
   await fillSeats(tx, after, now);
   return "updated";
 }

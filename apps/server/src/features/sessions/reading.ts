@@ -7,8 +7,8 @@ import type { Db } from "../../platform/database/database";
 import { notFound } from "../../platform/errors";
 import type { Caller } from "../../platform/feature";
 import type { Platform } from "../../platform/platform";
-import { isEnrolled, teaches } from "../access/courseTies";
 import { courses } from "../courses/tables";
+import { bookedBy, ledBy, visibleTo } from "./sessionTies";
 import { sessionEnrollments, sessions } from "./tables";
 
 // Written out, as Drizzle drops the table's name from the columns of a select that has no join.
@@ -16,24 +16,6 @@ export const waitlistPlace = sql<number | null>`case when session_enrollments.st
   select count(*)::int from session_enrollments ahead
   where ahead.session_id = session_enrollments.session_id
     and ahead.status = 'waitlisted' and ahead.turn <= session_enrollments.turn) end`;
-
-/** A session that names no instructor falls to those who teach its course, or to all of them if it has none. */
-export function ledBy(caller: Caller): SQL<boolean> {
-  if (caller.role !== "instructor") return sql`false`;
-  return sql`(${caller.id} = any(${sessions.instructorIds})
-    or (cardinality(${sessions.instructorIds}) = 0 and ${teaches(caller, sessions.courseId)}))`;
-}
-
-function bookedBy(caller: Caller): SQL {
-  return sql`${sessions.id} in (
-    select session_id from ${sessionEnrollments} where user_id = ${caller.id} and status <> 'cancelled')`;
-}
-
-/** A session is for those on its course, or for the whole tenant. Leaving the course does not hide a booking. */
-export function visibleTo(caller: Caller): SQL {
-  return sql`${sessions.tenantId} = ${caller.tenantId} and (
-    ${sessions.courseId} is null or ${isEnrolled(caller, sessions.courseId)} or ${bookedBy(caller)} or ${ledBy(caller)})`;
-}
 
 /** Sessions as the caller may see them, soonest first. */
 export async function findSessions(db: Db, caller: Caller, condition: SQL | undefined): Promise<Session[]> {

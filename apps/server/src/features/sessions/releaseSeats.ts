@@ -1,7 +1,7 @@
 import { hasSeat } from "@companion/core/sessions/seats";
 import { and, eq, gt, inArray, ne } from "drizzle-orm";
 import type { Tx } from "../../platform/database/database";
-import { countSeats, fillSeats } from "./fillSeats";
+import { adjustSeatCount, fillSeats } from "./fillSeats";
 import { sessionEnrollments, sessions } from "./tables";
 
 /** Cancels what people who have left had booked, and passes their seats on. A session that has started keeps its roster. */
@@ -20,6 +20,6 @@ export async function releaseSeats(tx: Tx, userIds: string[], now: Date): Promis
     const held = await tx.select({ status }).from(sessionEnrollments).where(inSession);
     await tx.update(sessionEnrollments).set({ status: "cancelled" }).where(inSession);
     const freed = held.filter((booking) => hasSeat(booking.status)).length;
-    await fillSeats(tx, await countSeats(tx, session, -freed), now);
+    await fillSeats(tx, await adjustSeatCount(tx, session, -freed), now);
   }
 }

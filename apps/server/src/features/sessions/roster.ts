@@ -1,15 +1,16 @@
 import type { List } from "@companion/core/contracts/common";
 import type { AttendanceMark, Roster, Session } from "@companion/core/contracts/sessions";
 import { seatedStatuses } from "@companion/core/sessions/seats";
-import { and, eq, gt, inArray, ne, sql } from "drizzle-orm";
 import { DAY_MS } from "@companion/core/time/zones";
+import { and, eq, gt, inArray, ne, sql } from "drizzle-orm";
 import type { Db } from "../../platform/database/database";
 import { notFound } from "../../platform/errors";
 import type { Caller } from "../../platform/feature";
 import type { Platform } from "../../platform/platform";
 import { users } from "../accounts/tables";
 import { recordAudit } from "../audit/recordAudit";
-import { findSessions, ledBy } from "./reading";
+import { findSessions } from "./reading";
+import { ledBy } from "./sessionTies";
 import { sessionEnrollments, sessions } from "./tables";
 
 /** Attendance is often marked afterwards, so an instructor's list looks back this far. */

@@ -51,9 +51,14 @@ function fit(document: Document, text: string, weight: Weight, box: TextBox): { 
   for (let size = box.size; ; size *= SHRINK) {
     const lines: { text: string; width: number }[] = [];
     for (const { word, widthPerPoint } of measured) {
-      const [line, width] = [lines.at(-1), widthPerPoint * size];
-      if (!line || line.width + width > box.width) lines.push({ text: word, width });
-      else Object.assign(line, { text: line.text + word, width: line.width + width });
+      const line = lines.at(-1);
+      const width = widthPerPoint * size;
+      if (line && line.width + width <= box.width) {
+        line.text += word;
+        line.width += width;
+      } else {
+        lines.push({ text: word, width });
+      }
     }
     const shortEnough = lines.length * size * LINE_HEIGHT <= (box.height ?? box.size * LINE_HEIGHT);
     if (shortEnough && lines.every(({ width }) => width <= box.width)) {
@@ -64,6 +69,7 @@ function fit(document: Document, text: string, weight: Weight, box: TextBox): { 
 
 /** Draws text of any script, centred in its box. Nothing is cut off: long text wraps, then shrinks. */
 export function drawText(document: Document, text: string, box: TextBox): void {
+  // No font here has emoji, which would print as empty boxes.
   const printable = text
     .normalize()
     .replace(/\p{Emoji_Presentation}|\p{Extended_Pictographic}\uFE0F/gu, "")

@@ -16,6 +16,7 @@ const loaded = new Map<FontName, Font>();
 export function fontNamed(name: FontName): Font {
   const known = loaded.get(name);
   if (known) return known;
+  // The build copies the fonts beside the server. Run from source, they are still in their packages.
   const shipped = path.join(shippedFiles.fonts, path.basename(fontFiles[name]));
   const file = existsSync(shipped) ? shipped : createRequire(import.meta.url).resolve(fontFiles[name]);
   const font = create(readFileSync(file)) as Font;

@@ -23,7 +23,9 @@ export function textRuns(line: string, weight: Weight): TextRun[] {
   const embedding = bidi.getEmbeddingLevels(line);
   const runs: (TextRun & { level: number; start: number })[] = [];
   for (const { segment, index } of letters.segment(line)) {
-    const [font, level, last] = [fontFor(segment, weight), embedding.levels[index] ?? 0, runs.at(-1)];
+    const font = fontFor(segment, weight);
+    const level = embedding.levels[index] ?? 0;
+    const last = runs.at(-1);
     if (last?.font === font && last.level === level) last.text += segment;
     else runs.push({ text: segment, font, level, start: index });
   }
