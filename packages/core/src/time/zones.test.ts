@@ -1,5 +1,5 @@
 import fc from "fast-check";
-import { expect, test } from "vitest";
+import { expect, onTestFinished, test, vi } from "vitest";
 import { addDays, dayIn, daysBetween, endOfDay, isTimeZone, momentIn } from "./zones";
 
 const zones = fc.constantFrom("UTC", "Europe/London", "America/Santiago", "Asia/Kathmandu", "Pacific/Kiritimati");
@@ -22,6 +22,13 @@ test("the day that repeats its last hour ends after the repeat", () => {
 
 test("a time that a clock change skips lands just past the change", () => {
   expect(momentIn("2027-03-28", "01:30:00", "Europe/London").toISOString()).toBe("2027-03-28T01:30:00.000Z");
+});
+
+test("half past midnight is on its own day, also where Intl writes it as 24:30", () => {
+  const format = vi.spyOn(Intl.DateTimeFormat.prototype, "format", "get");
+  onTestFinished(() => format.mockRestore());
+  format.mockReturnValue(() => "01/06/2027, 24:30:00");
+  expect(dayIn(Date.parse("2027-01-06T00:30:00Z"), "UTC")).toBe("2027-01-06");
 });
 
 test("only real time zones are accepted", () => {

@@ -26,8 +26,9 @@ function wallClockIn(timeZone: string): Intl.DateTimeFormat {
 /** What the zone's clocks read at that moment, as if they were UTC's. */
 function wallTime(moment: number, timeZone: string): number {
   const digits = wallClockIn(timeZone).format(moment).match(/\d+/g) ?? [];
-  const [month = 1, day, year = 0, hour, minute, second] = digits.map(Number);
-  return Date.UTC(year, month - 1, day, hour, minute, second);
+  const [month = 1, day, year = 0, hour = 0, minute, second] = digits.map(Number);
+  // Hermes on Android writes the hour after midnight as 24.
+  return Date.UTC(year, month - 1, day, hour % 24, minute, second);
 }
 
 function utcDay(moment: number): Day {

@@ -94,7 +94,8 @@ export async function commitPart(
     const saved = onlyRow(await saveAttempt(tx).execute(values));
     const completed = record.completed ? await completedParts(tx).execute(key) : [];
     const isDone = allPartsComplete(parts, new Set(completed.map(({ partId }) => partId)));
-    const completedAt = isDone ? committedAt.toISOString() : null;
+    // A phone's clock may order its commits, but only ours dates a completion and its certificate.
+    const completedAt = isDone ? now.toISOString() : null;
     await recordOutcome(tx, { userId: caller.id, lessonId, now, opened: true, completedAt }, study);
     return attemptView(version, saved);
   });

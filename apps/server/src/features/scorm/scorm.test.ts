@@ -1,6 +1,7 @@
 import { expect, test } from "vitest";
 import type { Person } from "../../testing/company";
 import type { TestLesson } from "../../testing/contentFolder";
+import { assignedCourse, cardIn } from "../../testing/learning";
 import { publishCourse } from "../../testing/publishContent";
 import { sampleScorm } from "../../testing/samples";
 import { startTestServer } from "../../testing/testServer";
@@ -64,6 +65,15 @@ test("a late commit overwrites nothing, yet its completion counts", async () => 
   const yesterday = { deviceId: "b", occurredAt: new Date(Date.now() - 86_400_000).toISOString() };
   expect((await commit(learner, "old", status("failed"), yesterday)).body.lessonStatus).toBe("incomplete");
   expect((await enrollmentOf(learner)).percent).toBe(25);
+});
+
+test("a completion is dated by the server, whatever the phone's clock says", async () => {
+  const learner = await enrolledLearner();
+  const single = await assignedCourse(company, [learner], "single", { lessons: [{ key: "only", type: "scorm12" }] });
+  const before = server.platform.now().toISOString();
+  const backdated = { deviceId: "a", clientSeq: 1, occurredAt: "2020-01-01T00:00:00Z", cmi: status("completed") };
+  await learner.post(`/scorm/${single.lessons.only}/commit`, backdated);
+  expect(Date.parse((await cardIn(learner, single))!.completedAt!)).toBeGreaterThanOrEqual(Date.parse(before));
 });
 
 test("a package completes when all its parts do, even at the same moment", async () => {
