@@ -2,7 +2,7 @@ import { once } from "node:events";
 import http from "node:http";
 import { json } from "node:stream/consumers";
 import { heartbeat, SIGNED_OUT_CODE } from "@companion/core/contracts/events";
-import { expect, onTestFinished, test, vi } from "vitest";
+import { afterAll, expect, onTestFinished, test, vi } from "vitest";
 import WebSocket from "ws";
 import { signIn } from "../../testing/company";
 import { openSocket } from "../../testing/liveSocket";
@@ -12,6 +12,7 @@ import { startTestServer } from "../../testing/testServer";
 import { notify } from "../notifications/notify";
 
 vi.useFakeTimers({ toFake: ["setInterval", "clearInterval"] });
+afterAll(() => void vi.useRealTimers());
 const server = await startTestServer();
 const pulse = vi.advanceTimersByTime.bind(vi, heartbeat.everyMs);
 const message = { kind: "reply", title: "Hello", body: "", deepLink: "/" } as const;
