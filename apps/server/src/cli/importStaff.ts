@@ -62,7 +62,7 @@ async function hashPasswords(
         hashes.set(email, await hash);
       }),
     );
-    if (Date.now() - reportedAt < 2_000) continue;
+    if (Date.now() - reportedAt < 5_000) continue;
     reportedAt = Date.now();
     onProgress?.(`Hashing passwords: ${hashes.size} of ${given.length}`);
   }

@@ -19,7 +19,8 @@ export interface FileText {
 /** Unicode is known by its bytes. Any other file is in `codePage`, or else has to read well as Western European. */
 export function readText(bytes: Uint8Array, codePage?: string): FileText {
   const { encoding } = chardet.detect(bytes, { includeEncodings: DETECTED, maxBytes: bytes.length + 1 });
-  if (!encoding) throw new UnreadableFile("This is not a text file. Save it as UTF-8 text.");
+  if (!encoding)
+    throw new UnreadableFile("This is not a text file. Save it as UTF-8 text or, if it is a spreadsheet, as XLSX.");
   // The detector still says UTF-8 if it finds a byte order mark, or a bad byte at the very end.
   const isUnicode = /^utf-16/i.test(encoding) || isUtf8(bytes);
   const text = iconv.decode(bytes, isUnicode ? encoding : (codePage ?? "cp1252")).replace(/\r\n?/g, "\n");

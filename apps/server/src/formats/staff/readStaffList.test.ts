@@ -3,6 +3,7 @@ import iconv from "iconv-lite";
 import Papa from "papaparse";
 import { expect, test } from "vitest";
 import writeWorkbook from "write-excel-file/node";
+import { zipOf } from "../../testing/samples";
 import { describeFinding } from "../findings";
 import { readStaffList } from "./readStaffList";
 
@@ -37,7 +38,7 @@ test.each<[string, string | Uint8Array]>([
   ],
   [
     "with the name in two columns",
-    "Surname\tFirst name\tWork email\trole\tgroups\ttz\nMartin\tChloé\tchloe@example.com\tinstructor\tSales, EMEA;Leads\tEurope/Paris",
+    "Surname\tFirst name\tWork email\tRôle\tgroups\ttz\nMartin\tChloé\tchloe@example.com\tinstructor\tSales, EMEA;Leads\tEurope/Paris",
   ],
   [
     "with a row for each group",
@@ -56,6 +57,28 @@ test("a workbook reads the same, and a column that is not read is named", async 
   ];
   const list = await read(await writeWorkbook(rows).toBuffer());
   expect(list).toEqual({ people: [chloe], faults: [], notes: ['staff.csv:3: The column "Staff no." is not read.'] });
+});
+
+test("a formula that failed is a fault, and not an empty cell or a group's name", async () => {
+  const fault = "staff.csv:2: groups: #N/A is a formula's error. Mend the formula, or empty the cell.";
+  const rows = [
+    ["Email", "Name", "Groups", "Manager"],
+    ["ana@example.com", "Ana", "#N/A", "#REF!"],
+  ];
+  expect((await read(Papa.unparse(rows))).faults).toEqual([fault]);
+
+  const cell = (text: string, at: string) =>
+    text.startsWith("#")
+      ? `<c r="${at}" t="e"><f>VLOOKUP(A2,F:G,2)</f><v>${text}</v></c>`
+      : `<c r="${at}" t="inlineStr"><is><t>${text}</t></is></c>`;
+  const xml = rows.map((row, y) => `<row>${row.map((text, x) => cell(text, `${"ABCD"[x]}${y + 1}`)).join("")}</row>`);
+  const type = "http://schemas.openxmlformats.org/officeDocument/2006/relationships/worksheet";
+  const workbook = await zipOf({
+    "xl/workbook.xml": '<workbook><sheets><sheet name="Staff" sheetId="1" r:id="a"/></sheets></workbook>',
+    "xl/_rels/workbook.xml.rels": `<Relationships><Relationship Id="a" Type="${type}" Target="sheet.xml"/></Relationships>`,
+    "xl/sheet.xml": `<worksheet><sheetData>${xml.join("")}</sheetData></worksheet>`,
+  });
+  expect((await read(workbook)).faults).toEqual([fault]);
 });
 
 test("every bad row is named, and no password is shown", async () => {

@@ -31,16 +31,21 @@ const columns = {
     "business email",
     "company email",
     "primary email",
+    "employee email",
+    "user email",
+    "email id",
   ],
   name: ["full name", "display name", "employee name", "staff name"],
   firstName: ["given name", "forename"],
   lastName: ["surname", "family name"],
-  role: [],
-  groups: ["group"],
+  role: ["user role"],
+  groups: ["group", "group name", "group names"],
   timezone: ["tz"],
   password: ["initial password", "temporary password"],
 };
 type Row = TableRow<keyof typeof columns>;
+
+const SPREADSHEET_ERROR = /^#(N\/A|(REF|VALUE|DIV\/0|NUM|NULL|SPILL|CALC)!|NAME\?)$/;
 
 export async function readStaffList(bytes: Uint8Array, file: string, codePage?: string): Promise<StaffList> {
   const list: StaffList = { people: [], faults: [], notes: [] };
@@ -64,14 +69,20 @@ function readPeople(rows: Row[], fault: (line: number, reason: string) => void):
   const people = new Map<string, StaffMember>();
   const zones = new Map<string, string>();
   for (const row of rows) {
-    const reasons = row.fault ? [row.fault] : [];
-    const person = row.fault ? null : readPerson(row, zones, reasons);
+    const reasons = row.fault ? [row.fault] : failedFormulas(row);
+    const person = reasons.length > 0 ? null : readPerson(row, zones, reasons);
     const earlier = person && people.get(person.email);
     if (earlier) reasons.push(...mergeRepeat(earlier, person));
     else if (person) people.set(person.email, person);
     for (const reason of reasons) fault(row.line, reason);
   }
   return [...people.values()];
+}
+
+function failedFormulas({ cells }: Row): string[] {
+  return Object.entries(cells)
+    .filter(([, cell]) => SPREADSHEET_ERROR.test(cell))
+    .map(([column, cell]) => `${column}: ${cell} is a formula's error. Mend the formula, or empty the cell.`);
 }
 
 function readPerson({ line, cells }: Row, zones: Map<string, string>, reasons: string[]): StaffMember | null {

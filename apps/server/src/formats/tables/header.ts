@@ -1,5 +1,5 @@
 export interface TableLayout<Column extends string> {
-  /** Each column's other headings. Its own name always counts; case, spaces and punctuation never matter. */
+  /** Each column's other headings. Its own name always counts; case, accents, spaces and punctuation never matter. */
   columns: Record<Column, readonly string[]>;
   /** The header is the first row that has all of these. */
   required: readonly NoInfer<Column>[];
@@ -17,7 +17,11 @@ export interface RawRow {
 /** How many filled rows may stand above the header. */
 export const TITLE_ROWS = 50;
 
-const folded = (heading: string): string => heading.toLowerCase().replace(/[^\p{L}\p{N}]/gu, "");
+const folded = (heading: string): string =>
+  heading
+    .normalize("NFKD")
+    .toLowerCase()
+    .replace(/[^\p{L}\p{N}]/gu, "");
 
 function columnReader<Column extends string>(layout: TableLayout<Column>): (row: RawRow) => (Column | undefined)[] {
   const byHeading = new Map<string, Column>();
