@@ -28,8 +28,8 @@ data-protection/a-day-of-data.zip:
     - - A customer in the shop says, “I want to see everything that you hold about me.”
       - [Note the request and pass it on today, A spoken request counts and the clock has started.]
       - [Ask them to put it in writing first, "They do not have to, and the delay counts against us."]
-phishing/inbox.html:
-  kind: page
+phishing/inbox.zip:
+  kind: interactive
   title: Sort the inbox
   steps:
     - - "From IT Helpdesk <help@alder-finch-login.example>: “Your mailbox closes in 2 hours. Sign in here to keep it.”"
@@ -43,17 +43,3 @@ phishing/inbox.html:
     - - Your phone asks you to approve a sign-in. You are not signing in to anything.
       - ["Deny it, change your password and tell IT", Someone probably has your password already.]
       - [Approve it so that it stops, That one tap would let them in.]
-complaints/the-call.html:
-  kind: page
-  title: Take the call
-  steps:
-    - - “I took a day off work and your van never came!”
-      - ["“You lost a day waiting for us. I am sorry.”", You named what it cost them. Now they can listen.]
-      - ["“Can I have your order number?”", "You will need it, but not as your first words."]
-      - ["“The drivers are very busy.”", That is our problem and not theirs.]
-    - - “So when will it come?” You do not know yet.
-      - ["“I will find out and ring you by three.”", That is a promise that you can keep.]
-      - ["“Probably tomorrow.”", A guess becomes a second broken promise.]
-    - - It is five to three, and the depot still has not answered.
-      - [Ring the customer anyway, Keeping the small promise is how trust comes back.]
-      - [Wait until you have news, "To them, silence means that they have been forgotten again."]

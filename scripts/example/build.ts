@@ -9,7 +9,7 @@ import { makeVideo } from "./makeVideo";
 
 const courses = path.join(import.meta.dirname, "../../example/content/courses");
 
-async function makeAll<Source>(list: string, make: (source: Source) => Promise<Buffer | string>): Promise<void> {
+async function makeAll<Source>(list: string, make: (source: Source) => Promise<Buffer>): Promise<void> {
   const sources: Record<string, Source> = parse(readFileSync(path.join(import.meta.dirname, list), "utf8"));
   for (const [file, source] of Object.entries(sources)) {
     writeFileSync(path.join(courses, file), await make(source));

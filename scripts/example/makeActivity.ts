@@ -2,7 +2,7 @@ import { readFileSync } from "node:fs";
 import { zipOf } from "../../apps/server/src/testing/samples";
 
 interface Activity {
-  kind: "page" | keyof typeof editions;
+  kind: "interactive" | keyof typeof editions;
   title: string;
   steps: unknown[];
 }
@@ -20,11 +20,12 @@ const editions = {
   },
 };
 
-export async function makeActivity(activity: Activity): Promise<Buffer | string> {
+/** A zip of activity.html with these steps in it, and a manifest if it is a SCORM package. */
+export function makeActivity(activity: Activity): Promise<Buffer> {
   const page = readFileSync(new URL("./activity.html", import.meta.url), "utf8")
     .replaceAll("THE_TITLE", activity.title)
     .replace("THE_ACTIVITY", () => JSON.stringify(activity).replaceAll("<", "\\u003c"));
-  if (activity.kind === "page") return page;
+  if (activity.kind === "interactive") return zipOf({ "index.html": page });
 
   const { version, namespaces, typeAttribute } = editions[activity.kind];
   const manifest = `<?xml version="1.0" encoding="UTF-8"?>

@@ -4,67 +4,49 @@
   <meta name="viewport" content="width=device-width, initial-scale=1" />
   <title>Take the call</title>
   <style>
-    body { max-width: 34rem; margin: 0 auto; padding: 24px; background: #fff; color: #1c1e26; font: 17px/1.45 system-ui, sans-serif; }
-    h1 { margin: 0; color: #1e5dff; font-size: 15px; }
-    h2 { margin: 12px 0 20px; font-size: 21px; line-height: 1.3; outline: 0; overflow-wrap: anywhere; }
-    button { width: 100%; margin-bottom: 12px; padding: 14px 16px; border: 1px solid #848a9e; border-radius: 12px; background: none; color: inherit; font: inherit; text-align: left; }
-    .right { border-color: #0b7f58; background: #e7f8f2; }
-    .wrong { border-color: #cf2718; background: #fceae8; }
-    #next { border: 0; background: #2f69ff; color: #fff; font-weight: 700; text-align: center; }
+    body { max-width: 34rem; margin: auto; padding: 20px; background: #fff; color: #1c1e26; font: 17px/1.4 system-ui, sans-serif; }
+    h1 { margin: 0; font-size: 22px; }
+    fieldset { margin: 24px 0 0; padding: 0; border: 0; }
+    legend { max-width: 75%; padding: 12px 16px; border-radius: 18px 18px 18px 4px; background: #eef0f4; }
+    label { display: flex; gap: 10px; margin: 10px 0 0 15%; padding: 12px 14px; border: 1px solid #848a9e; border-radius: 18px 18px 4px; }
+    label + p { margin: 6px 0 0 15%; color: #cf2718; font-size: 15px; }
+    label:has(:checked) { border-color: #2f69ff; background: #eaf0ff; }
+    label:has(.best) + p { color: #0b7f58; }
+
+    /* A reply shows what came of it, and only the best reply moves the call on. */
+    label:not(:has(:checked)) + p,
+    fieldset:not(:has(.best:checked)) ~ * { display: none; }
   </style>
-  <main>
-    <h1>Take the call <span id="count"></span></h1>
-    <h2 id="scene" tabindex="-1"></h2>
-    <div id="choices"></div>
-    <p id="verdict" role="status"></p>
-    <button id="next" hidden>Continue</button>
+  <main aria-live="polite">
+    <h1>Take the call</h1>
+    <p>A delivery did not arrive, and the customer is on the line. Choose what you say.</p>
+
+    <fieldset>
+      <legend>“I took a day off work and your van never came!”</legend>
+      <label><input type="radio" name="opening" />“Can I have your order number?”</label>
+      <p>You will need it, but not as your first words.</p>
+      <label><input type="radio" name="opening" class="best" />“You lost a day waiting for us. I am sorry.”</label>
+      <p>Yes. You named what it cost them. Now they can listen.</p>
+      <label><input type="radio" name="opening" />“The drivers are very busy.”</label>
+      <p>That is our problem and not theirs.</p>
+    </fieldset>
+
+    <fieldset>
+      <legend>“So when will it come?” You do not know yet.</legend>
+      <label><input type="radio" name="promise" class="best" />“I will find out and ring you by three.”</label>
+      <p>Yes. That is a promise that you can keep.</p>
+      <label><input type="radio" name="promise" />“Probably tomorrow.”</label>
+      <p>A guess becomes a second broken promise.</p>
+    </fieldset>
+
+    <fieldset>
+      <legend>It is five to three, and the depot still has not answered.</legend>
+      <label><input type="radio" name="follow-up" />Wait until you have news</label>
+      <p>To them, silence means that they have been forgotten again.</p>
+      <label><input type="radio" name="follow-up" class="best" />Ring the customer anyway</label>
+      <p>Yes. Keeping the small promise is how trust comes back.</p>
+    </fieldset>
+
+    <p><strong>“Thank you for ringing back.”</strong> Tap Mark complete to finish the lesson.</p>
   </main>
-  <script>
-    const { kind, steps } = {"kind":"page","title":"Take the call","steps":[["“I took a day off work and your van never came!”",["“You lost a day waiting for us. I am sorry.”","You named what it cost them. Now they can listen."],["“Can I have your order number?”","You will need it, but not as your first words."],["“The drivers are very busy.”","That is our problem and not theirs."]],["“So when will it come?” You do not know yet.",["“I will find out and ring you by three.”","That is a promise that you can keep."],["“Probably tomorrow.”","A guess becomes a second broken promise."]],["It is five to three, and the depot still has not answered.",["Ring the customer anyway","Keeping the small promise is how trust comes back."],["Wait until you have news","To them, silence means that they have been forgotten again."]]]};
-    const names = {
-      scorm12: { api: "API", prefix: "LMS", end: "Finish", place: "cmi.core.lesson_location", status: "cmi.core.lesson_status", exit: "cmi.core.exit" },
-      scorm2004: { api: "API_1484_11", prefix: "", end: "Terminate", place: "cmi.location", status: "cmi.completion_status", exit: "cmi.exit" },
-    }[kind];
-    const lms = (call, ...values) => parent[names.api][names.prefix + call](...values);
-    const part = (id) => document.getElementById(id);
-
-    let step = 0;
-    if (names) {
-      lms("Initialize", "");
-      step = Number(lms("GetValue", names.place)) % steps.length || 0;
-      lms("SetValue", names.exit, "suspend");
-    }
-
-    function choice([text, outcome], index) {
-      const button = Object.assign(document.createElement("button"), { textContent: text });
-      button.onclick = () => {
-        button.className = index === 0 ? "right" : "wrong";
-        part("verdict").textContent = `${index === 0 ? "Yes." : "Not this one."} ${outcome}`;
-        if (index === 0) part("next").hidden = false;
-      };
-      return button;
-    }
-
-    function show() {
-      const [scene = "That was the last one. Well done.", ...choices] = steps[step] ?? [];
-      const buttons = choices.map(choice);
-      buttons.push(...buttons.splice(0, (step + 1) % buttons.length));
-      part("count").textContent = step < steps.length ? `· ${step + 1} of ${steps.length}` : "";
-      part("scene").textContent = scene;
-      part("choices").replaceChildren(...buttons);
-      part("verdict").textContent = step === steps.length && !names ? "Tap Mark complete to finish the lesson." : "";
-      part("next").hidden = true;
-    }
-
-    part("next").onclick = () => {
-      step += 1;
-      show();
-      part("scene").focus();
-      if (!names) return;
-      lms("SetValue", names.place, String(step));
-      if (step === steps.length) lms("SetValue", names.status, "completed");
-      lms(step === steps.length ? names.end : "Commit", "");
-    };
-    show();
-  </script>
 </html>

@@ -8,5 +8,5 @@ modules:
   - title: Slow down and check
     lessons:
       - { key: how, title: How it works, type: video, file: how-it-works.mp4 }
-      - { key: inbox, title: Sort the inbox, type: interactive, file: inbox.html, durationSec: 180 }
+      - { key: inbox, title: Sort the inbox, type: interactive, file: inbox.zip, durationSec: 180 }
       - { key: check, title: Would you click?, type: quiz, questions: questions.gift, passPercent: 75, showAnswers: always }
