@@ -1,3 +1,4 @@
+import fc from "fast-check";
 import { expect, test } from "vitest";
 import { submissionStatuses } from "../contracts/assignments";
 import { countRefusal, fileRefusal } from "./fileRules";
@@ -14,6 +15,16 @@ test.each(["setup.exe", "Report.PDF.EXE", "setup.exe. ", "run.sh", "game.apk", "
 
 test.each(["report.pdf", "exe", "example.com notes.txt", "photo.HEIC", "work.zip"])("%s may be attached", (name) => {
   expect(fileRefusal({ name, size: 10 })).toBeNull();
+});
+
+test("only the last extension of a name decides, in any case and whatever dots and spaces follow it", () => {
+  const padding = fc.string({ unit: fc.constantFrom(".", " ") });
+  fc.assert(
+    fc.property(fc.string(), fc.mixedCase(fc.constantFrom("exe", "sh", "apk")), padding, (stem, program, end) => {
+      expect(fileRefusal({ name: `${stem}.pdf.${program}${end}`, size: 10 })?.code).toBe("executable_file");
+      expect(fileRefusal({ name: `${stem}.${program}.pdf${end}`, size: 10 })).toBeNull();
+    }),
+  );
 });
 
 test("a file may be exactly 50 MB, but not a byte more and not empty", () => {
@@ -41,4 +52,15 @@ test("only submitted work can be withdrawn, and only until the due date", () => 
     submissionStatuses.filter((status) => !withdrawRefusal({ dueAt, allowLate: true }, status, now));
   expect(withdrawable(onTheDot)).toEqual(["submitted"]);
   expect(withdrawable(justAfter)).toEqual([]);
+});
+
+test("work that could be withdrawn can be handed in again at once, and on time", () => {
+  const moments = fc.integer({ min: -3, max: 3 }).map((offset) => new Date(Date.parse(dueAt) + offset));
+  const deadlines = fc.record({ dueAt: fc.constantFrom(dueAt, null), allowLate: fc.boolean() });
+  fc.assert(
+    fc.property(deadlines, fc.constantFrom(...submissionStatuses), moments, (deadline, status, now) => {
+      fc.pre(withdrawRefusal(deadline, status, now) === null);
+      expect([handInRefusal(deadline, 1, now), handInStatus(deadline, now)]).toEqual([null, "submitted"]);
+    }),
+  );
 });

@@ -1,3 +1,4 @@
+import fc from "fast-check";
 import { expect, test } from "vitest";
 import { lessonWith, newCourse } from "../testing/courseFixtures";
 import { completedCourseIdsOf, courseWithPending, enrollmentsWithPending } from "./pendingProgress";
@@ -44,4 +45,17 @@ test("an older pending save does not move a newer stopping point from another ph
 test("cards and outlines that nothing touches keep their identity", () => {
   expect(enrollmentsWithPending(list, outlineOf, [lastPage])[2]).toBe(other.enrollment);
   expect(courseWithPending(other, [lastPage])).toBe(other);
+});
+
+test("for any saves, the card agrees with the outline, and it makes no difference how many had already synced", () => {
+  const pageTurn = fc.integer({ min: 1, max: 8 }).map((page) => ({ ...lastPage, lastPage: page }));
+  const anySaves = fc.array(fc.oneof(pageTurn, fc.constant(drillDone)));
+  fc.assert(
+    fc.property(anySaves, fc.nat(10), (saves, syncedCount) => {
+      const course = courseWithPending(first, saves);
+      expect(enrollmentsWithPending(list, outlineOf, saves)[0]).toEqual(course.enrollment);
+      const partlySynced = courseWithPending(first, saves.slice(0, syncedCount));
+      expect(courseWithPending(partlySynced, saves.slice(syncedCount))).toEqual(course);
+    }),
+  );
 });

@@ -1,8 +1,8 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
 import { ask, dealPaper, questionsOn } from "./paper";
-import { withCorrectedKeys, type QuizContent } from "./quizContent";
-import { publish, seededRandom } from "./testing/sampleQuizzes";
+import { withCorrectedKeys, type KeyedQuestion, type QuizContent } from "./quizContent";
+import { answeredQuiz, publish, seededRandom } from "./testing/sampleQuizzes";
 
 const deal = (quiz: QuizContent, seed: number) => questionsOn(dealPaper(quiz, seededRandom(seed)), quiz);
 const seeds = Array.from({ length: 120 }, (_, seed) => seed);
@@ -97,4 +97,19 @@ test("a corrected key reaches only the questions that still read the same", () =
     settings: { passPercent: 80 },
     questions: [{ correct: ["B"] }, { correct: ["A"] }, { points: 5 }],
   });
+});
+
+test("a paper has each question once, and each with all its choices once", () => {
+  const contents = (questions: KeyedQuestion[]) =>
+    questions.map(({ id, choices }) => [id, ...choices.map((choice) => choice.id).sort()]).sort();
+  fc.assert(
+    fc.property(answeredQuiz, fc.boolean(), fc.integer(), (rows, shuffle, seed) => {
+      const quiz = publish(
+        rows.map(({ question }) => question),
+        { shuffle },
+      );
+      const dealt = dealPaper(quiz, seededRandom(seed)).map(([id, ...choiceIds]) => [id, ...choiceIds.sort()]);
+      expect(dealt.sort()).toEqual(contents(quiz.questions));
+    }),
+  );
 });

@@ -83,6 +83,17 @@ describe("a short answer", () => {
     ["72", "７２"],
   ])("%s is matched by %s", (accepted, typed) => expect(outcome(accepted, typed)).toBe("correct"));
 
+  test("is matched however its letters are cased, its accents composed and its words spaced", () => {
+    const word = fc.string({ unit: fc.constantFrom(..."aéñßİıσςж字1'+"), minLength: 1, maxLength: 6 });
+    const gap = fc.constantFrom(" ", "  ", "\t", "\n", "\u00a0", "\u3000");
+    fc.assert(
+      fc.property(fc.array(word, { minLength: 1 }), gap, fc.constantFrom("NFC", "NFD"), (words, space, form) => {
+        const typed = ["", ...words, ""].join(space).toUpperCase().normalize(form);
+        expect(outcome(words.join(" "), typed)).toBe("correct");
+      }),
+    );
+  });
+
   test.each([
     ["año", "ano"],
     ["C++", "C"],
