@@ -3,8 +3,8 @@ import { upload } from "./assignments";
 import type { Company } from "./company";
 import { publishContent } from "./publishContent";
 import { samplePicture } from "./samples";
+import { hoursAhead, sampleSession } from "./sampleSession";
 
-const inDays = (days: number) => new Date(Date.now() + days * 86_400_000).toISOString();
 const trueOrFalse = { type: "true_false", prompt: "Use the stairs.", correct: true };
 
 /** Fills a tenant with one of everything, all of it Ana's and made through the API. Her texts say "Zebra". */
@@ -15,18 +15,7 @@ export async function busyCompany(company: Company) {
   const { courses } = await publishContent(company, {
     certificates: [{ key: "standard" }],
     paths: [{ key: "starter", courses: ["induction", "fire"] }],
-    sessions: [
-      {
-        key: "drill",
-        course: "fire",
-        mode: "in_person",
-        venueName: "Yard",
-        capacity: 5,
-        startAt: inDays(2),
-        endAt: inDays(2.1),
-        ...taught,
-      },
-    ],
+    sessions: [sampleSession({ course: "fire", ...taught })],
     courses: {
       induction: { certificate: "standard", lessons: [{ key: "welcome", type: "pdf" }], ...taught },
       extra: { selfEnroll: true, lessons: [{ key: "page", type: "interactive" }], ...taught },
@@ -39,7 +28,7 @@ export async function busyCompany(company: Company) {
           { key: "drill", type: "scorm12" },
           { key: "check", type: "quiz", showAnswers: "always", timeLimitSec: 3600, questions: [trueOrFalse] },
           { key: "essay", type: "quiz", questions: [{ type: "essay", prompt: "Describe your way out." }] },
-          { key: "plan", type: "assignment", dueAt: inDays(3) },
+          { key: "plan", type: "assignment", dueAt: hoursAhead(72) },
         ],
       },
     },
@@ -78,7 +67,7 @@ export async function busyCompany(company: Company) {
   await ana.get("/me/effort");
 
   const first = async (list: Promise<{ items: any[] }>) => (await list).items[0];
-  const madeCertificate = async () => ((made) => made?.pdfKey && made)(await first(ana.get("/certificates")));
+  await vi.waitUntil(async () => (await first(ana.get("/certificates")))?.pdfKey, 30_000);
   return {
     ana,
     dana,
@@ -92,7 +81,7 @@ export async function busyCompany(company: Company) {
     post,
     comment,
     announcement,
-    certificate: await vi.waitUntil(madeCertificate, 30_000),
+    certificate: await first(ana.get("/certificates")),
     path: await first(ana.get("/paths")),
     notification: await first(ana.get("/notifications")),
     toGrade: await first(dana.get("/grading")),

@@ -9,10 +9,10 @@ export interface ServerAddress {
 }
 
 export const PASSWORD = "correct horse battery";
-export const PASSWORD_HASH =
+const PASSWORD_HASH =
   "$argon2id$v=19$m=19456,t=2,p=1$gorrLEklst5M3ZpJwI1qYw$tPXMd4Do1p5GfZg5zY6GMd6ORUPdsvZTgqfjnMaeuDM";
 
-export interface PersonFields {
+interface PersonFields {
   name?: string;
   email?: string;
   role?: Role;

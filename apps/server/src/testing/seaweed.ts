@@ -29,12 +29,21 @@ export async function startSeaweed(): Promise<S3Store> {
     credentials: [{ accessKey: "test-key", secretKey: "test-secret" }],
   };
   writeFileSync(path.join(folder, "s3.json"), JSON.stringify({ identities: [identity] }));
-  const args = [
-    ...["server", "-s3", "-ip=127.0.0.1", "-ip.bind=127.0.0.1", "-s3.port.iceberg=0", "-master.telemetry=false"],
-    ...["-dir=.", "-s3.config=s3.json", "-master.volumeSizeLimitMB=64", "-volume.max=32", "-volume.preStopSeconds=0"],
-    ...["-filer.localSocket=filer.sock", "-s3.localSocket=s3.sock"],
-    ...services.map((service, index) => `-${service}=${ports[index]}`),
-  ];
+  const flags = {
+    ip: "127.0.0.1",
+    "ip.bind": "127.0.0.1",
+    dir: ".",
+    "s3.config": "s3.json",
+    "s3.port.iceberg": 0,
+    "s3.localSocket": "s3.sock",
+    "filer.localSocket": "filer.sock",
+    "master.telemetry": false,
+    "master.volumeSizeLimitMB": 64,
+    "volume.max": 32,
+    "volume.preStopSeconds": 0,
+    ...Object.fromEntries(services.map((service, index) => [service, ports[index]])),
+  };
+  const args = ["server", "-s3", ...Object.entries(flags).map(([name, value]) => `-${name}=${value}`)];
   const s3 = new S3({
     endpoint,
     credentials,

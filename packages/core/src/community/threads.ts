@@ -1,4 +1,4 @@
-export const MAX_COMMENT_DEPTH = 2;
+const MAX_COMMENT_DEPTH = 2;
 
 export interface Placement {
   parentId: string | null;

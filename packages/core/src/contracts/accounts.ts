@@ -27,7 +27,7 @@ export const email = z
 
 export const displayName = z.string().trim().min(1, "Enter a name").max(200, "Use at most 200 characters");
 
-export const timezone = z.string().refine(isTimeZone, "Expected a time zone, such as Europe/Paris");
+const timezone = z.string().refine(isTimeZone, "Expected a time zone, such as Europe/Paris");
 
 export const newPassword = z.string().min(8, "Use at least 8 characters").max(256, "Use at most 256 characters");
 

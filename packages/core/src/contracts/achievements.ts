@@ -13,7 +13,7 @@ export const achievementCodes = [
 ] as const;
 export type AchievementCode = (typeof achievementCodes)[number];
 
-export const achievement = z.object({
+const achievement = z.object({
   id: z.string(),
   userId: z.string(),
   code: z.enum(achievementCodes),
@@ -21,7 +21,7 @@ export const achievement = z.object({
 });
 export type Achievement = z.infer<typeof achievement>;
 
-export const week = z.object({
+const week = z.object({
   /** Its Monday, in the learner's own calendar. */
   startsOn: z.string(),
   seconds: z.number(),

@@ -11,7 +11,7 @@ export const assignees = z.strictObject({ courses: names, paths: names, groups: 
 export type Assignees = z.infer<typeof assignees>;
 
 /** A day ends by each learner's own clock. */
-export const dueDate = z.union([
+const dueDate = z.union([
   z.strictObject({ day: z.iso.date().refine((day) => day >= "2000" && day < "3000", "Expected a year from 2000") }),
   z.strictObject({ at: instantInput }),
   z.strictObject({ inDays: z.int().min(0).max(3_650) }),

@@ -19,7 +19,7 @@ export const uploadQuery = z.object({ name: z.string().optional() });
 export const uploadedFile = z.object({ key: z.string(), name: z.string(), size: z.int(), mime: z.string() });
 export type UploadedFile = z.infer<typeof uploadedFile>;
 
-export const submission = z.object({
+const submission = z.object({
   id: z.string(),
   assignmentId: z.string(),
   userId: z.string(),

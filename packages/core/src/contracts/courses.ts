@@ -23,7 +23,7 @@ export type EnrollmentSource = (typeof enrollmentSources)[number];
 export const standings = ["out_of_attempts", "awaiting_grading"] as const;
 export type Standing = (typeof standings)[number];
 
-export const courseSummary = z.object({
+const courseSummary = z.object({
   id: z.string(),
   title: z.string(),
   summary: z.string(),
@@ -36,7 +36,7 @@ export const courseSummary = z.object({
 export type CourseSummary = z.infer<typeof courseSummary>;
 
 /** Where Start, Resume or Review leads. */
-export const nextLesson = z.object({
+const nextLesson = z.object({
   id: z.string(),
   title: z.string(),
   type: z.enum(lessonTypes),
@@ -48,7 +48,7 @@ export const nextLesson = z.object({
 export type NextLesson = z.infer<typeof nextLesson>;
 
 /** The part of an enrollment that follows from its lessons. */
-export const courseProgress = z.object({
+const courseProgress = z.object({
   status: z.enum(progressStatuses),
   percent: z.number(),
   completedLessons: z.number(),
@@ -61,7 +61,7 @@ export const courseProgress = z.object({
 });
 export type CourseProgress = z.infer<typeof courseProgress>;
 
-export const courseName = z.object({ id: z.string(), title: z.string() });
+const courseName = z.object({ id: z.string(), title: z.string() });
 export type CourseName = z.infer<typeof courseName>;
 
 export const enrollment = courseProgress.extend({
@@ -85,7 +85,7 @@ export const enrollment = courseProgress.extend({
 export type Enrollment = z.infer<typeof enrollment>;
 
 /** A lesson as it was published, the same for every learner. */
-export const lessonContent = z.object({
+const lessonContent = z.object({
   id: z.string(),
   moduleId: z.string(),
   title: z.string(),
@@ -112,7 +112,7 @@ export const lessonContent = z.object({
 export type LessonContent = z.infer<typeof lessonContent>;
 
 /** What one learner has done in a lesson. */
-export const lessonState = lessonPlace.extend({
+const lessonState = lessonPlace.extend({
   bestPercent: z.number().nullable(),
   standing: z.enum(standings).nullable(),
   /** When the learner stopped at `lastPositionSec` or `lastPage`. */
@@ -120,10 +120,10 @@ export const lessonState = lessonPlace.extend({
 });
 export type LessonState = z.infer<typeof lessonState>;
 
-export const lesson = z.object({ ...lessonContent.shape, ...lessonState.shape, lockedReason: z.string().nullable() });
+const lesson = z.object({ ...lessonContent.shape, ...lessonState.shape, lockedReason: z.string().nullable() });
 export type Lesson = z.infer<typeof lesson>;
 
-export const courseModule = z.object({
+const courseModule = z.object({
   id: z.string(),
   title: z.string(),
   order: z.number(),

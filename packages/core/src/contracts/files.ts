@@ -5,7 +5,7 @@ export const scormVersion = z.enum(["1.2", "2004"]);
 export type ScormVersion = z.infer<typeof scormVersion>;
 
 /** Something in a package that can be opened. Only a SCO reports progress. */
-export const packageItem = z.object({
+const packageItem = z.object({
   id: z.string(),
   title: z.string(),
   /** Percent-encoded and relative to the top of the zip, or an asset's https address. */
@@ -18,7 +18,7 @@ export const packageItem = z.object({
 export type PackageItem = z.infer<typeof packageItem>;
 
 /** What a SCORM package or interactive lesson holds. The latter has no version and one item. */
-export const packageContents = z.object({
+const packageContents = z.object({
   version: scormVersion.nullable(),
   title: z.string(),
   items: z.array(packageItem),

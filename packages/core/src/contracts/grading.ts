@@ -4,7 +4,7 @@ import { uploadedFile } from "./assignments";
 import { instant, pageOf, pageQuery } from "./common";
 
 /** An essay answer or an assignment submission, as a row of the queue. */
-export const gradingRow = z.object({
+const gradingRow = z.object({
   id: z.string(),
   kind: z.enum(["essay", "assignment"]),
   learnerName: z.string(),

@@ -10,7 +10,7 @@ const second = z.number().min(0).max(10_000_000);
 const page = z.int().min(0).max(1_000_000);
 
 /** The stretches of a video that were played, each `[fromSec, toSec]`. */
-export const watchedRanges = z.array(z.tuple([z.number(), z.number()]));
+const watchedRanges = z.array(z.tuple([z.number(), z.number()]));
 export type WatchedRange = z.infer<typeof watchedRanges>[number];
 
 export const progressSave = z.object({

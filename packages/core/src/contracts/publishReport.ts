@@ -3,7 +3,7 @@ import { publishOutcome } from "./publishing";
 
 const entry = z.object({ key: z.string(), outcome: publishOutcome });
 
-export const courseReport = entry.extend({
+const courseReport = entry.extend({
   id: z.string(),
   /** Lesson ids by key. */
   lessons: z.record(z.string(), z.string()),

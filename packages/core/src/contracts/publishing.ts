@@ -7,9 +7,9 @@ import { instantInput, listOf } from "./common";
 import { sessionModes } from "./sessions";
 
 /** Names a course, lesson, path, session or certificate for good, whatever its title becomes. */
-export const contentKey = z.string().min(1).max(100);
+const contentKey = z.string().min(1).max(100);
 
-export const sha256 = z.string().regex(/^[0-9a-f]{64}$/, "Expected a SHA-256 in lower-case hex");
+const sha256 = z.string().regex(/^[0-9a-f]{64}$/, "Expected a SHA-256 in lower-case hex");
 
 const title = z.string().min(1).max(300);
 export const httpsUrl = z.url({ protocol: /^https$/, error: "Expected an address that starts with https://" });
@@ -25,7 +25,7 @@ export const publishedFile = z.object({
 });
 export type PublishedFile = z.infer<typeof publishedFile>;
 
-export const publishedQuiz = z.object({
+const publishedQuiz = z.object({
   settings: quizSettings,
   /** A question names each of its `pictures` by SHA-256, and its `review` is a lesson key of the same course. */
   questions: z.array(authoredQuestion).min(1),
@@ -33,7 +33,7 @@ export const publishedQuiz = z.object({
 });
 export type PublishedQuiz = z.infer<typeof publishedQuiz>;
 
-export const publishedAssignment = z.object({
+const publishedAssignment = z.object({
   brief: z.string().min(1),
   dueAt: instantInput.nullable(),
   maxFiles: count,
@@ -50,7 +50,7 @@ const lessonBase = z.object({
   durationSec: count.nullable(),
 });
 
-export const publishedLesson = z.discriminatedUnion("type", [
+const publishedLesson = z.discriminatedUnion("type", [
   lessonBase.extend({ type: z.literal("video"), file: publishedFile }),
   lessonBase.extend({ type: z.enum(["pdf", "document"]), file: publishedFile, pageCount: count }),
   lessonBase.extend({ type: z.literal("interactive"), file: publishedFile.nullable(), url: httpsUrl.nullable() }),
@@ -60,7 +60,7 @@ export const publishedLesson = z.discriminatedUnion("type", [
 ]);
 export type PublishedLesson = z.infer<typeof publishedLesson>;
 
-export const publishedCourse = z.object({
+const publishedCourse = z.object({
   key: contentKey,
   title,
   summary: z.string(),
@@ -75,7 +75,7 @@ export const publishedCourse = z.object({
 });
 export type PublishedCourse = z.infer<typeof publishedCourse>;
 
-export const publishedPath = z.object({
+const publishedPath = z.object({
   key: contentKey,
   title,
   summary: z.string(),
@@ -84,7 +84,7 @@ export const publishedPath = z.object({
 });
 export type PublishedPath = z.infer<typeof publishedPath>;
 
-export const publishedSession = z.object({
+const publishedSession = z.object({
   key: contentKey,
   title,
   /** A course key; null opens the session to the whole tenant. */
@@ -100,7 +100,7 @@ export const publishedSession = z.object({
 });
 export type PublishedSession = z.infer<typeof publishedSession>;
 
-export const publishedTemplate = z.object({
+const publishedTemplate = z.object({
   key: contentKey,
   /** The certificate's heading, such as "Certificate of completion". */
   title,

@@ -75,7 +75,7 @@ export const openAttempt = z.object({
 });
 export type OpenAttempt = z.infer<typeof openAttempt>;
 
-export const outcomes = ["correct", "partial", "incorrect", "unanswered", "awaiting_grading"] as const;
+const outcomes = ["correct", "partial", "incorrect", "unanswered", "awaiting_grading"] as const;
 export type Outcome = (typeof outcomes)[number];
 
 /** One line of an answer, ready to draw: a picked option, a pair (`label` is its left side) or typed text. */
@@ -113,7 +113,7 @@ export const markedQuestion = z.object({
 export type MarkedQuestion = z.infer<typeof markedQuestion>;
 
 /** Right answers are `shown`, or this is what they wait for. */
-export const rightAnswerStates = ["shown", "after_pass", "after_pass_or_last", "after_open_attempt", "never"] as const;
+const rightAnswerStates = ["shown", "after_pass", "after_pass_or_last", "after_open_attempt", "never"] as const;
 export type RightAnswerState = (typeof rightAnswerStates)[number];
 
 const standing = {

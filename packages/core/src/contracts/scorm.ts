@@ -4,7 +4,7 @@ import { scormVersion } from "./files";
 import { progressSave } from "./progress";
 
 /** The SCORM data model, flat: `cmi.core.lesson_status` → `completed`. */
-export const cmi = z.record(z.string().max(200), z.string());
+const cmi = z.record(z.string().max(200), z.string());
 export type Cmi = z.infer<typeof cmi>;
 
 export const scormParams = z.object({ lessonId: id });

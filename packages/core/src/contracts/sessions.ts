@@ -45,7 +45,7 @@ export const sessionEnrollment = z.object({
 });
 export type SessionEnrollment = z.infer<typeof sessionEnrollment>;
 
-export const attendee = z.object({
+const attendee = z.object({
   userId: z.string(),
   displayName: z.string(),
   email: z.string(),

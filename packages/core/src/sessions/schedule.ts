@@ -3,7 +3,7 @@ export interface Schedule {
   endAt: string | Date;
 }
 
-export const JOIN_LEAD_MINUTES = 15;
+const JOIN_LEAD_MINUTES = 15;
 
 const momentOf = (time: string | Date): number => new Date(time).getTime();
 

@@ -37,7 +37,11 @@ test("work goes from draft to submitted to graded, and only its grade completes 
   });
   await dana.post(`/grading/${id}/grade`, { score: 17.5, feedback: "Mark the stairs." });
   expect((await ana.get(path)).submission).toMatchObject({
-    ...{ status: "graded", grade: 17.5, feedback: "Mark the stairs.", gradedBy: dana.id, graderName: "Dana" },
+    status: "graded",
+    grade: 17.5,
+    feedback: "Mark the stairs.",
+    gradedBy: dana.id,
+    graderName: "Dana",
   });
   expect(await card()).toMatchObject({ status: "completed", completedAt: submission.submittedAt });
   expect(await resultsToldTo(ana)).toMatchObject([{ body: "You scored 17.5 of 20.", deepLink: path }]);

@@ -24,7 +24,12 @@ test("an essay holds back the verdict, and its grade gives the final score and c
   expect(result.highestPossible).toEqual({ score: 10, percent: 100 });
   expect(await ana.card()).toMatchObject({ standing: "awaiting_grading", status: "in_progress" });
   expect(await dana.get(`/grading/${items[0].id}`)).toMatchObject({
-    ...{ kind: "essay", learnerName: "Ana Silva", prompt: "Why?", text: "Because.", maxScore: 4, score: null },
+    kind: "essay",
+    learnerName: "Ana Silva",
+    prompt: "Why?",
+    text: "Because.",
+    maxScore: 4,
+    score: null,
   });
 
   server.travel(86_400_000);

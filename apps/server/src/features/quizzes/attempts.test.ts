@@ -22,8 +22,17 @@ test("the intro gives the quiz's figures, and the defaults where the author gave
     questions: [single("One", { points: 0.1 }), single("Two", { points: 0.2 })],
   });
   expect(await ana.intro()).toMatchObject({
-    ...{ title: "Knowledge check", questionCount: 2, total: 0.3, timeLimitSec: null, passPercent: 80, shuffle: true },
-    ...{ maxAttempts: 3, attemptsUsed: 0, attemptsLeft: 3, bestPercent: null, attempts: [] },
+    title: "Knowledge check",
+    questionCount: 2,
+    total: 0.3,
+    timeLimitSec: null,
+    passPercent: 80,
+    shuffle: true,
+    maxAttempts: 3,
+    attemptsUsed: 0,
+    attemptsLeft: 3,
+    bestPercent: null,
+    attempts: [],
   });
 });
 

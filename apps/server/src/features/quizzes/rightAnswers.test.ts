@@ -10,12 +10,13 @@ const pairs = (...rights: string[]) => rights.map((right, row) => ({ left: `Row 
 describe("before submit", () => {
   const everyType = (key: string, other: string) => [
     single("One", {
-      ...{ options: ["Foam", "Sand"], correct: [key], image: "SECRET.png", name: "SECRET name" },
-      ...{
-        feedback: "SECRET feedback",
-        optionFeedback: { [key]: "SECRET praise" },
-        optionImages: { Foam: "SECRET.png" },
-      },
+      options: ["Foam", "Sand"],
+      correct: [key],
+      image: "SECRET.png",
+      name: "SECRET name",
+      feedback: "SECRET feedback",
+      optionFeedback: { [key]: "SECRET praise" },
+      optionImages: { Foam: "SECRET.png" },
     }),
     { type: "multiple", prompt: "Many", options: ["Foam", "Sand"], correct: [key], feedback: "SECRET" },
     { type: "true_false", prompt: "Truth", correct: key === "Foam", feedback: "SECRET" },
@@ -34,15 +35,16 @@ describe("before submit", () => {
     const attempt = await ana.start();
     const { imageUrls } = await ana.intro();
     const paths = [
-      ...[
-        "/catalog",
-        "/enrollments",
-        "/notifications",
-        "/grading",
-        `/courses/${course.id}`,
-        `/lessons/${attempt.lessonId}`,
-      ],
-      ...[`/quizzes/${ana.quizId}`, `/attempts/${attempt.id}`, `/attempts/${attempt.id}/practice`, ...imageUrls],
+      "/catalog",
+      "/enrollments",
+      "/notifications",
+      "/grading",
+      `/courses/${course.id}`,
+      `/lessons/${attempt.lessonId}`,
+      `/quizzes/${ana.quizId}`,
+      `/attempts/${attempt.id}`,
+      `/attempts/${attempt.id}/practice`,
+      ...imageUrls,
     ];
     const replies = [
       await ana.person.send("POST", `/quizzes/${ana.quizId}/attempts`),
@@ -91,8 +93,13 @@ describe("before submit", () => {
 
 describe("the result", () => {
   const fire = {
-    ...{ type: "multiple", prompt: "Fire", points: 3, review: "intro", feedback: "Think of the triangle." },
-    ...{ options: ["Heat", "Fuel", "Oxygen", "Water"], correct: ["Heat", "Fuel", "Oxygen"] },
+    type: "multiple",
+    prompt: "Fire",
+    points: 3,
+    review: "intro",
+    feedback: "Think of the triangle.",
+    options: ["Heat", "Fuel", "Oxygen", "Water"],
+    correct: ["Heat", "Fuel", "Oxygen"],
     optionFeedback: { Water: "It puts fires out.", Oxygen: "Not picked, so not shown." },
   };
   const questions = [
@@ -111,7 +118,11 @@ describe("the result", () => {
     const { ana, course } = await learnerWith("when_passed");
     const result = await ana.take(said);
     expect(result.questions[0]).toMatchObject({
-      ...{ outcome: "partial", earned: 1, feedback: "Think of the triangle.", rightAnswer: null, working: null },
+      outcome: "partial",
+      earned: 1,
+      feedback: "Think of the triangle.",
+      rightAnswer: null,
+      working: null,
       review: { lessonId: course.lessons.intro, title: "Why it matters" },
       answer: [{ text: "Heat", feedback: null }, { text: "Fuel" }, { text: "Water", feedback: "It puts fires out." }],
     });

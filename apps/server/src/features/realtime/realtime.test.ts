@@ -42,10 +42,9 @@ test("being assigned a course is an event", async () => {
   const company = await server.company();
   const ana = await company.addPerson();
   await publishCourse(company, "safety", { lessons: [{ key: "plan", type: "pdf" }] });
-  const { socket, received } = await openSocket(ana);
+  const { received } = await openSocket(ana);
   await company.admin.post("/assign", { courses: ["safety"], emails: [ana.email] });
-  while (!received.some(({ type }) => type === "courses_changed")) await once(socket, "message");
-  expect(received).toContainEqual({ type: "courses_changed" });
+  await expect.poll(() => received, { timeout: 10_000 }).toContainEqual({ type: "courses_changed" });
 });
 
 test("a wrong token is refused before any upgrade", async () => {
