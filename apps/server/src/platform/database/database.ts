@@ -39,7 +39,7 @@ export function prepared<Statement>(build: (db: Db) => Statement): (db: Db) => S
   };
 }
 
-/** The rows of raw SQL. Cast counts with `::int`, as the two drivers read a bigint differently. */
+/** The rows of raw SQL. Cast counts with `::int`, as the driver reads a bigint as text. */
 export async function rowsOf<Row>(db: Db, query: SQL): Promise<Row[]> {
   return ((await db.execute(query)) as { rows: Row[] }).rows;
 }
