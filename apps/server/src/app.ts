@@ -1,8 +1,8 @@
 import { okReply } from "@companion/core/contracts/common";
 import { sql } from "drizzle-orm";
 import { features } from "./features";
-import { authenticate, bearerToken } from "./features/accounts/authenticate";
 import { requireAdminKey } from "./features/accounts/requireAdminKey";
+import { identifyCaller } from "./features/accounts/signedInRead";
 import type { App, Feature } from "./platform/feature";
 import { createHttpApp } from "./platform/http/createHttpApp";
 import { serveWebApp } from "./platform/http/webApp";
@@ -33,7 +33,7 @@ export async function buildApp(platform: Platform, adminKey: string): Promise<Ap
 
   await app.register(async (scope: App) => {
     scope.addHook("onRequest", async (request, reply) => {
-      request.caller = await authenticate(bearerToken(request), platform);
+      request.caller = await identifyCaller(request, platform);
       void reply.header("cache-control", "private, no-cache");
     });
     scope.addHook("onRequest", app.rateLimit());

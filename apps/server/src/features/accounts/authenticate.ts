@@ -5,7 +5,6 @@ import { preparedSql } from "../../platform/database/preparedSql";
 import { ApiError } from "../../platform/errors";
 import type { Caller } from "../../platform/feature";
 import type { Platform } from "../../platform/platform";
-import { hashToken } from "../../platform/tokens";
 import { signIns, users } from "./tables";
 
 const LIFETIME_MS = 30 * DAY_MS;
@@ -15,22 +14,23 @@ export function signInExpiry(now: Date): string {
   return new Date(now.getTime() + LIFETIME_MS).toISOString();
 }
 
+/** The `from` and `where` that find the sign-in `tokenHash` and its person, provided that it holds at `now`. */
+export const fromLiveSignIn = sql`from ${signIns} join ${users} on id = user_id
+  where token_hash = ${sql.placeholder("tokenHash")} and expires_at > ${sql.placeholder("now")} and standing = 'active'`;
+
 const liveSignIn = preparedSql<{ tokenHash: string; now: string }, { caller: Caller; expiresAt: string }>(
   "live_sign_in",
   sql`select expires_at "expiresAt", json_build_object('id', id, 'tenantId', tenant_id, 'role', role,
         'displayName', display_name, 'timezone', timezone, 'tokenHash', token_hash) as caller
-      from ${signIns} join ${users} on id = user_id
-      where token_hash = ${sql.placeholder("tokenHash")} and expires_at > ${sql.placeholder("now")}
-        and standing = 'active'`,
+      ${fromLiveSignIn}`,
 );
 
 export function bearerToken(request: FastifyRequest): string {
   return /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? "")?.[1] ?? "";
 }
 
-export async function authenticate(token: string, platform: Platform): Promise<Caller> {
+export async function authenticate(tokenHash: string, platform: Platform): Promise<Caller> {
   const now = platform.now();
-  const tokenHash = hashToken(token);
   const [found] = await liveSignIn(platform.db, { tokenHash, now: now.toISOString() });
   if (!found) throw new ApiError(401, "session_expired", "Session expired");
 

@@ -14,7 +14,12 @@ const routes: Routes = (app, platform) => {
 
   app.get(
     "/courses/:id",
-    { schema: { params: idParams, response: { 200: course } }, serializerCompiler: asBuilt, onSend: withEtag },
+    {
+      schema: { params: idParams, response: { 200: course } },
+      config: { usesSignedInRead: true },
+      serializerCompiler: asBuilt,
+      onSend: withEtag,
+    },
     ({ caller, params }) => showCourse(caller, params.id, platform),
   );
 

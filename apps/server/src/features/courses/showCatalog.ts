@@ -4,8 +4,8 @@ import { sql } from "drizzle-orm";
 import { preparedSql } from "../../platform/database/preparedSql";
 import type { Caller } from "../../platform/feature";
 import type { Platform } from "../../platform/platform";
-import { courseSummary } from "../enrollments/cards";
 import { enrollments } from "../enrollments/tables";
+import { courseSummary } from "./summaries";
 import { courses } from "./tables";
 
 const catalogOfTenant = preparedSql<{ userId: string; tenantId: string }, CatalogCourse>(

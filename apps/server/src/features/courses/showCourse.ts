@@ -1,32 +1,36 @@
-import type { Course, CourseModule, CourseSummary, Enrollment, Lesson } from "@companion/core/contracts/courses";
+import type { Course, CourseModule, CourseSummary, Lesson } from "@companion/core/contracts/courses";
 import { ENROLL_FIRST, lessonLocks } from "@companion/core/courses/locks";
 import { sql } from "drizzle-orm";
-import { preparedSql } from "../../platform/database/preparedSql";
 import { notFound } from "../../platform/errors";
 import type { Caller } from "../../platform/feature";
 import type { Platform } from "../../platform/platform";
 import { lessonRecords, studiedLessons, type LessonRecord } from "../access/lessonRecords";
 import { outlineWithId } from "../access/outlines";
-import { cards, courseSummary, withLock } from "../enrollments/cards";
+import { signedInRead } from "../accounts/signedInRead";
+import { cardRows, cardsOf, type CardRow } from "../enrollments/cards";
+import { enrollments } from "../enrollments/tables";
+import { courseSummary } from "./summaries";
 import { courses, type Outline } from "./tables";
 
 interface CourseRow {
   summary: CourseSummary;
   certificateTemplateId: string | null;
   outlineId: string;
-  card: Enrollment | null;
+  card: CardRow | null;
   records: LessonRecord[];
 }
 
 const courseId = sql.placeholder("courseId");
 
-const courseOfLearner = preparedSql<{ courseId: string; userId: string; tenantId: string }, CourseRow>(
+const courseOfLearner = signedInRead<{ courseId: string }, CourseRow>(
   "course_of_learner",
-  sql`select row_to_json(shown) as summary, course.outline_id "outlineId", row_to_json(enrollment) as card,
-        course.certificate_template_id "certificateTemplateId", ${lessonRecords} as records
+  sql`select row_to_json(shown) as summary, course.outline_id "outlineId", course.certificate_template_id "certificateTemplateId",
+        (select row_to_json(card) from ${cardRows} card where "courseId" = ${courseId}) as card,
+        ${lessonRecords} as records
       from ${courses} course
       cross join lateral (select ${courseSummary}) shown
-      left join ${cards} enrollment on enrollment."courseId" = ${courseId}
+      left join ${enrollments} enrollment
+        on enrollment.course_id = course.id and enrollment.user_id = ${sql.placeholder("userId")} and status <> 'withdrawn'
       where course.id = ${courseId} and course.tenant_id = ${sql.placeholder("tenantId")}`,
 );
 
@@ -43,12 +47,12 @@ function modulesOf(outline: Outline, records: LessonRecord[], courseLockedReason
 
 /** A course that the caller is enrolled in, or could enroll in. */
 export async function showCourse(caller: Caller, id: string, platform: Platform): Promise<Course> {
-  const [row] = await courseOfLearner(platform.db, { courseId: id, userId: caller.id, tenantId: caller.tenantId });
+  const [row] = await courseOfLearner(caller, { courseId: id }, platform);
   if (!row || !(row.card || row.summary.selfEnroll)) throw notFound("course");
   const outline = await outlineWithId(platform.db, row.outlineId);
   if (!outline) return showCourse(caller, id, platform);
 
-  const enrollment = row.card && withLock(row.card);
+  const [enrollment = null] = await cardsOf(platform.db, row.card ? [row.card] : []);
   const lockedReason = enrollment ? enrollment.lockedReason : ENROLL_FIRST;
   const { summary, certificateTemplateId, records } = row;
   const modules = modulesOf(outline, records, lockedReason);

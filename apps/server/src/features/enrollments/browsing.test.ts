@@ -50,6 +50,22 @@ test("the list keeps its ETag, cover included, until something on a card changes
   expect(await again(etag)).toMatchObject({ status: 200, body: { items: [{ starred: true }] } });
 });
 
+test("a card shows its course as last published, whatever characters that holds", async () => {
+  const ana = await company.addPerson();
+  const lessons = pages("a");
+  const published = await assignedCourse(company, [ana], "renamed", { title: "Before", lessons });
+  expect((await cardIn(ana, published))?.course).toMatchObject({ title: "Before", selfEnroll: false });
+
+  const details = {
+    title: 'The "C:\\" drive, 安全 🔥',
+    summary: "One.\nTwo},{",
+    selfEnroll: true,
+    estimatedMinutes: 7,
+  };
+  await publishCourse(company, "renamed", { ...details, lessons: [{ ...lessons[0], title: details.title }] });
+  expect(await cardIn(ana, published)).toMatchObject({ course: details, nextLesson: { title: details.title } });
+});
+
 test("leaving takes a course out of the list, and enrolling again brings the progress back", async () => {
   const ana = await company.addPerson();
   const { id } = await ana.post("/enrollments", { courseId: open.id });
@@ -80,8 +96,9 @@ test("the list is whole at a learner's limit, and one more enrollment is refused
   const { id: courseId } = await publishCourse(company, "one-more", { selfEnroll: true, lessons: pages("a") });
   await server.platform.db.execute(sql`
     with made as (
-      insert into courses (tenant_id, key, title)
-      select ${company.id}, n, n from generate_series(1, ${limits.enrollmentsOfLearner}::int) n returning id)
+      insert into courses (tenant_id, key, title, outline_id)
+      select ${company.id}, n, n, gen_random_uuid()
+      from generate_series(1, ${limits.enrollmentsOfLearner}::int) n returning id)
     insert into enrollments (user_id, course_id, source) select ${ana.id}, id, 'self' from made`);
 
   const refusal = { status: 409, body: { message: expect.stringContaining("limit of 5000") } };

@@ -1,74 +1,72 @@
-// The database writes cards as JSON itself: reading a long list into objects costs more than finding it.
-import type { Enrollment } from "@companion/core/contracts/courses";
+// A card is put together as JSON text: reading a long list into objects and writing it again costs more than finding it.
+import type { CourseName, Enrollment } from "@companion/core/contracts/courses";
 import { pathLock } from "@companion/core/courses/locks";
-import { sql, type SQL } from "drizzle-orm";
-import { onlyRow, type Db } from "../../platform/database/database";
-import { preparedSql } from "../../platform/database/preparedSql";
-import { estimatedMinutes } from "../access/lessonRecords";
+import { sql } from "drizzle-orm";
+import type { Db } from "../../platform/database/database";
+import * as json from "../../platform/database/jsonText";
 import { pathLinks } from "../access/pathLinks";
-import { certificates } from "../certificates/tables";
+import { summariesJson, type Edition } from "../courses/summaries";
 import { courses } from "../courses/tables";
 import { enrollments } from "./tables";
 
-const userId = sql.placeholder("userId");
+type PathFields = Pick<Enrollment, "inPath" | "lockedBy" | "lockedReason">;
 
-const iso = (column: string): SQL => sql.raw(`to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`);
+export interface CardRow extends Edition, Pick<Enrollment, "status"> {
+  /** The members of the card's JSON that are the enrollment's own. */
+  own: string;
+  /** The course's unfinished predecessors. Null when it is on none of the learner's paths. */
+  waitingFor: CourseName[] | null;
+}
 
-/** The columns of a CourseSummary, of the row `course`. */
-export const courseSummary = sql`course.id, course.title, course.summary, course.cover_url "coverUrl",
-  course.self_enroll "selfEnroll", ${estimatedMinutes} "estimatedMinutes",
-  course.certificate_template_id is not null "givesCertificate"`;
+const certificateId = `case when completed_at is not null then (
+  select id from certificates where user_id = enrollment.user_id and course_id = course.id and not revoked) end`;
+
+const ownMembers = json.members<Omit<Enrollment, keyof PathFields | "course">>({
+  id: json.word("enrollment.id"),
+  userId: json.word("user_id"),
+  courseId: json.word("course_id"),
+  source: json.word("source"),
+  starred: json.literal("starred"),
+  status: json.word("status"),
+  percent: json.number("percent"),
+  completedLessons: json.number("completed_lessons"),
+  totalLessons: json.number("enrollment.total_lessons"),
+  minutesLeft: json.number("minutes_left"),
+  standing: json.orNull(json.word("standing")),
+  hasNewContent: json.literal("has_new_content"),
+  nextLesson: json.orNull(json.literal("next_lesson")),
+  lastLessonId: json.orNull(json.word("last_lesson_id")),
+  enrolledAt: json.instant("enrolled_at"),
+  dueAt: json.orNull(json.instant("due_at")),
+  completedAt: json.orNull(json.instant("completed_at")),
+  lastOpenedAt: json.orNull(json.instant("last_opened_at")),
+  certificateId: json.orNull(json.word(certificateId)),
+});
 
 // One value and not a join, which the planner repeats for each card while its statistics are behind.
-const waitingByCourse = sql`
-  select jsonb_object_agg(course_id, coalesce(waiting_for, '[]')) as by_course from ${pathLinks} link`;
-const waitingFor = sql`(select by_course from links) -> course.id::text`;
+const waitingByCourse = sql`(select jsonb_object_agg(course_id, coalesce(waiting_for, '[]')) from ${pathLinks} link)`;
 
-/** The enrollments of the learner `userId`, as the contract has them but for `withLock`. */
-export const cards = sql`(
-  with links as materialized (${waitingByCourse})
-  select enrollment.id, enrollment.user_id "userId", course.id "courseId", source, starred, status, percent,
-    completed_lessons "completedLessons", enrollment.total_lessons "totalLessons", minutes_left "minutesLeft",
-    standing, has_new_content "hasNewContent", next_lesson "nextLesson", last_lesson_id "lastLessonId",
-    ${iso("enrolled_at")} "enrolledAt", ${iso("due_at")} "dueAt",
-    ${iso("completed_at")} "completedAt", ${iso("last_opened_at")} "lastOpenedAt",
-    certificate.id "certificateId", ${waitingFor} is not null "inPath",
-    coalesce(${waitingFor}, '[]') "lockedBy", null "lockedReason", shown as course
-  from ${enrollments} enrollment
-  join ${courses} course on course.id = enrollment.course_id
-  cross join lateral (select ${courseSummary}) shown
-  left join ${certificates} certificate
-    on certificate.user_id = ${userId} and certificate.course_id = course.id and not certificate.revoked
-  where enrollment.user_id = ${userId} and status <> 'withdrawn')`;
+/** A CardRow for each enrollment of the learner `userId`. */
+export const cardRows = sql`(
+  select course.id "courseId", course.outline_id "outlineId", status, ${ownMembers} as own,
+    ${waitingByCourse} -> course.id::text "waitingFor"
+  from ${enrollments} enrollment join ${courses} course on course.id = enrollment.course_id
+  where enrollment.user_id = ${sql.placeholder("userId")} and status <> 'withdrawn')`;
 
-/** The database names a card's unfinished predecessors, and the rule says whether they lock it. */
-export function withLock(card: Enrollment): Enrollment {
-  return Object.assign(card, pathLock(card.status, card.lockedBy));
+function pathMembers({ status, waitingFor }: Pick<CardRow, "status" | "waitingFor">): string {
+  const fields: PathFields = { inPath: waitingFor !== null, ...pathLock(status, waitingFor ?? []) };
+  return JSON.stringify(fields).slice(1, -1);
 }
 
-// In no set order, since the app sorts for itself. Rows that nobody has written come the same way, so the ETag holds.
-const cardList = preparedSql<{ userId: string }, { plain: string | null; waiting: Enrollment[] | null }>(
-  "card_list",
-  sql`select string_agg(row_to_json(card)::text, ',') filter (where "lockedBy" = '[]') as plain,
-        json_agg(card) filter (where "lockedBy" <> '[]') as waiting
-      from ${cards} card`,
-);
+const ON_NO_PATH = pathMembers({ status: "not_started", waitingFor: null });
 
-/** The JSON of every enrollment of a learner. Only the cards that wait on a path are parsed on the way. */
-export async function cardListJson(db: Db, learnerId: string): Promise<Buffer> {
-  const { plain, waiting } = onlyRow(await cardList(db, { userId: learnerId }));
-  const locked = (waiting ?? []).map((card) => JSON.stringify(withLock(card))).join(",");
-  // Encoded once and apart: one curly quote in a lock's reason would make the whole text slow to encode.
-  const parts = ['{"items":[', plain ?? "", plain && locked ? "," : "", locked, "]}"];
-  return Buffer.concat(parts.map((part) => Buffer.from(part)));
+export async function cardsJson(db: Db, rows: readonly CardRow[]): Promise<string[]> {
+  const summaries = await summariesJson(db, rows);
+  return rows.map(
+    (row, index) => `{${row.own},${row.waitingFor ? pathMembers(row) : ON_NO_PATH},"course":${summaries[index]}}`,
+  );
 }
 
-const oneCard = preparedSql<{ userId: string; courseId: string }, { card: Enrollment }>(
-  "one_card",
-  sql`select row_to_json(card) as card from ${cards} card where "courseId" = ${sql.placeholder("courseId")}`,
-);
-
-export async function cardOfCourse(db: Db, learnerId: string, courseId: string): Promise<Enrollment | undefined> {
-  const [row] = await oneCard(db, { userId: learnerId, courseId });
-  return row && withLock(row.card);
+export async function cardsOf(db: Db, rows: readonly CardRow[]): Promise<Enrollment[]> {
+  return (await cardsJson(db, rows)).map((card) => JSON.parse(card) as Enrollment);
 }

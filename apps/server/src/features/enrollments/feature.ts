@@ -5,15 +5,15 @@ import type { Feature, Routes } from "../../platform/feature";
 import { withEtag } from "../../platform/http/etag";
 import { sendJson } from "../../platform/http/writtenReplies";
 import { assign } from "./assign";
-import { cardListJson } from "./cards";
+import { listEnrollments } from "./listEnrollments";
 import { leaveCourse, selfEnroll, starCourse } from "./ownEnrollments";
 import { unassign } from "./unassign";
 
 const routes: Routes = (app, platform) => {
   app.get(
     "/enrollments",
-    { schema: { response: { 200: listOf(enrollment) } }, onSend: withEtag },
-    async ({ caller }, reply) => sendJson(reply, await cardListJson(platform.db, caller.id)),
+    { schema: { response: { 200: listOf(enrollment) } }, config: { usesSignedInRead: true }, onSend: withEtag },
+    async ({ caller }, reply) => sendJson(reply, await listEnrollments(caller, platform)),
   );
 
   app.post("/enrollments", { schema: { body: enrollRequest, response: { 200: enrollment } } }, ({ caller, body }) =>

@@ -1,11 +1,12 @@
 import type { Enrollment } from "@companion/core/contracts/courses";
 import { and, eq, sql, type SQL } from "drizzle-orm";
 import { prepared } from "../../platform/database/database";
+import { preparedSql } from "../../platform/database/preparedSql";
 import { ApiError, notFound } from "../../platform/errors";
 import type { Caller } from "../../platform/feature";
 import type { Platform } from "../../platform/platform";
 import { courses } from "../courses/tables";
-import { cardOfCourse } from "./cards";
+import { cardRows, cardsOf, type CardRow } from "./cards";
 import { enroll } from "./enroll";
 import { enrollments } from "./tables";
 import { withdraw } from "./withdraw";
@@ -28,13 +29,18 @@ const inCatalog = prepared((db) =>
     .prepare("in_catalog"),
 );
 
+const cardOfCourse = preparedSql<{ userId: string; courseId: string }, CardRow>(
+  "card_of_course",
+  sql`select * from ${cardRows} card where "courseId" = ${sql.placeholder("courseId")}`,
+);
+
 export function selfEnroll(caller: Caller, courseId: string, platform: Platform): Promise<Enrollment> {
   return platform.transaction(async (tx) => {
     const [open] = await inCatalog(tx).execute({ courseId, tenantId: caller.tenantId });
     if (open) {
       await enroll(tx, courseId, [{ userId: caller.id, dueAt: null }], "self", { now: platform.now(), dueRule: null });
     }
-    const card = await cardOfCourse(tx, caller.id, courseId);
+    const [card] = await cardsOf(tx, await cardOfCourse(tx, { userId: caller.id, courseId }));
     if (!card) throw notFound("course");
     return card;
   });

@@ -7,7 +7,7 @@ import { preparedSql } from "../../platform/database/preparedSql";
 import { notFound } from "../../platform/errors";
 import type { Caller } from "../../platform/feature";
 import type { Platform } from "../../platform/platform";
-import { cards, withLock } from "../enrollments/cards";
+import { cardRows, cardsOf, type CardRow } from "../enrollments/cards";
 import { pathEnrollments, paths, pathSteps } from "./tables";
 
 type PathRow = Omit<LearningPath, "steps" | "completedSteps">;
@@ -19,7 +19,7 @@ function withSteps(path: PathRow, byCourse: ReadonlyMap<string, Enrollment>): Le
 }
 
 function pathsWhere(name: string, condition: SQL): (db: Db, values: object) => Promise<LearningPath[]> {
-  const read = preparedSql<object, { joined: PathRow[] | null; steps: Enrollment[] | null }>(
+  const read = preparedSql<object, { joined: PathRow[] | null; steps: CardRow[] | null }>(
     name,
     sql`with joined as (
           select id, title, summary, due_at "dueAt",
@@ -28,12 +28,12 @@ function pathsWhere(name: string, condition: SQL): (db: Db, values: object) => P
           where user_id = ${sql.placeholder("userId")} and ${condition}
         )
         select (select json_agg(joined order by title, id) from joined) as joined,
-          (select json_agg(card) from ${cards} card
+          (select json_agg(card) from ${cardRows} card
            where "courseId" = any(array(select unnest("courseIds") from joined))) as steps`,
   );
   return async (db, values) => {
     const { joined, steps } = onlyRow(await read(db, values));
-    const byCourse = new Map(steps?.map((card) => [card.courseId, withLock(card)]));
+    const byCourse = new Map((await cardsOf(db, steps ?? [])).map((card) => [card.courseId, card]));
     return joined?.map((path) => withSteps(path, byCourse)) ?? [];
   };
 }

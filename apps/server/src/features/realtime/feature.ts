@@ -3,6 +3,7 @@ import websocket from "@fastify/websocket";
 import { z } from "zod";
 import type { ServerEvent } from "../../platform/events";
 import type { Feature, Routes } from "../../platform/feature";
+import { hashToken } from "../../platform/tokens";
 import { authenticate } from "../accounts/authenticate";
 import { relay } from "./relay";
 import { Switchboard } from "./Switchboard";
@@ -52,7 +53,7 @@ const publicRoutes: Routes = async (app, platform) => {
   });
 
   app.addHook("onRequest", async (request) => {
-    request.caller = await authenticate(tokenQuery.safeParse(request.query).data?.token ?? "", platform);
+    request.caller = await authenticate(hashToken(tokenQuery.safeParse(request.query).data?.token ?? ""), platform);
   });
   app.addHook("onRequest", app.rateLimit());
   app.get("/ws", { websocket: true }, (socket, { caller }) => {
