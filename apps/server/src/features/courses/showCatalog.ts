@@ -5,7 +5,7 @@ import { preparedSql } from "../../platform/database/preparedSql";
 import type { Caller } from "../../platform/feature";
 import type { Platform } from "../../platform/platform";
 import { enrollments } from "../enrollments/tables";
-import { courseSummary } from "./summaries";
+import { courseSummary } from "../access/courseSummaries";
 import { courses } from "./tables";
 
 const catalogOfTenant = preparedSql<{ userId: string; tenantId: string }, CatalogCourse>(

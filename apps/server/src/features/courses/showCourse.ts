@@ -9,7 +9,7 @@ import { outlineWithId } from "../access/outlines";
 import { signedInRead } from "../accounts/signedInRead";
 import { cardRows, cardsOf, type CardRow } from "../enrollments/cards";
 import { enrollments } from "../enrollments/tables";
-import { courseSummary } from "./summaries";
+import { courseSummary } from "../access/courseSummaries";
 import { courses, type Outline } from "./tables";
 
 interface CourseRow {

@@ -5,7 +5,7 @@ import { sql } from "drizzle-orm";
 import type { Db } from "../../platform/database/database";
 import * as json from "../../platform/database/jsonText";
 import { pathLinks } from "../access/pathLinks";
-import { summariesJson, type Edition } from "../courses/summaries";
+import { summariesJson, type Edition } from "../access/courseSummaries";
 import { courses } from "../courses/tables";
 import { enrollments } from "./tables";
 

@@ -2,8 +2,8 @@ import { sql } from "drizzle-orm";
 import { LRUCache } from "lru-cache";
 import type { Db } from "../../platform/database/database";
 import { preparedSql } from "../../platform/database/preparedSql";
-import { estimatedMinutes } from "../access/lessonRecords";
-import { courses } from "./tables";
+import { estimatedMinutes } from "./lessonRecords";
+import { courses } from "../courses/tables";
 
 const CACHED_CHARACTERS = 4_000_000;
 
