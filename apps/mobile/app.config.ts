@@ -5,6 +5,7 @@ import { palettes } from "./src/theme/palettes";
 
 const isDevelopmentBuild = process.env.APP_VARIANT === "development";
 const appId = process.env.APP_ID ?? "com.example.learningcompanion";
+const calendarUse = "Add the sessions you enroll in to your calendar.";
 
 export default {
   name: "Learning Companion",
@@ -35,6 +36,7 @@ export default {
       "READ_CALENDAR",
       "WRITE_CALENDAR",
       "VIBRATE",
+      "ACCESS_WIFI_STATE",
       "DOWNLOAD_WITHOUT_NOTIFICATION",
       ...(isDevelopmentBuild ? [] : ["SYSTEM_ALERT_WINDOW"]),
     ].map((name) => `android.permission.${name}`),
@@ -68,7 +70,12 @@ export default {
     ],
     [
       "expo-calendar",
-      { calendarPermission: "Add the sessions you enroll in to your calendar.", remindersPermission: false },
+      {
+        calendarPermission: calendarUse,
+        writeOnlyCalendarPermission: calendarUse,
+        writeOnlyAccess: true,
+        remindersPermission: false,
+      },
     ],
   ],
 } satisfies ExpoConfig;
