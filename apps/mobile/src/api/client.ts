@@ -1,15 +1,8 @@
-import { errorReply } from "@companion/core/contracts/common";
 import { create, type AxiosError, type AxiosInstance } from "axios";
 import { serverAddress } from "@/device/serverAddress";
-import { unexpected, unreachable, type RequestError } from "./requestError";
+import { refusal, unreachable } from "./requestError";
 
 const TIMEOUT_MS = 20_000;
-
-function describe({ response }: AxiosError): RequestError {
-  if (!response) return unreachable;
-  const reply = errorReply.safeParse(response.data);
-  return reply.success ? { status: response.status, ...reply.data } : unexpected(response.status);
-}
 
 /** A client bound to one token for life, so a late 401 can only ever speak of that token. It throws `RequestError`. */
 export function createClient(token: string | null, onTokenRefused: () => void): AxiosInstance {
@@ -19,8 +12,8 @@ export function createClient(token: string | null, onTokenRefused: () => void): 
     headers: token ? { Authorization: `Bearer ${token}` } : {},
     validateStatus: (status) => status < 300 || status === 304,
   });
-  client.interceptors.response.use(null, (failure: AxiosError) => {
-    const error = describe(failure);
+  client.interceptors.response.use(null, ({ response }: AxiosError) => {
+    const error = response ? refusal(response.status, response.data) : unreachable;
     if (token && error.status === 401 && error.code !== "invalid_credentials") onTokenRefused();
     return Promise.reject(error);
   });

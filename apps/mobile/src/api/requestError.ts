@@ -1,3 +1,5 @@
+import { errorReply } from "@companion/core/contracts/common";
+
 /** Every failed request, in one shape. A `status` of 0 means that the server never answered. */
 export interface RequestError {
   status: number;
@@ -11,8 +13,14 @@ export const unreachable: RequestError = {
   message: "Can’t reach the server. Check your connection and try again.",
 };
 
-export function unexpected(status: number): RequestError {
+function unexpected(status: number): RequestError {
   return { status, code: "unexpected", message: "Something went wrong. Try again in a moment." };
+}
+
+/** What a reply that is not a success says. A proxy's says nothing that we can show. */
+export function refusal(status: number, body: unknown): RequestError {
+  const reply = errorReply.safeParse(body);
+  return reply.success ? { status, ...reply.data } : unexpected(status);
 }
 
 export function isRequestError(error: unknown): error is RequestError {

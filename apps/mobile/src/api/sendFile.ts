@@ -1,8 +1,7 @@
-import { errorReply } from "@companion/core/contracts/common";
 import { serverAddress } from "@/device/serverAddress";
 import { postFile } from "@/device/upload";
 import type { Upload } from "@/device/uploadPort";
-import { unexpected, unreachable } from "./requestError";
+import { refusal, unreachable } from "./requestError";
 
 export type Transfer = Pick<Upload, "file" | "signal" | "onPercent">;
 
@@ -26,6 +25,5 @@ export async function sendFile<Reply>(path: string, transfer: Transfer, sender: 
   const reply = parsed(body);
   if (status === 200 && reply) return reply as Reply;
   if (status === 401) sender.expireSession();
-  const refusal = errorReply.safeParse(reply);
-  throw refusal.success ? { status, ...refusal.data } : unexpected(status);
+  throw refusal(status, reply);
 }

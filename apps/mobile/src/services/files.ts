@@ -1,7 +1,7 @@
 import type { FileLink } from "@companion/core/contracts/files";
 import { api } from "./api";
 
-export const filesApi = api.injectEndpoints({
+const filesApi = api.injectEndpoints({
   endpoints: (build) => ({
     /** A link expires, so none is kept once its screen has gone. */
     fileLink: build.query<FileLink, string>({ query: (key) => `/files/${key}`, keepUnusedDataFor: 0 }),
