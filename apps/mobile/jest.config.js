@@ -14,12 +14,12 @@ const untranspiled = [
   "immer",
 ];
 
-function projectFor(platform) {
+function projectFor(platform, testFiles) {
   const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
   const [transformer, options] = preset.transform["\\.[jt]sx?$"];
   return {
     ...preset,
-    testMatch: ["<rootDir>/src/**/*.test.ts?(x)"],
+    testMatch: [`<rootDir>/src/**/${testFiles}`],
     testEnvironment: "<rootDir>/src/testing/environment.js",
     globalSetup: "<rootDir>/src/testing/startServer.js",
     globalTeardown: "<rootDir>/src/testing/stopServer.js",
@@ -37,4 +37,8 @@ function projectFor(platform) {
   };
 }
 
-module.exports = { projects: ["ios", "android"].map(projectFor), testTimeout: 60_000 };
+// Screens are tested on both platforms. What draws nothing runs the same code on each, so once is enough.
+module.exports = {
+  projects: [projectFor("ios", "*.test.tsx"), projectFor("android", "*.test.ts?(x)")],
+  testTimeout: 60_000,
+};
