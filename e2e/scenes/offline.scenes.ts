@@ -8,7 +8,7 @@ scene("a second tab", async ({ app, learner, shoot }) => {
   await expect(app.text("No courses yet")).toBeVisible();
   const second = await app.page.context().newPage();
   await second.goto(app.page.url());
-  await expect(second.getByText("Open in another tab")).toBeVisible();
+  await expect(second.getByText("Already open in another tab")).toBeVisible();
   await shoot("second-tab", second);
 });
 

@@ -18,7 +18,7 @@ test("a second tab asks to take over, then sends what the first could not", asyn
 
   const second = new App(await app.page.context().newPage(), server);
   await second.open(`/courses/${course.id}`);
-  await expect(second.text("Open in another tab")).toBeVisible();
+  await expect(second.text("Already open in another tab")).toBeVisible();
   await second.expectAccessible();
 
   await app.cutOffServer();
@@ -27,7 +27,7 @@ test("a second tab asks to take over, then sends what the first could not", asyn
   await expect(app.text("Completed")).toBeVisible();
 
   await second.tap("Use it here");
-  await expect(app.text("Open in another tab")).toBeVisible();
+  await expect(app.text("Already open in another tab")).toBeVisible();
   await expect(second.button(/^The exit plan,/)).toBeVisible();
   await expect.poll(async () => (await learner.get("/enrollments")).items[0].percent).toBe(100);
   expect(second.unexpectedErrors()).toEqual([]);
@@ -35,7 +35,7 @@ test("a second tab asks to take over, then sends what the first could not", asyn
   await app.goOnline();
   await app.tap("Use it here");
   await expect(app.text("Completed")).toBeVisible();
-  await expect(second.text("Open in another tab")).toBeVisible();
+  await expect(second.text("Already open in another tab")).toBeVisible();
 });
 
 test("a tab left at sign-in is not in the way of the one that a mailed link opens", async ({

@@ -32,6 +32,8 @@ function Session(): ReactElement | null {
   const { store, takeOver } = useOpenStore();
   const isSignedIn = Boolean(store?.getState().account.user);
   const { magicToken, destination } = useWaitingLinks(isSignedIn);
+  // A fault takes this down before the first screen, and its message would stay under the splash.
+  useEffect(() => () => SplashScreen.hide(), []);
   if (!store) return takeOver && <OpenElsewhereScreen onTakeOver={takeOver} />;
 
   return (

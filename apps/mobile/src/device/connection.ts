@@ -5,5 +5,6 @@ NetInfo.configure({ reachabilityShouldRun: () => false });
 
 /** Reports whether the device has a network, now and at each change. Returns a function that stops it. */
 export function watchConnection(report: (online: boolean) => void): () => void {
-  return NetInfo.addEventListener(({ isConnected }) => report(isConnected !== false));
+  // Not `isConnected`, which is false on a kind of network that NetInfo has no name for, such as USB.
+  return NetInfo.addEventListener(({ type }) => report(type !== "none"));
 }

@@ -3,10 +3,11 @@ import type { LessonType } from "@companion/core/contracts/courses";
 
 export interface LocalFile {
   uri: string;
+  /** The lesson's own download folder. */
   folderUri: string;
 }
 
-export interface Transfer {
+interface Transfer {
   signal: AbortSignal;
   onBytes(received: number): void;
 }

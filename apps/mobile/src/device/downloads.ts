@@ -1,4 +1,6 @@
 import { Directory, File, Paths } from "expo-file-system";
+import { Platform } from "react-native";
+import BlobUtil from "react-native-blob-util";
 import { blameFullDisk, requireRoomFor } from "./diskSpace";
 import type { DownloadFolders, DownloadPort } from "./downloadPort";
 
@@ -15,6 +17,8 @@ function foldersOf(userId: string): DownloadFolders {
       requireRoomFor(link.package ? link.size * 2 : link.size);
       const folder = new Directory(root, name);
       folder.create({ intermediates: true, idempotent: true });
+      // iCloud would back up gigabytes that can be fetched again.
+      if (Platform.OS === "ios") await BlobUtil.ios.excludeFromBackupKey(folder.uri.replace("file://", ""));
 
       const file = await File.downloadFileAsync(link.url, fileIn(folder, link.name), {
         signal,

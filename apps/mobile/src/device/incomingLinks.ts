@@ -1,16 +1,22 @@
-import * as Linking from "expo-linking";
+import { addEventListener, clearInitialURL, getLinkingURL } from "expo-linking";
 
 /** The link that started the app, if one did. */
 export function startingLink(): string | null {
-  return Linking.getLinkingURL();
+  return getLinkingURL();
 }
 
+/**
+ * expo-linking remembers the latest link for as long as the process lives, and Android starts the app anew in the
+ * same process. So each link is forgotten once it has been read.
+ */
 export function watchLinks(report: (link: string) => void): () => void {
-  const subscription = Linking.addEventListener("url", ({ url }) => report(url));
+  clearInitialURL();
+  const subscription = addEventListener("url", ({ url }) => {
+    clearInitialURL();
+    report(url);
+  });
   return () => subscription.remove();
 }
 
-/** Forgets where the app was, so that the next sign-in starts at Home. */
-export function forgetLocation(): void {
-  Linking.clearInitialURL();
-}
+/** A phone has no address bar to clear. */
+export function forgetLocation(): void {}

@@ -7,6 +7,7 @@ export function watchLinks(): () => void {
   return () => undefined;
 }
 
+/** Clears the address bar, so that the next sign-in starts at Home. */
 export function forgetLocation(): void {
   window.history.replaceState(null, "", `${process.env.EXPO_BASE_URL ?? ""}/`);
 }

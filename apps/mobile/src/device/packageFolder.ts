@@ -3,11 +3,9 @@ import { Directory, File } from "expo-file-system";
 import BlobUtil from "react-native-blob-util";
 import { unzip } from "react-native-zip-archive";
 import { blameFullDisk } from "./diskSpace";
+import type { LocalFile } from "./downloadPort";
 
-export interface DownloadedPackage {
-  fileUri: string;
-  /** The lesson's own download folder. */
-  folderUri: string;
+interface DownloadedPackage extends LocalFile {
   isSinglePage: boolean;
   contents: PackageContents;
   /** Null for interactive content, which needs no runtime. */
@@ -22,15 +20,15 @@ const pathOf = (uri: string): string => decodeURIComponent(uri.replace(/^file:\/
 
 /** Replaces a downloaded zip or page by a folder that a web view can run. */
 export async function unpackDownload(download: DownloadedPackage): Promise<void> {
-  const { fileUri, folderUri, isSinglePage, contents, hostPage } = download;
+  const { uri, folderUri, isSinglePage, contents, hostPage } = download;
   const files = filesIn(folderUri);
   files.create({ intermediates: true, overwrite: true });
   if (isSinglePage) {
-    new File(fileUri).moveSync(new File(files, SINGLE_PAGE));
+    new File(uri).moveSync(new File(files, SINGLE_PAGE));
   } else {
-    await unzip(pathOf(fileUri), pathOf(files.uri)).catch(blameFullDisk);
+    await unzip(pathOf(uri), pathOf(files.uri)).catch(blameFullDisk);
     await mendWindowsPaths(pathOf(files.uri));
-    new File(fileUri).delete();
+    new File(uri).delete();
   }
   if (hostPage) write(new File(files, HOST_PAGE), hostPage);
   write(contentsIn(folderUri), JSON.stringify(contents));

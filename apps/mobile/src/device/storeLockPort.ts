@@ -1,4 +1,4 @@
-export interface LockRequest {
+interface LockRequest {
   /** Takes the lock from whoever has it. */
   takeOver: boolean;
   onLost(): void;

@@ -40,7 +40,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
                 variant={isOpen ? "captionStrong" : "caption"}
                 tone={tone}
                 numberOfLines={1}
-                maxFontSizeMultiplier={1.15}
+                maxFontSizeMultiplier={1.1}
               >
                 {label}
               </Text>

@@ -20,7 +20,7 @@ type AreaRoutes = AssignmentRoutes &
 
 export const tabNames = ["Home", "MyCourses", "Sessions", "Community"] as const;
 export type TabName = (typeof tabNames)[number];
-export type TabRoutes = Pick<AreaRoutes, TabName>;
+type TabRoutes = Pick<AreaRoutes, TabName>;
 
 export type StackRoutes = Omit<AreaRoutes, TabName> & {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;

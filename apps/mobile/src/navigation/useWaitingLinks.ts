@@ -26,9 +26,7 @@ export function useWaitingLinks(isSignedIn: boolean): WaitingLinks {
     if (wasSignedIn) setWaiting(none);
   }
 
-  useEffect(() => {
-    if (!isSignedIn) return watchLinks((link) => setWaiting((earlier) => withLink(earlier, link)));
-  }, [isSignedIn]);
+  useEffect(() => watchLinks((link) => isSignedIn || setWaiting((earlier) => withLink(earlier, link))), [isSignedIn]);
 
   // A token must not stay in the browser's address bar or history.
   useEffect(() => {

@@ -13,7 +13,7 @@ export function OpenElsewhereScreen({ onTakeOver }: { onTakeOver(): void }): Rea
         </Text>
         <EmptyState
           icon="browsers"
-          title="Open in another tab"
+          title="Already open in another tab"
           message="The app works in one tab at a time. Your progress comes with you."
           action={{ label: "Use it here", onPress: onTakeOver }}
         />

@@ -1,5 +1,5 @@
-import { saveCredentials } from "@/device/credentials";
 import { signInApi } from "@/services/signIn";
+import { rememberSignIn } from "@/testing/device";
 import { network, soundWire } from "@/testing/network";
 import { phone } from "@/testing/phone";
 import { newCompany } from "@/testing/server";
@@ -17,7 +17,7 @@ test("a late 401 for an old token signs nobody out", async () => {
     onFault: jest.fn(),
     onWriteFailed: jest.fn(),
   });
-  await saveCredentials({ token: ana.token!, user: ana.user });
+  await rememberSignIn(ana);
   await host.start();
 
   let release!: () => void;

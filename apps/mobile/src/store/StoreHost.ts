@@ -38,6 +38,7 @@ export class StoreHost {
   }
 
   private async close(): Promise<void> {
+    await this.current?.windUp();
     this.events.onStore(null);
     await this.current?.close();
     this.current = null;

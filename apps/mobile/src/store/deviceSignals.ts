@@ -3,12 +3,8 @@ import { watchConnection } from "@/device/connection";
 import { api } from "@/services/api";
 import type { AppThunk, RootState } from "./types";
 
-export const {
-  onOnline: wentOnline,
-  onOffline: wentOffline,
-  onFocus: cameToForeground,
-  onFocusLost: wentToBackground,
-} = api.internalActions;
+export const { onOnline: wentOnline, onFocus: cameToForeground } = api.internalActions;
+const { onOffline: wentOffline, onFocusLost: wentToBackground } = api.internalActions;
 
 export const selectIsOnline = (state: RootState): boolean => state.api.config.online;
 

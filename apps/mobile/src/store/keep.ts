@@ -1,6 +1,7 @@
 import type { Reducer } from "@reduxjs/toolkit";
 import { createMigrate, persistReducer, type MigrationManifest } from "redux-persist";
 import { fileStorage } from "@/device/fileStorage";
+import type { TextStorage } from "@/device/keyValueStorage";
 import { spillingStorage } from "@/device/spillingStorage";
 
 interface KeepOptions<State> {
@@ -19,13 +20,23 @@ export type Keep = <State extends object>(
   options?: KeepOptions<State>,
 ) => Reducer<State>;
 
-export function keepUnder(owner: string, onWriteFailed: () => void): Keep {
+interface Failures {
+  onReadFailed(error: unknown): void;
+  onWriteFailed(): void;
+}
+
+/** redux-persist takes a failed read for an empty one, and then writes over what is stored. So it hears of none. */
+function haltingOnFailedRead(storage: TextStorage, onReadFailed: Failures["onReadFailed"]): TextStorage {
+  return { ...storage, getItem: (key) => new Promise((resolve) => storage.getItem(key).then(resolve, onReadFailed)) };
+}
+
+export function keepUnder(owner: string, { onReadFailed, onWriteFailed }: Failures): Keep {
   return <State extends object>(name: string, reducer: Reducer<State>, options: KeepOptions<State> = {}) => {
     const { only, large, migrations = {} } = options;
     const config = {
       keyPrefix: "",
       key: `${owner}/${name}`,
-      storage: large ? fileStorage : spillingStorage(),
+      storage: haltingOnFailedRead(large ? fileStorage : spillingStorage(), onReadFailed),
       whitelist: only,
       version: Math.max(1, ...Object.keys(migrations).map(Number)),
       migrate: createMigrate(migrations),

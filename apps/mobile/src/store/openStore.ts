@@ -13,6 +13,8 @@ import type { AppStore, StoreContext } from "./types";
 
 export interface OpenStore {
   store: AppStore;
+  /** Lets the screens save what they hold. It comes before `close`, and before they are taken down. */
+  windUp(): Promise<void>;
   close(): Promise<void>;
 }
 
@@ -39,16 +41,17 @@ export async function openStore(options: StoreOptions): Promise<OpenStore> {
     client: createClient(token, options.expireSession),
     records: recordsOf(owner),
     closed: life.signal,
+    beforeClose: new Set(),
     saveNow: async () => void (await persistor.flush()),
     sendOutbox: () => outbox.send(),
   };
   const listeners = createListenerMiddleware({ extra: context });
 
+  let onReadFailed: (error: unknown) => void;
+  const failures = { onWriteFailed, onReadFailed: (error: unknown) => onReadFailed(error) };
+
   const store: AppStore = configureStore({
-    reducer: createRootReducer(
-      signedIn ? keepUnder(owner, onWriteFailed) : keepNothing,
-      keepUnder("device", onWriteFailed),
-    ),
+    reducer: createRootReducer(signedIn ? keepUnder(owner, failures) : keepNothing, keepUnder("device", failures)),
     preloadedState: { account: { user: signedIn?.user ?? null, sessionExpired } },
     middleware: (defaults) =>
       // The development checks walk the whole state on every action, which a thousand courses make slow.
@@ -59,7 +62,8 @@ export async function openStore(options: StoreOptions): Promise<OpenStore> {
 
   const outbox = new OutboxSender(store, context);
 
-  const persistor = await new Promise<Persistor>((resolve) => {
+  const persistor = await new Promise<Persistor>((resolve, reject) => {
+    onReadFailed = reject;
     const reading: Persistor = persistStore(store, null, () => resolve(reading));
   });
   store.dispatch(followDevice());
@@ -68,6 +72,7 @@ export async function openStore(options: StoreOptions): Promise<OpenStore> {
 
   return {
     store,
+    windUp: async () => void (await Promise.allSettled([...context.beforeClose].map(async (save) => save()))),
     async close() {
       life.abort();
       listeners.clearListeners();

@@ -8,7 +8,6 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { File, Paths, type Directory } from "expo-file-system";
 import { openLink, restartApp, setOnline, startAppAs, tap, typeInto } from "@/testing/app";
-import { downloadFileAsync } from "@/testing/nativeDownload";
 import { network } from "@/testing/network";
 import { newCompany, publishCourse, type Person } from "@/testing/server";
 
@@ -28,7 +27,6 @@ const filesIn = (directory: Directory): File[] =>
 
 /** A learner downloads a lesson, loses the signal in mid-quiz, and carries on. */
 async function learnOffline(): Promise<SavedStore> {
-  jest.spyOn(File, "downloadFileAsync").mockImplementation(downloadFileAsync);
   const company = await newCompany();
   const learner = await company.addPerson();
   const { id: courseId } = await publishCourse(company, "fire", {

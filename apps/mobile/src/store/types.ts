@@ -12,6 +12,8 @@ export interface StoreContext {
   records: Records;
   /** Aborts when this user's store closes. */
   closed: AbortSignal;
+  /** Awaited before it closes, while the screens are still there to hand in what they hold. */
+  beforeClose: Set<() => unknown>;
   /** Resolves once every kept slice is written. */
   saveNow(): Promise<void>;
   sendOutbox(): Promise<void>;

@@ -2,7 +2,7 @@ import { APP_SCHEME } from "@companion/core/contracts/accounts";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { AppState, type AppStateStatus } from "react-native";
 import { App } from "@/App";
-import { saveCredentials } from "@/device/credentials";
+import { rememberSignIn } from "./device";
 import { cutWire, network, soundWire } from "./network";
 import { phone } from "./phone";
 import type { Person } from "./server";
@@ -11,14 +11,14 @@ const linkTo = (path: string) => `${APP_SCHEME}:/${path}`;
 
 /** A cold start of the whole app, perhaps by a deep link such as `/courses/<id>`. */
 export async function startApp(path?: string) {
-  phone.startingLink = path ? linkTo(path) : null;
+  if (path) phone.latestLink = linkTo(path);
   render(<App />);
   await screen.findAllByRole(/^head(er|ing)$/);
 }
 
 /** Starts the app as someone who signed in earlier. */
-export async function startAppAs({ token, user }: Person, path?: string) {
-  await saveCredentials({ token: token!, user });
+export async function startAppAs(person: Person, path?: string) {
+  await rememberSignIn(person);
   await startApp(path);
 }
 
@@ -30,6 +30,7 @@ export async function restartApp(path?: string) {
 }
 
 export function openLink(path: string) {
+  phone.latestLink = linkTo(path);
   act(() => phone.links.emit({ url: linkTo(path) }));
 }
 
@@ -37,7 +38,7 @@ export function openLink(path: string) {
 export function setOnline(isConnected: boolean) {
   phone.isConnected = isConnected;
   network.wire = isConnected ? soundWire : cutWire;
-  act(() => phone.connection.emit({ isConnected }));
+  act(() => phone.connection.emit({ type: isConnected ? "wifi" : "none" }));
 }
 
 export function setAppState(state: AppStateStatus) {

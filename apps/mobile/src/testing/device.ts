@@ -1,7 +1,14 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { saveCredentials } from "@/device/credentials";
 import { openStore, type OpenStore } from "@/store/openStore";
 import { flushOutbox } from "@/store/outbox/queue";
 import type { Person } from "./server";
+
+/** Leaves what an earlier run of the app would have, had this person signed in. */
+export async function rememberSignIn({ token, user }: Person) {
+  await AsyncStorage.mergeItem("device/preferences", "{}");
+  await saveCredentials({ token: token!, user });
+}
 
 const running = new Set<Device>();
 afterEach(() => Promise.all([...running].map((device) => device.stop())));

@@ -21,6 +21,8 @@ export async function unzip(source: string, target: string) {
   return target;
 }
 
+export const ios = { excludeFromBackupKey: jest.fn(async (_path: string) => undefined) };
+
 export const fs = {
   ls: async (path: string) => new Directory(uriOf(path)).list().map(({ name }) => decodeURIComponent(name)),
   exists: async (path: string) => new Directory(uriOf(path)).exists,

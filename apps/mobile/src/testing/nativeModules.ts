@@ -1,18 +1,22 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- a mock's factory cannot use imports */
+import { File } from "expo-file-system";
 import { AppState, Linking } from "react-native";
-import "react-native-gesture-handler/jestSetup";
+import { downloadFileAsync } from "./nativeDownload";
 import { phone as mockPhone } from "./phone";
 
 jest.mock("@react-native-async-storage/async-storage", () =>
   require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
 );
 
+// Only its root view is used, and the real one would load all of Reanimated into every test file.
+jest.mock("react-native-gesture-handler", () => ({ GestureHandlerRootView: require("react-native").View }));
+
 jest.mock("react-native-safe-area-context", () => require("react-native-safe-area-context/jest/mock").default);
 
 jest.mock("@react-native-community/netinfo", () => ({
   configure: () => undefined,
-  addEventListener(listener: (state: { isConnected: boolean }) => void) {
-    listener({ isConnected: mockPhone.isConnected });
+  addEventListener(listener: (state: { type: string }) => void) {
+    listener({ type: mockPhone.isConnected ? "wifi" : "none" });
     return mockPhone.connection.listen(listener).remove;
   },
 }));
@@ -26,15 +30,20 @@ jest.mock("expo-secure-store", () => ({
 jest.mock("expo-video", () => require("./viewers"));
 jest.mock("react-native-webview", () => require("./viewers"));
 jest.mock("react-native-pdf", () => require("./viewers").Pdf);
-jest.mock("react-native-blob-util", () => ({ fs: require("./nativeFiles").fs }));
+jest.mock("react-native-blob-util", () => ({ ...require("./nativeFiles") }));
 jest.mock("react-native-zip-archive", () => require("./nativeFiles"));
+
+jest.mock("expo-splash-screen", () => ({
+  preventAutoHideAsync: async () => true,
+  hide: () => void (mockPhone.showsSplash = false),
+}));
 
 jest.mock("expo-crypto", () => ({ randomUUID: require("node:crypto").randomUUID }));
 
 jest.mock("expo-linking", () => ({
   ...jest.requireActual("expo-linking"),
-  getLinkingURL: () => mockPhone.startingLink,
-  clearInitialURL: () => void (mockPhone.startingLink = null),
+  getLinkingURL: () => mockPhone.latestLink,
+  clearInitialURL: () => void (mockPhone.latestLink = null),
 }));
 
 // The real one loads its font first, and then redraws outside any test's control.
@@ -51,6 +60,7 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
   };
 });
 
+File.downloadFileAsync = downloadFileAsync;
 AppState.addEventListener = (type, listener) =>
   type === "change" ? mockPhone.appState.listen(listener) : { remove() {} };
 Linking.addEventListener = (_type, listener) => mockPhone.links.listen(listener) as never;

@@ -17,8 +17,10 @@ class Signal<Value> {
 export const phone = {
   keychain: new Map<string, string>(),
   isConnected: true,
-  startingLink: null as string | null,
-  connection: new Signal<{ isConnected: boolean }>(),
+  showsSplash: true,
+  /** As expo-linking keeps it, for as long as the process lives. */
+  latestLink: null as string | null,
+  connection: new Signal<{ type: string }>(),
   appState: new Signal<AppStateStatus>(),
   links: new Signal<{ url: string }>(),
 };

@@ -15,4 +15,4 @@ export const newCompany = () => companies.newCompany(server);
 export const signInAgain = (email: string) => companies.signIn(server, email);
 export const { mailTo, linkIn } = host.serverHelper<typeof Mailbox>("mailbox");
 export const samples = host.serverHelper<typeof Samples>("samples");
-export const { publishContent, publishCourse } = host.serverHelper<typeof Publishing>("publishContent");
+export const { publishCourse } = host.serverHelper<typeof Publishing>("publishContent");

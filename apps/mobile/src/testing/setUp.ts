@@ -18,7 +18,7 @@ console.error = (...parts) => void (String(parts[0]).includes("not wrapped in ac
 
 beforeEach(async () => {
   Object.assign(network, { wire: soundWire, requests: [] });
-  Object.assign(phone, { isConnected: true, startingLink: null });
+  Object.assign(phone, { isConnected: true, showsSplash: true, latestLink: null });
   AppState.currentState = "active";
   phone.keychain.clear();
   await AsyncStorage.clear();

@@ -1,10 +1,11 @@
 // Stand-ins for the native viewers. Each keeps to what its library's source does, and a test plays the device.
 import type { VideoPlayerStatus } from "expo-video";
 import { useEffect, useImperativeHandle, useMemo } from "react";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 
 export const viewers = {
   players: [] as FakeVideoPlayer[],
+  exitFullscreen: jest.fn(),
   turnedTo: [] as number[],
   injected: (_script: string): unknown => undefined,
 };
@@ -12,7 +13,7 @@ export const viewers = {
 export class FakeVideoPlayer {
   status: VideoPlayerStatus = "loading";
   currentTime = 0;
-  playbackRate = 1;
+  preservesPitch = Platform.OS === "ios";
   playing = false;
   timeUpdateEventInterval = 0;
   private readonly listeners = new Set<[string, (event: unknown) => void]>();
@@ -20,6 +21,10 @@ export class FakeVideoPlayer {
 
   constructor(readonly uri: string) {
     viewers.players.push(this);
+  }
+
+  set playbackRate(rate: number) {
+    if (Platform.OS === "ios") this.setPlaying(rate > 0);
   }
 
   addListener(name: string, listener: (event: unknown) => void) {
@@ -65,7 +70,10 @@ export function useVideoPlayer(uri: string) {
   return player;
 }
 
-export const VideoView = (props: object) => <View testID="video" {...props} />;
+export function VideoView({ ref, ...props }: any) {
+  useImperativeHandle(ref, () => ({ exitFullscreen: viewers.exitFullscreen }));
+  return <View testID="video" {...props} />;
+}
 
 export function Pdf({ ref, ...props }: any) {
   useImperativeHandle(ref, () => ({ setPage: (page: number) => viewers.turnedTo.push(page) }));

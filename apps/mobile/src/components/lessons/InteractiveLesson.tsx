@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { View } from "react-native";
 import { QueryView } from "@/components/common/QueryView";
 import type { LessonInCourse } from "@/hooks/courses/useLesson";
 import { useWebContent } from "@/hooks/lessons/useLessonContent";
@@ -14,8 +15,14 @@ export function InteractiveLesson(props: LessonInCourse): ReactElement {
     <QueryView query={content}>
       {(page) => (
         <>
-          <ContentFrame {...page} title={props.lesson.title} onFail={content.fail} />
-          <LessonFooter {...props} hint="Finished with it?" onMarkComplete={() => report({ status: "completed" })} />
+          <View className="flex-1 border-t border-border">
+            <ContentFrame {...page} title={props.lesson.title} onFail={content.fail} />
+          </View>
+          <LessonFooter
+            {...props}
+            hint="Done with this lesson?"
+            onMarkComplete={() => report({ status: "completed" })}
+          />
         </>
       )}
     </QueryView>

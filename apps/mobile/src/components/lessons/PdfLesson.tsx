@@ -23,7 +23,7 @@ export function PdfLesson(props: LessonInCourse): ReactElement {
             onPageShown={(page) => report({ lastPage: page })}
             onFail={file.fail}
           />
-          <LessonFooter {...props} hint="Completes on the last page." />
+          <LessonFooter {...props} hint="Completes on the last page" />
         </View>
       )}
     </QueryView>

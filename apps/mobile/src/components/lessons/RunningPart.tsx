@@ -2,6 +2,7 @@ import { HOST_PAGE } from "@companion/core/contracts/files";
 import type { Cmi } from "@companion/core/contracts/scorm";
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useRef, type ReactElement, type ReactNode } from "react";
+import { View } from "react-native";
 import { ActionBar } from "@/components/common/ActionBar";
 import { Button } from "@/components/common/Button";
 import { useHostBridge } from "@/hooks/lessons/useHostBridge";
@@ -54,14 +55,16 @@ export function RunningPart(props: RunningPartProps): ReactElement {
 
   return (
     <>
-      <ContentFrame
-        ref={frame}
-        uri={baseUrl + HOST_PAGE}
-        baseUri={baseUrl}
-        title={title}
-        onMessage={bridge.receive}
-        onFail={onFail}
-      />
+      <View className="flex-1 border-t border-border">
+        <ContentFrame
+          ref={frame}
+          uri={baseUrl + HOST_PAGE}
+          baseUri={baseUrl}
+          title={title}
+          onMessage={bridge.receive}
+          onFail={onFail}
+        />
+      </View>
       {(isDone || bridge.isFinished) && wayOn}
     </>
   );

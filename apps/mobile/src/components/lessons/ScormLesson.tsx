@@ -33,14 +33,14 @@ function OpenPackage({ content, onFail, ...props }: OpenPackageProps): ReactElem
   const isComplete = (id: string): boolean => saved.some((part) => part.partId === id && part.completed);
   const footer =
     scos.length === 0 ? (
-      <LessonFooter {...props} hint="Finished with it?" onMarkComplete={() => report({ status: "completed" })} />
+      <LessonFooter {...props} hint="Done with this lesson?" onMarkComplete={() => report({ status: "completed" })} />
     ) : (
       <LessonFooter
         {...props}
         hint={
           hasList
             ? `${scos.filter(({ id }) => isComplete(id)).length} of ${scos.length} completed`
-            : "Saved, and not completed yet."
+            : "Saved, but not complete yet"
         }
       />
     );

@@ -29,6 +29,7 @@ export function VideoLesson(props: LessonInCourse): ReactElement {
               uri={uri}
               title={title}
               startSec={stoppedSec < (durationSec ?? Infinity) - END_SEC ? stoppedSec : 0}
+              durationSec={durationSec ?? 0}
               isShown={isShown}
               renewUri={isDownload ? undefined : file.renewUri}
               onMove={(positionSec, played) =>
@@ -40,7 +41,7 @@ export function VideoLesson(props: LessonInCourse): ReactElement {
           </View>
           <LessonFooter
             {...props}
-            hint={durationSec ? `${watchedPercent}% watched. Completes at 90%.` : "Watched it all?"}
+            hint={durationSec ? `${watchedPercent}% watched · completes at 90%` : "Watched it all?"}
             onMarkComplete={durationSec ? undefined : () => report({ status: "completed" })}
           />
         </>

@@ -8,6 +8,7 @@ export function DownloadAction({ download }: { download: Download }): ReactEleme
   const { title, status } = download;
   const cancelling = {
     icon: "stop-circle-outline",
+    tone: "primary",
     verb: "Cancel downloading",
     onPress: () => cancel(download),
   } as const;

@@ -2,6 +2,7 @@ import { hostMessage, type Cmi, type HostCommand, type HostMessage } from "@comp
 import { limits } from "@companion/core/limits";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { AppState } from "react-native";
+import { useBeforeStoreCloses } from "./useBeforeStoreCloses";
 
 interface BridgeOptions {
   send(command: HostCommand): void;
@@ -10,8 +11,7 @@ interface BridgeOptions {
   onFail(): void;
 }
 
-export interface HostBridge {
-  isReady: boolean;
+interface HostBridge {
   /** The package has ended its session. */
   isFinished: boolean;
   receive(text: string): void;
@@ -74,5 +74,7 @@ export function useHostBridge({ send, launch, onCommit, onFail }: BridgeOptions)
     clearTimeout(timer);
   }
 
-  return { isReady, isFinished, receive, close };
+  useBeforeStoreCloses(close);
+
+  return { isFinished, receive, close };
 }

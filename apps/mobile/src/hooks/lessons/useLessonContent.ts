@@ -7,7 +7,7 @@ import {
   linkToFile,
   openFile,
   openPackage,
-  type Download,
+  type DownloadedLesson,
   type LessonFile,
   type OpenPackage,
 } from "@/store/lessons/openContent";
@@ -38,10 +38,15 @@ const notShown: RequestError = {
   message: "The lesson could not be shown. Your progress is saved.",
 };
 
+const notDownloaded: RequestError = {
+  ...unreachable,
+  message: "This lesson isn’t on this device, and the server is out of reach. Check your connection and try again.",
+};
+
 /** Opens a lesson's content once. Nothing but a retry opens it again, so no refresh can interrupt the learner. */
 function useContent<Content>(
   lessonId: string,
-  open: (download: Download | null) => AppThunk<Promise<Content>>,
+  open: (download: DownloadedLesson | null) => AppThunk<Promise<Content>>,
 ): LessonContent<Content> {
   const dispatch = useAppDispatch();
   const download = useDownloadedLesson(lessonId);
@@ -65,7 +70,8 @@ function useContent<Content>(
   }, [isDue]);
 
   return {
-    ...outcome,
+    data: outcome?.data,
+    error: outcome?.error === unreachable && !download ? notDownloaded : outcome?.error,
     refetch: () => setOutcome(undefined),
     fail: () => setOutcome({ error: isOnline || download ? notShown : unreachable }),
   };

@@ -6,6 +6,7 @@ import { useAppDispatch } from "@/store/hooks";
 import { saveLesson } from "@/store/lessons/saveLesson";
 import type { LessonInCourse } from "../courses/useLesson";
 import { PULSE_MS, Sitting } from "./Sitting";
+import { useBeforeStoreCloses } from "./useBeforeStoreCloses";
 
 export interface ProgressSaves {
   /** Notes where the learner is. It is saved within 10 s, or at once if it completes the lesson. */
@@ -14,8 +15,8 @@ export interface ProgressSaves {
 }
 
 /**
- * While `isOpen`, counts foreground time and saves: on opening, every 10 s, on going to the background and on
- * leaving. It stays with the lesson that it was mounted with.
+ * While `isOpen`, counts foreground time and saves: on opening, every 10 s, on going to the background, on
+ * leaving and when the session ends. It stays with the lesson that it was mounted with.
  */
 export function useProgressSaves({ course, lesson }: LessonInCourse, isOpen: boolean): ProgressSaves {
   const dispatch = useAppDispatch();
@@ -46,6 +47,7 @@ export function useProgressSaves({ course, lesson }: LessonInCourse, isOpen: boo
       leave();
     };
   }, [isShown, sitting]);
+  useBeforeStoreCloses(() => isShown && sitting.save());
 
   return {
     report(place) {

@@ -27,7 +27,7 @@ export function useCourseDownload(course: Course): { state: CourseDownloadState;
     const open = missing.filter(({ lockedReason }) => lockedReason === null);
     const size = formatBytes(open.reduce((sum, { contentBytes }) => sum + (contentBytes ?? 0), 0));
     const now = `Downloading ${countOf(open.length, "lesson")} (${size})${isOnline ? "" : " once you’re online"}.`;
-    const later = "Locked lessons will download when they open.";
+    const later = "Locked lessons follow when they unlock.";
     dispatch(downloadsRequested({ course }));
     toast.success([open.length > 0 && now, open.length < missing.length && later].filter(Boolean).join(" "));
   }

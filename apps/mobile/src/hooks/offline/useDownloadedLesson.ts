@@ -1,12 +1,8 @@
 import { useEffect, useState } from "react";
-import type { LocalFile } from "@/device/downloadPort";
 import { downloadPort } from "@/device/downloads";
 import { useAppSelector } from "@/store/hooks";
+import type { DownloadedLesson } from "@/store/lessons/openContent";
 import { useUser } from "../useUser";
-
-export interface DownloadedLesson extends LocalFile {
-  fileKey: string;
-}
 
 /** A lesson's whole copy on this device: null when there is none, and undefined while it is looked for. */
 export function useDownloadedLesson(lessonId: string): DownloadedLesson | null | undefined {

@@ -6,5 +6,13 @@ export type LessonRoutes = {
 };
 
 export const lessons: Area<LessonRoutes> = {
-  screens: { Lesson: { component: LessonScreen, path: "lessons/:lessonId", title: "Lesson" } },
+  screens: {
+    Lesson: {
+      component: LessonScreen,
+      path: "lessons/:lessonId",
+      title: "Lesson",
+      // From iOS 26 a swipe anywhere goes back, and here it should turn a page or drag something in a package.
+      options: { fullScreenGestureEnabled: false },
+    },
+  },
 };

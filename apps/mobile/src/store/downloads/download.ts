@@ -1,7 +1,7 @@
 import type { Course, Lesson, LessonType } from "@companion/core/contracts/courses";
 import { downloadPort } from "@/device/downloads";
 
-export type Failure = "connection" | "space" | "refused";
+type Failure = "connection" | "space" | "refused";
 
 /** A whole copy of one version of a lesson's file. */
 export interface Copy {

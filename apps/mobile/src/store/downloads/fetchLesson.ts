@@ -4,9 +4,9 @@ import { DiskFull, type DownloadFolders } from "@/device/downloadPort";
 import { newId } from "@/device/newId";
 import { formatBytes } from "@/format/quantities";
 import { serverUrl } from "@/format/serverUrl";
-import { installPackage } from "../installPackage";
 import type { AppThunk } from "../types";
 import type { Download } from "./download";
+import { installPackage } from "./installPackage";
 import { downloadFinished, downloadStopped, transferMoved } from "./slice";
 
 function outcomeOf(error: unknown, { bytes }: Download): Pick<Download, "status" | "failure"> {
@@ -39,8 +39,8 @@ export const fetchLesson =
       const { data } = await client.get<FileLink>(`/files/${fileKey}`, { signal });
       const link = { ...data, url: serverUrl(data.url) };
       const onBytes = (received: number): void => report(Math.min(99, Math.floor((100 * received) / link.size)));
-      const { uri, folderUri } = await folders.fetch(folder, link, { signal, onBytes });
-      if (link.package) await dispatch(installPackage({ lesson: { id: lessonId }, link, fileUri: uri, folderUri }));
+      const file = await folders.fetch(folder, link, { signal, onBytes });
+      await dispatch(installPackage(lessonId, link, file));
       const copy = { folder, fileKey, fileName: link.name, bytes: link.size };
       if (!signal.aborted) dispatch(downloadFinished({ lessonId, copy }));
     } catch (error) {

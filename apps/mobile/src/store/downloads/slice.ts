@@ -1,7 +1,6 @@
 import type { Course } from "@companion/core/contracts/courses";
-import { createAction, createSlice, isAnyOf, type PayloadAction } from "@reduxjs/toolkit";
+import { createAction, createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import { outlineArrived } from "../courses/slice";
-import { cameToForeground, wentOnline } from "../deviceSignals";
 import { downloadableLessons, factsOf, type Copy, type Download } from "./download";
 
 export interface DownloadsState {
@@ -15,7 +14,8 @@ export interface DownloadsState {
 
 const initialState: DownloadsState = { lessons: {}, courses: {}, active: null };
 
-export const downloadsStarted = createAction("downloads/started");
+/** Queues again whatever a lost connection cut short. */
+export const downloadsResumed = createAction("downloads/resumed");
 
 function noteCourse(state: DownloadsState, course: Course): void {
   state.courses[course.id] = { title: course.title, lessonIds: downloadableLessons(course).map(({ id }) => id) };
@@ -78,7 +78,7 @@ export const downloadsSlice = createSlice({
           else if (download.status === "done") download.status = "outdated";
         }
       })
-      .addMatcher(isAnyOf(downloadsStarted, wentOnline, cameToForeground), (state) => {
+      .addCase(downloadsResumed, (state) => {
         Object.values(state.lessons)
           .filter(({ status, failure }) => status === "failed" && failure?.kind === "connection")
           .forEach(requeue);

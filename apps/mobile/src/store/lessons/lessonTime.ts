@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
 /** The server is told this device's total for the day, so that a replayed save adds nothing. */
-export interface LessonTimeState {
+interface LessonTimeState {
   day: string;
   secondsByLesson: Record<string, number>;
 }

@@ -1,14 +1,13 @@
 import type { Lesson } from "@companion/core/contracts/courses";
 import type { FileLink, PackageContents } from "@companion/core/contracts/files";
 import { asRequestError, isPassing, type RequestError } from "@/api/requestError";
+import type { LocalFile } from "@/device/downloadPort";
 import { openUnpacked } from "@/device/packageFolder";
 import type { AppThunk } from "../types";
 import { askOnceUnlocked } from "./askOnceUnlocked";
 
-export interface Download {
+export interface DownloadedLesson extends LocalFile {
   fileKey: string;
-  uri: string;
-  folderUri: string;
 }
 
 export interface LessonFile {
@@ -18,7 +17,7 @@ export interface LessonFile {
 
 export type OpenPackage = PackageContents & { baseUrl: string };
 
-type Source = { link: FileLink } | { download: Download };
+type Source = { link: FileLink } | { download: DownloadedLesson };
 
 const notServed: RequestError = {
   status: 409,
@@ -30,7 +29,7 @@ export const linkToFile = (key: string | null): AppThunk<Promise<FileLink>> => a
 
 /** A download of an earlier edition is used only when the current one is out of reach. */
 const findSource =
-  ({ contentKey }: Lesson, download: Download | null): AppThunk<Promise<Source>> =>
+  ({ contentKey }: Lesson, download: DownloadedLesson | null): AppThunk<Promise<Source>> =>
   async (dispatch) => {
     if (download && download.fileKey === contentKey) return { download };
     try {
@@ -42,7 +41,7 @@ const findSource =
   };
 
 export const openFile =
-  (lesson: Lesson, download: Download | null): AppThunk<Promise<LessonFile>> =>
+  (lesson: Lesson, download: DownloadedLesson | null): AppThunk<Promise<LessonFile>> =>
   async (dispatch) => {
     const source = await dispatch(findSource(lesson, download));
     return "link" in source
@@ -51,7 +50,7 @@ export const openFile =
   };
 
 export const openPackage =
-  (lesson: Lesson, download: Download | null): AppThunk<Promise<OpenPackage>> =>
+  (lesson: Lesson, download: DownloadedLesson | null): AppThunk<Promise<OpenPackage>> =>
   async (dispatch) => {
     const source = await dispatch(findSource(lesson, download));
     if ("download" in source) return openUnpacked(source.download.folderUri);

@@ -12,7 +12,7 @@ const PATIENCE_MS = 3_000;
 const recordOf = (lessonId: string): string => `scorm/${lessonId}`;
 
 /** The newer cmi wins, and completion is kept from either. */
-export function withPart(parts: readonly SavedPart[], { partId, cmi, completed, committedAt }: SavedPart): SavedPart[] {
+function withPart(parts: readonly SavedPart[], { partId, cmi, completed, committedAt }: SavedPart): SavedPart[] {
   const known = parts.find((part) => part.partId === partId);
   const newer = known && known.committedAt > committedAt ? known : { partId, cmi, committedAt };
   return [...parts.filter((part) => part !== known), { ...newer, completed: completed || Boolean(known?.completed) }];

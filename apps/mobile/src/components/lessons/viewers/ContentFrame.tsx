@@ -1,12 +1,18 @@
 import { useImperativeHandle, useRef, type ReactElement } from "react";
-import { Linking } from "react-native";
 import { WebView } from "react-native-webview";
 import type { ShouldStartLoadRequest } from "react-native-webview/lib/WebViewTypes";
-import { judgeLink } from "./linkRules";
+import { toast } from "@/hooks/toast";
+import { loadsInside, openOutside } from "./linkRules";
 import type { ContentFrameProps } from "./viewerProps";
 
 /** The library hands anything outside this list to the system unseen, so all of it goes to our own rule. */
 const everyOrigin = ["*"];
+
+/** Left alone, iOS would load a new window over the lesson, and Android would pass any link to the system. */
+function openWindow(url: string): void {
+  if (url.startsWith("file:")) toast.error("A downloaded lesson can’t open a second window.");
+  else openOutside(url);
+}
 
 export function ContentFrame({ uri, baseUri, title, onMessage, onFail, ref }: ContentFrameProps): ReactElement {
   const view = useRef<WebView>(null);
@@ -18,9 +24,9 @@ export function ContentFrame({ uri, baseUri, title, onMessage, onFail, ref }: Co
 
   // Android does not say which frame asks. For a web address it is the top one; for any other, it may be any.
   function mayLoad({ url, isTopFrame = /^https?:/i.test(url) }: ShouldStartLoadRequest): boolean {
-    const verdict = judgeLink(url, baseUri, isTopFrame);
-    if (verdict === "open_outside") void Linking.openURL(url).catch(() => undefined);
-    return verdict === "load";
+    const isInside = loadsInside(url, baseUri, isTopFrame);
+    if (!isInside) openOutside(url);
+    return isInside;
   }
 
   return (
@@ -30,6 +36,7 @@ export function ContentFrame({ uri, baseUri, title, onMessage, onFail, ref }: Co
       accessibilityLabel={title}
       originWhitelist={everyOrigin}
       onShouldStartLoadWithRequest={mayLoad}
+      onOpenWindow={({ nativeEvent }) => openWindow(nativeEvent.targetUrl)}
       allowFileAccess={folder !== undefined}
       allowFileAccessFromFileURLs={folder !== undefined}
       allowingReadAccessToURL={folder}

@@ -25,8 +25,8 @@ export function PdfPages({ uri, title, page, onPageShown, onFail }: PdfPagesProp
 
   useEffect(() => {
     let isCurrent = true;
-    const loading = import("@/device/pdfjs.web").then(({ getDocument }) =>
-      getDocument({ url: uri, isEvalSupported: false }),
+    const loading = import("@/device/pdfjs.web").then(({ getDocument, VerbosityLevel }) =>
+      getDocument({ url: uri, isEvalSupported: false, verbosity: VerbosityLevel.ERRORS }),
     );
     loading.then((task) => task.promise).then(setPdf, () => isCurrent && failed());
     return () => {

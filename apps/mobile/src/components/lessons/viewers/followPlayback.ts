@@ -10,6 +10,8 @@ export interface Playhead {
 }
 
 export interface PlaybackListener {
+  /** False while nobody can see the video. */
+  mayPlay(): boolean;
   /** `played` is null when the position changed by seeking. */
   onMove(positionSec: number, played: WatchedRange | null): void;
   onPause(): void;
@@ -49,9 +51,12 @@ export function followPlayback(player: VideoPlayer, playhead: Playhead, listener
       listener.onStall();
     } else if (status === "readyToPlay" && phase === "loading") {
       phase = "ready";
+      const shouldPlay = playhead.isPlaying && listener.mayPlay();
       player.currentTime = playhead.positionSec;
+      // On iOS, setting the rate starts the video.
       player.playbackRate = playhead.rate;
-      if (playhead.isPlaying) player.play();
+      if (shouldPlay) player.play();
+      else player.pause();
     }
   }
 
@@ -69,8 +74,12 @@ export function followPlayback(player: VideoPlayer, playhead: Playhead, listener
       // Phones also report a stop while they wait for data, which is not the learner's pause.
       if (isPlaying || player.status === "readyToPlay") playhead.isPlaying = isPlaying;
       if (!isPlaying) listener.onPause();
+      // Android pauses for the background only a video that is playing, not one that is waiting for data.
+      else if (!listener.mayPlay()) player.pause();
     }),
   ];
+  // Documented as the default, but off on Android.
+  player.preservesPitch = true;
   // Events, not timers: Android suspends timers while a video is full screen.
   player.timeUpdateEventInterval = TICK_SEC;
   onStatus(player.status);

@@ -1,15 +1,14 @@
 import { createContext, runInContext } from "node:vm";
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { File } from "expo-file-system";
+import { BackHandler } from "react-native";
 import { restartApp, setAppState, setOnline, startAppAs, tap } from "@/testing/app";
 import { publishLessons } from "@/testing/lessons";
-import { downloadFileAsync } from "@/testing/nativeDownload";
-import { samples } from "@/testing/server";
+import { samples, signInAgain } from "@/testing/server";
 import { viewers } from "@/testing/viewers";
 
 let course: Awaited<ReturnType<typeof publishLessons>>;
 beforeAll(async () => {
-  jest.spyOn(File, "downloadFileAsync").mockImplementation(downloadFileAsync);
   const zip = await samples.zipOf({ "My tour_index.html": "Zipped on Windows" });
   const fromPowerShell = Buffer.from(zip.toString("latin1").replaceAll("tour_", "tour\\"), "latin1");
   course = await publishLessons(
@@ -82,6 +81,36 @@ test("a package that was downloaded and never opened runs offline, resumes after
   expect(visited.at(-1)).toBe("about:blank");
 
   setOnline(true);
+  await learner.expectOnServer("drill", { status: "completed" });
+});
+
+test("what a package has not committed yet is kept when the session expires", async () => {
+  const learner = await course.newLearner();
+  await startAppAs(learner, `/courses/${course.id}`);
+  await download("drill");
+  await tap(/^drill/);
+  (await runHostPage()).lms.SetValue("cmi.location", "7");
+  await learner.post("/auth/logout");
+  setOnline(false);
+  setOnline(true);
+  await screen.findByText("Session expired");
+
+  const { token } = await signInAgain(learner.email);
+  screen.unmount();
+  await startAppAs({ ...learner, token }, learner.pathTo("drill"));
+  expect((await runHostPage()).lms.GetValue("cmi.location")).toBe("7");
+});
+
+test("Android's Back leaves a package only after its last commit", async () => {
+  const listen = jest.spyOn(BackHandler, "addEventListener");
+  const learner = await course.newLearner();
+  await startAppAs(learner, `/courses/${course.id}`);
+  await download("drill");
+  await tap(/^drill/);
+  (await runHostPage()).lms.SetValue("cmi.completion_status", "completed");
+
+  act(() => void listen.mock.lastCall![1]({} as never));
+  await waitFor(() => expect(screen.queryByTestId("web-view")).not.toBeOnTheScreen());
   await learner.expectOnServer("drill", { status: "completed" });
 });
 

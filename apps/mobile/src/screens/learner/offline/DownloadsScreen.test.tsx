@@ -1,8 +1,10 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { Directory, File, Paths } from "expo-file-system";
+import { Platform } from "react-native";
 import type * as zipArchive from "react-native-zip-archive";
-import { openLink, restartApp, setOnline, startAppAs, tap } from "@/testing/app";
-import { downloadFileAsync, transfers } from "@/testing/nativeDownload";
+import { openLink, restartApp, setAppState, setOnline, startAppAs, tap } from "@/testing/app";
+import { transfers } from "@/testing/nativeDownload";
+import { ios } from "@/testing/nativeFiles";
 import { newCompany, publishCourse, samples, type Company, type Person } from "@/testing/server";
 
 const lessons = [
@@ -37,7 +39,6 @@ beforeAll(async () => {
 beforeEach(async () => {
   ana = await company.addPerson();
   transfers.halfway = sound;
-  jest.spyOn(File, "downloadFileAsync").mockImplementation(downloadFileAsync);
 });
 
 test("a course that was downloaded and never opened works after a restart in airplane mode", async () => {
@@ -123,6 +124,30 @@ test("a transfer that broke before the app was closed goes on when it opens", as
   transfers.halfway = sound;
   await restartApp("/downloads");
   expect(await screen.findByText(/^1 of 1 downloaded/)).toBeOnTheScreen();
+});
+
+test("a transfer that died in the background starts again, even if the phone says so only after waking", async () => {
+  let die!: (error: Error) => void;
+  transfers.halfway = () => new Promise((_resolve, reject) => (die = reject));
+  await openCourse();
+  await tap("Download The plan");
+  openLink("/downloads");
+  await screen.findByText(/^50% of/);
+
+  setAppState("background");
+  setAppState("active");
+  transfers.halfway = sound;
+  die(new Error("The network connection was lost."));
+  expect(await screen.findByText(/^1 of 1 downloaded/)).toBeOnTheScreen();
+});
+
+test("iOS leaves a download out of its backups", async () => {
+  ios.excludeFromBackupKey.mockClear();
+  await openCourse();
+  await tap("Download The plan");
+  await screen.findByRole("button", { name: "Downloaded: The plan" });
+  const excluded = ios.excludeFromBackupKey.mock.calls.map(([path]) => `file://${path}`);
+  expect(excluded).toEqual(Platform.OS === "ios" ? [foldersOnDisk()[0]!.uri] : []);
 });
 
 test("a disk that fills while a package is unpacked is named as the cause", async () => {
