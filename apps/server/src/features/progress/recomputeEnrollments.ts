@@ -10,7 +10,7 @@ import type { Study } from "../access/readStudy";
 import { courses } from "../courses/tables";
 import { enrollments } from "../enrollments/tables";
 import { compileOutline } from "./compileOutline";
-import { onCourseCompleted } from "./courseCompleted";
+import { issueCertificates } from "../certificates/issueCertificates";
 import { courseFigures, figureColumns, startingFigures, storeFigures } from "./courseFigures";
 import { coursesChanged } from "./storeWrite";
 
@@ -56,7 +56,7 @@ export async function recompute(tx: Tx, course: CourseContent, ids: readonly str
       from json_to_recordset(${JSON.stringify(figures)}::json) as figures(id uuid, ${figureColumns})
       where enrollment.id = figures.id and ${inBatch}`);
   }
-  if (completers.length > 0) await onCourseCompleted(tx, course.id, completers);
+  if (completers.length > 0) await issueCertificates(tx, course.id, completers);
   return completers.length;
 }
 

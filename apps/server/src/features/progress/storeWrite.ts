@@ -4,7 +4,7 @@ import { preparedSql } from "../../platform/database/preparedSql";
 import type { ServerEvent } from "../../platform/events";
 import { enrollments } from "../enrollments/tables";
 import { figureColumns, storeFigures } from "./courseFigures";
-import { onCourseCompleted } from "./courseCompleted";
+import { issueCertificates } from "../certificates/issueCertificates";
 import type { LessonWrite } from "./lessonWrite";
 import { lessonDays, lessonProgress } from "./tables";
 
@@ -61,7 +61,7 @@ export function coursesChanged(userIds: readonly string[]): ServerEvent {
 export async function storeWriteInTransaction(tx: Tx, write: LessonWrite): Promise<boolean> {
   if (!(await storeWrite(tx, write))) return false;
   const { courseId, userId } = write.enrollment;
-  if (write.completesCourse) await onCourseCompleted(tx, courseId, [userId]);
+  if (write.completesCourse) await issueCertificates(tx, courseId, [userId]);
   if (write.changesResult) tx.emit(coursesChanged([userId]));
   return true;
 }
