@@ -110,6 +110,8 @@ test("the command previews, names what it cannot find or read, and keeps nothing
   expect(unknown).toMatchObject({ exitCode: 1, stderr: expect.stringContaining('no person "nobody@example.com"') });
   expect(ambiguous).toMatchObject({ exitCode: 1, stderr: expect.stringContaining("day first or month first") });
   expect(nobody).toMatchObject({ exitCode: 1, stderr: expect.stringContaining("at least one group or email") });
+  const lastYear = await run("assign", "--email", ana.email, "--due", "2026-01-31", "--dry-run");
+  expect(lastYear.stderr).toContain("2026-01-31 has passed");
   expect(await cardsOf(ana)).toEqual([]);
 
   await run("assign", "--email", ana.email.toUpperCase(), "--due-in", "2w");

@@ -89,6 +89,8 @@ test("every bad row is named, and no password is shown", async () => {
     "di@x.example,Di,,BST,hunter2",
     "ed@x.example,Ed,,,",
     "ED@x.example,Edna,,,",
+    `fay@x.example,Fay,,,${"x".repeat(256)}`,
+    `gus@x.example,Gus,,,${"x".repeat(257)}`,
   ];
   expect((await read(["email,name,role,timezone,password", ...rows].join("\n"))).faults).toEqual([
     expect.stringMatching(/^staff.csv:2: email "ana@"/),
@@ -97,6 +99,7 @@ test("every bad row is named, and no password is shown", async () => {
     "staff.csv:5: password: Use at least 8 characters.",
     expect.stringMatching(/:5: timezone: "BST" is not a time zone/),
     "staff.csv:7: ed@x.example is also on line 6, with another name.",
+    "staff.csv:9: password: Use at most 256 characters.",
   ]);
 });
 
