@@ -1,11 +1,18 @@
+import path from "node:path";
+import { buffer } from "node:stream/consumers";
 import { afterAll, beforeAll, describe, expect, test, vi } from "vitest";
+import { createLog } from "./platform/log";
+import { readSettings } from "./platform/settings";
+import { openStorage } from "./platform/storage/openStorage";
 import { ApiClient } from "./testing/apiClient";
+import { runCli, type Variables } from "./testing/cli";
 import type { Company, Person } from "./testing/company";
 import { openSocket } from "./testing/liveSocket";
 import { linkIn } from "./testing/mailbox";
 import { newPostgresDatabase, onPostgres } from "./testing/postgres";
 import { publishContent } from "./testing/publishContent";
 import { samplePdf } from "./testing/samples";
+import { scratchFolder } from "./testing/scratch";
 import { seaweedAbsent, startSeaweed } from "./testing/seaweed";
 import { startSmtp, type SmtpServer } from "./testing/smtp";
 import { spawnServer, type SpawnedServer } from "./testing/spawnServer";
@@ -15,6 +22,7 @@ describe.skipIf(!onPostgres || seaweedAbsent)("two servers (needs PostgreSQL, an
   let second: SpawnedServer;
   let smtp: SmtpServer;
   let company: Company;
+  let shared: Variables;
   const cleanUps: (() => Promise<void>)[] = [];
   const onSecond = (person: Person) => new ApiClient(second.url, person.token);
 
@@ -22,7 +30,7 @@ describe.skipIf(!onPostgres || seaweedAbsent)("two servers (needs PostgreSQL, an
     const s3 = await startSeaweed();
     smtp = await startSmtp();
     cleanUps.push(s3.dispose, smtp.stop);
-    const shared = {
+    shared = {
       ...s3.variables,
       SMTP_URL: smtp.url,
       DATABASE_URL: await newPostgresDatabase(),
@@ -81,5 +89,23 @@ describe.skipIf(!onPostgres || seaweedAbsent)("two servers (needs PostgreSQL, an
       );
     }
     expect(statuses).toEqual([...Array(10).fill(401), 429, 429]);
+  });
+
+  test("a backup takes the bucket's files, and a restore puts them back", async () => {
+    await publishContent(company, { courses: { guide: { lessons: [{ key: "plan", type: "pdf" }] } } });
+    const target = { ...shared, DATA_DIR: scratchFolder(), DATABASE_URL: await newPostgresDatabase() };
+    const { storage } = await openStorage(readSettings(target), createLog("error"));
+    async function contents() {
+      const all: Record<string, Buffer> = {};
+      for await (const key of storage.list("")) all[key] = await buffer(await storage.read(key));
+      return all;
+    }
+    const [before, backup] = [await contents(), path.join(scratchFolder(), "backup.zip")];
+    expect(before).not.toEqual({});
+
+    expect(await second.cli("backup", backup)).toMatchObject({ exitCode: 0 });
+    for (const key of Object.keys(before)) await storage.remove(key);
+    expect(await runCli(["restore", backup], target)).toMatchObject({ exitCode: 0 });
+    expect(await contents()).toEqual(before);
   });
 });

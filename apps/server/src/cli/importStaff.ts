@@ -1,15 +1,10 @@
-import { readFile, stat } from "node:fs/promises";
-import { availableParallelism } from "node:os";
-import type { List } from "@companion/core/contracts/common";
-import type { ImportedPassword, ImportReport, PeopleImport } from "@companion/core/contracts/people";
+import type { ImportReport, PeopleImport } from "@companion/core/contracts/people";
 import { limits } from "@companion/core/limits";
-import { hashPassword, passwordMatches } from "../features/accounts/passwords";
-import { sizeInWords } from "../formats/sizeInWords";
 import type { Finding } from "../formats/findings";
-import { readStaffList, type StaffMember } from "../formats/staff/readStaffList";
-import { chunks } from "../platform/chunks";
-import { UsageError } from "../platform/errors";
+import { readStaffList } from "../formats/staff/readStaffList";
 import type { AdminClient } from "./adminClient";
+import { hashPasswords } from "./hashPasswords";
+import { readNamedFile } from "./readNamedFile";
 import { refuseIfFaulty } from "./refusal";
 
 export async function importStaff(
@@ -17,54 +12,11 @@ export async function importStaff(
   file: string,
   { encoding, onProgress }: { encoding?: string; onProgress?: (text: string) => void } = {},
 ): Promise<ImportReport & { notes: Finding[] }> {
-  const details = await stat(file).catch(() => null);
-  if (!details || details.isDirectory()) throw new UsageError(`${file}: There is no such file.`);
-  if (details.size > limits.staffListBytes) {
-    throw new UsageError(`${file}: The file is larger than the limit of ${sizeInWords(limits.staffListBytes)}.`);
-  }
-  const list = await readStaffList(await readFile(file), file, encoding);
+  const list = await readStaffList(await readNamedFile(file, limits.staffListBytes), file, encoding);
   refuseIfFaulty(list.faults, "Nobody was imported.");
 
   const hashes = await hashPasswords(admin, list.people, onProgress);
   const people = list.people.map(({ password, ...person }) => ({ ...person, passwordHash: hashes.get(person.email) }));
   const request: PeopleImport = { file, people };
   return { ...(await admin.request<ImportReport>("POST", "/people", request)), notes: list.notes };
-}
-
-/**
- * Hashes by email. A password that the last import gave keeps its hash, which tells the server that it is not new.
- * Each hash is slow on purpose, so a first password that many people share is worked on once.
- */
-async function hashPasswords(
-  admin: AdminClient,
-  people: StaffMember[],
-  onProgress?: (text: string) => void,
-): Promise<Map<string, string>> {
-  const hashes = new Map<string, string>();
-  const given = people.flatMap(({ email, password }) => (password ? [{ email, password }] : []));
-  if (given.length === 0) return hashes;
-
-  const { items } = await admin.request<List<ImportedPassword>>("GET", "/people/imported-passwords");
-  const lastImported = new Map(items.map(({ email, passwordHash }) => [email, passwordHash]));
-  const worked = new Map<string, Promise<string>>();
-  async function hashOf(password: string, last = ""): Promise<string> {
-    return last && (await passwordMatches(password, last)) ? last : hashPassword(password);
-  }
-
-  let reportedAt = Date.now();
-  for (const batch of chunks(given, 16 * availableParallelism())) {
-    await Promise.all(
-      batch.map(async ({ email, password }) => {
-        const last = lastImported.get(email);
-        const job = `${last}\n${password}`;
-        const hash = worked.get(job) ?? hashOf(password, last);
-        worked.set(job, hash);
-        hashes.set(email, await hash);
-      }),
-    );
-    if (Date.now() - reportedAt < 5_000) continue;
-    reportedAt = Date.now();
-    onProgress?.(`Hashing passwords: ${hashes.size} of ${given.length}`);
-  }
-  return hashes;
 }

@@ -12,6 +12,10 @@ export function printProgress(text: string): void {
   console.error(stripVTControlCharacters(text));
 }
 
+export function counted(count: number, one: string, many = `${one}s`): string {
+  return `${count.toLocaleString("en")} ${count === 1 ? one : many}`;
+}
+
 const STILL_WORKING_SECONDS = 5;
 
 /** Says every few seconds that long work is still going on. */

@@ -1,5 +1,6 @@
 import { writeFileSync } from "node:fs";
 import path from "node:path";
+import { limits } from "@companion/core/limits";
 import iconv from "iconv-lite";
 import { expect, test } from "vitest";
 import { runCli } from "../testing/cli";
@@ -32,6 +33,11 @@ test("an unreadable file fails with its name, line and cause", async () => {
   const { exitCode, stderr } = await check("bank.csv", "who,what\na,b");
   expect(exitCode).toBe(1);
   expect(stderr).toMatch(/bank\.csv:1: No header row/);
+});
+
+test("a bank past 50 MB is refused by its size", async () => {
+  const { stderr } = await check("bank.gift", Buffer.alloc(limits.questionBankBytes + 1));
+  expect(stderr).toContain("the limit of 50 MB");
 });
 
 test("a missing file is named", async () => {

@@ -1,9 +1,6 @@
 import { describeFindings, type Finding } from "../formats/findings";
 import { ApiError } from "../platform/errors";
-
-export function counted(count: number, one: string, many = `${one}s`): string {
-  return `${count.toLocaleString("en")} ${count === 1 ? one : many}`;
-}
+import { counted } from "./output";
 
 /** Ends a command whose files have faults, listing them. */
 export function refuseIfFaulty(faults: Finding[], consequence: string): void {

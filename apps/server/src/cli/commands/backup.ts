@@ -30,6 +30,8 @@ export const backupCommand: AddCommand = (program) => {
     changesData: false,
   }).action(async (file: string, options: ServerOptions) => {
     if (!existsSync(dirname(file))) throw new UsageError(`${dirname(file)}: There is no such folder.`);
+    if ((await stat(file).catch(() => null))?.isDirectory())
+      throw new UsageError(`${file}: This is a folder. Name a file in it.`);
     await whileWaiting(download(file, options));
     const { size } = await stat(file);
     printResult(options, { file, bytes: size }, `Saved ${file} (${sizeInWords(size)}).`);

@@ -3,8 +3,7 @@ import { describeFinding } from "../../formats/findings";
 import { connect } from "../adminClient";
 import { type AddCommand, collect, commandGroup, tenantCommand, type TenantOptions } from "../command";
 import { encodingOption, type EncodingOptions } from "../encodingOption";
-import { printProgress, printResult } from "../output";
-import { counted } from "../refusal";
+import { counted, printProgress, printResult } from "../output";
 
 const standingCommands: { name: string; standing: Standing; summary: string; done: string }[] = [
   {

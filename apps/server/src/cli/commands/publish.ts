@@ -3,9 +3,8 @@ import { describeFinding } from "../../formats/findings";
 import { connect } from "../adminClient";
 import { type AddCommand, tenantCommand, type TenantOptions } from "../command";
 import { encodingOption, type EncodingOptions } from "../encodingOption";
-import { printProgress, printResult } from "../output";
+import { counted, printProgress, printResult } from "../output";
 import type { PublishedFolder } from "../publishFolder";
-import { counted } from "../refusal";
 
 export const publishCommand: AddCommand = (program) => {
   tenantCommand(program, {

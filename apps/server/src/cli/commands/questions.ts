@@ -1,10 +1,11 @@
-import { readFile, stat } from "node:fs/promises";
+import { limits } from "@companion/core/limits";
 import type { QuestionBank, Remark } from "../../formats/questions/readQuestionBank";
 import { UnreadableFile } from "../../formats/unreadableFile";
 import { UsageError } from "../../platform/errors";
 import { commandGroup, localCommand, type AddCommand, type OutputOptions } from "../command";
 import { encodingOption, type EncodingOptions } from "../encodingOption";
 import { printResult } from "../output";
+import { readNamedFile } from "../readNamedFile";
 
 export const questionsCommand: AddCommand = (program) => {
   localCommand(commandGroup(program, "questions"), {
@@ -21,13 +22,9 @@ export const questionsCommand: AddCommand = (program) => {
 };
 
 async function read(file: string, { encoding }: EncodingOptions): Promise<QuestionBank> {
-  const { readQuestionBank, refuseLargeBank } = await import("../../formats/questions/readQuestionBank");
+  const { readQuestionBank } = await import("../../formats/questions/readQuestionBank");
   try {
-    const found = await stat(file).catch(() => null);
-    if (!found) throw new UnreadableFile("There is no such file.");
-    if (found.isDirectory()) throw new UnreadableFile("This is a folder. Name one bank file.");
-    refuseLargeBank(found.size);
-    return await readQuestionBank(await readFile(file), file, encoding);
+    return await readQuestionBank(await readNamedFile(file, limits.questionBankBytes), file, encoding);
   } catch (error) {
     if (!(error instanceof UnreadableFile)) throw error;
     throw new UsageError(`${file}${error.line ? `:${error.line}` : ""}: ${error.message}`);

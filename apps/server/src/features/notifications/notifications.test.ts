@@ -69,6 +69,7 @@ test("an announcement reaches everyone on the course once, over several batches,
     { id: randomUUID(), title: "Drill", body: "At ten." },
   ];
   for (const sender of [ana, other]) expect((await sender.send("POST", path, message)).status).toBe(404);
+  expect((await dana.send("POST", path, { ...message, body: "x".repeat(5_001) })).body.message).toContain("5,000");
   await Promise.all([dana.post(path, message), dana.post(path, message)]);
   await server.sweep("broadcasts");
 

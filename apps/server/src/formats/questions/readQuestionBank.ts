@@ -1,9 +1,7 @@
-import { limits } from "@companion/core/limits";
 import { type AuthoredQuestion, questionFaults } from "@companion/core/quizzes/authoredQuestion";
 import { hasHeader } from "../tables/csv";
 import { isWorkbook, readTable } from "../tables/readTable";
 import { declaredCodePage, readText } from "../text";
-import { UnreadableFile } from "../unreadableFile";
 import { readGift } from "./gift/readGift";
 import { readMoodleXml } from "./moodleXml/readMoodleXml";
 import { readAiken } from "./readAiken";
@@ -27,16 +25,8 @@ export interface QuestionBank {
   pictures: Map<string, Uint8Array>;
 }
 
-export function refuseLargeBank(size: number): void {
-  if (size <= limits.questionBankBytes) return;
-  throw new UnreadableFile(
-    `The file is over the limit of ${limits.questionBankBytes / 1024 / 1024} MB for a question bank.`,
-  );
-}
-
 /** Reads GIFT, Aiken, Moodle XML, CSV or XLSX. Many banks end in .txt, so the content tells which. */
 export async function readQuestionBank(bytes: Uint8Array, fileName: string, codePage?: string): Promise<QuestionBank> {
-  refuseLargeBank(bytes.length);
   if (!isWorkbook(bytes)) {
     const { text, codePageNote } = readText(bytes, declaredCodePage(bytes) ?? codePage);
     if (!isTable(text, fileName)) return collect(readerFor(text, fileName)(text), codePageNote ? [codePageNote] : []);

@@ -4,8 +4,6 @@ import { csvRows } from "./csv";
 import { columnsOf, findHeader, type RawRow, type TableLayout } from "./header";
 import { workbookSheets } from "./workbook";
 
-const TABLE_MB = 50;
-
 export interface TableRow<Column extends string> {
   line: number;
   /** Trimmed text. An empty cell is "", and a column that the file lacks is absent. */
@@ -29,7 +27,6 @@ export async function readTable<Column extends string>(
   layout: TableLayout<Column>,
   codePage?: string,
 ): Promise<Table<Column>> {
-  if (bytes.length > TABLE_MB * 1024 * 1024) throw new UnreadableFile(`The file is over the limit of ${TABLE_MB} MB.`);
   const csv = isWorkbook(bytes) ? undefined : readText(bytes, codePage);
   const sheets = csv ? [{ name: "", rows: csvRows(csv.text, layout) }] : await workbookSheets(bytes);
   const [first, ...others] = sheets.filter((sheet) => findHeader(sheet.rows, layout) !== -1);
