@@ -53,7 +53,10 @@ export function addComment(caller: Caller, postId: string, given: NewComment, pl
     const message = { kind: "reply", body: preview(body), deepLink, cause: causeOf(id) } as const;
     for (const [what, original] of Object.entries({ comment: answered, post })) {
       if (!original || original.deleted || original.authorId === caller.id) continue;
-      await notify(tx, [original.authorId], { ...message, title: `Reply to your ${what} from ${caller.displayName}` });
+      await notify(tx, [original.authorId], {
+        ...message,
+        title: `Your ${what} has a reply from ${caller.displayName}`,
+      });
     }
     return readComment(tx, id);
   });

@@ -71,7 +71,7 @@ test("a reply below the third level attaches at the third, and tells the person 
   expect((await cy.get("/notifications")).items).toMatchObject([
     {
       kind: "reply",
-      title: "Reply to your comment from Ben Okafor",
+      title: "Your comment has a reply from Ben Okafor",
       body: "d",
       deepLink: expect.stringContaining(`/posts/${second.postId}?commentId=`),
     },
