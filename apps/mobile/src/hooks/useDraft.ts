@@ -1,18 +1,35 @@
 import { usePreventRemove } from "@react-navigation/native";
 import { useRef, useState } from "react";
+import { Keyboard, type TextInput, type TextInputProps } from "react-native";
 import { z } from "zod";
 import { asRequestError } from "./requestErrors";
 import { useAppNavigation } from "./useAppNavigation";
 import { useConfirm } from "./useConfirm";
 
+export interface DraftField {
+  value: string;
+  error: string | undefined;
+  onChangeText(text: string): void;
+  ref(input: TextInput | null): void;
+}
+
 export interface Draft<Fields> {
   /** The props of a TextField. */
-  field(name: keyof Fields): { value: string; error: string | undefined; onChangeText(text: string): void };
+  field(name: keyof Fields): DraftField;
+  /** The props that make a field's return key move on to another. */
+  returnTo(name: keyof Fields): Pick<TextInputProps, "enterKeyHint" | "submitBehavior" | "onSubmitEditing">;
   /** Why the server did not take it. */
   failure: string | null;
   isSending: boolean;
   send(): void;
 }
+
+const discarding = {
+  title: "Discard what you wrote?",
+  confirmLabel: "Discard",
+  cancelLabel: "Keep writing",
+  destructive: true,
+};
 
 /**
  * The text of a screen that is one form. It is checked by the server's own schema, kept through any
@@ -29,6 +46,7 @@ export function useDraft<Fields extends Record<string, string>>(
   const [wasTried, setTried] = useState(false);
   const [isSending, setSending] = useState(false);
   const [failure, setFailure] = useState<string | null>(null);
+  const [inputs] = useState(() => new Map<PropertyKey | undefined, TextInput | null>());
   const isDelivered = useRef(false);
 
   const values = { ...initial, ...typed };
@@ -37,33 +55,46 @@ export function useDraft<Fields extends Record<string, string>>(
   const isChanged = Object.keys(typed).some((name) => values[name] !== initial[name]);
 
   usePreventRemove(isChanged, async ({ data }) => {
-    const question = { title: "Discard what you wrote?", confirmLabel: "Discard", cancelLabel: "Keep writing" };
-    if (isDelivered.current || (await confirm({ ...question, destructive: true }))) navigation.dispatch(data.action);
+    if (isDelivered.current || (await confirm(discarding))) navigation.dispatch(data.action);
   });
+
+  function send(): void {
+    if (isSending) return;
+    setTried(true);
+    // The keyboard may be hiding the field at fault.
+    if (!checked.success) return inputs.get(checked.error.issues[0]?.path[0])?.focus();
+
+    Keyboard.dismiss();
+    setSending(true);
+    setFailure(null);
+    deliver(checked.data).then(
+      (leave) => {
+        isDelivered.current = true;
+        // Going back closes whichever screen is on top, which after a slow reply may be another.
+        if (navigation.isFocused()) leave();
+        else setSending(false);
+      },
+      (error) => {
+        setFailure(asRequestError(error).message);
+        setSending(false);
+      },
+    );
+  }
 
   return {
     field: (name) => ({
       value: values[name],
       error: faults?.[name]?.[0],
       onChangeText: (text) => setTyped((earlier) => ({ ...earlier, [name]: text })),
+      ref: (input) => void inputs.set(name, input),
+    }),
+    returnTo: (name) => ({
+      enterKeyHint: "next",
+      submitBehavior: "submit",
+      onSubmitEditing: () => inputs.get(name)?.focus(),
     }),
     failure,
     isSending,
-    send() {
-      setTried(true);
-      if (!checked.success) return;
-      setSending(true);
-      setFailure(null);
-      deliver(checked.data).then(
-        (leave) => {
-          isDelivered.current = true;
-          leave();
-        },
-        (error) => {
-          setFailure(asRequestError(error).message);
-          setSending(false);
-        },
-      );
-    },
+    send,
   };
 }

@@ -6,7 +6,7 @@ import { signInApi } from "@/services/signIn";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { signIn } from "@/store/signIn";
 
-export interface SignInFields {
+interface SignInFields {
   email: string;
   password: string;
 }
@@ -23,7 +23,7 @@ type Step =
 export interface SignIn {
   step: Step;
   withPassword(fields: SignInFields): void;
-  sendLink(fields: SignInFields): void;
+  sendLink(fields: Pick<SignInFields, "email">): void;
 }
 
 const { logIn, sendMagicLink, redeemMagicLink } = signInApi.endpoints;

@@ -15,7 +15,7 @@ export function DraftForm({ draft, sendLabel, children }: DraftFormProps): React
   return (
     <>
       <ScrollBody className="gap-4 px-4 pb-6">{children}</ScrollBody>
-      {draft.failure ? <Notice tone="danger" title="Not sent" message={draft.failure} className="mx-4 mb-3" /> : null}
+      {draft.failure ? <Notice tone="danger" message={draft.failure} className="mx-4 my-3" /> : null}
       <ActionBar>
         <Button label={sendLabel} busy={draft.isSending} onPress={draft.send} className="flex-1" />
       </ActionBar>

@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from "react";
-import { KeyboardAvoidingView, Modal, Pressable, View } from "react-native";
+import { useEffect, type ReactElement, type ReactNode } from "react";
+import { Keyboard, KeyboardAvoidingView, Modal, Pressable, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { ThemeScope } from "@/theme/ThemeScope";
 
@@ -13,7 +13,10 @@ interface OverlayProps {
 
 /** What a dialog and a sheet share: a darkened page that closes on a tap, on Escape and on Android's Back. */
 export function Overlay({ label, onClose, className, children }: OverlayProps): ReactElement {
-  const { top } = useSafeAreaInsets();
+  const { top, left, right } = useSafeAreaInsets();
+  // KeyboardAvoidingView knows nothing of a keyboard that opened before it did.
+  useEffect(() => Keyboard.dismiss(), []);
+
   return (
     <Modal
       transparent
@@ -27,7 +30,7 @@ export function Overlay({ label, onClose, className, children }: OverlayProps): 
         <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" className="z-10 flex-1">
           <View
             onAccessibilityEscape={onClose}
-            style={{ marginTop: top + 24 }}
+            style={{ marginTop: top + 24, marginLeft: left, marginRight: right }}
             pointerEvents="box-none"
             className={`flex-1 items-center ${className}`}
           >

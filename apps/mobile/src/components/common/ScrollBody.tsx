@@ -1,5 +1,6 @@
-import type { ReactElement, ReactNode, Ref } from "react";
+import { useRef, type ReactElement, type ReactNode, type RefObject } from "react";
 import { ScrollView, View } from "react-native";
+import { useFieldInView } from "./useFieldInView";
 import { usePullToRefresh } from "./usePullToRefresh";
 
 interface ScrollBodyProps {
@@ -7,20 +8,27 @@ interface ScrollBodyProps {
   onRefresh?(): unknown;
   /** Replaces the default gutter and gap. */
   className?: string;
-  ref?: Ref<ScrollView>;
+  ref?: RefObject<ScrollView | null>;
 }
 
 export function ScrollBody({ children, onRefresh, className = "gap-3 px-4 pb-6", ref }: ScrollBodyProps): ReactElement {
+  const ownRef = useRef<ScrollView>(null);
+  const page = ref ?? ownRef;
+  const content = useRef<View>(null);
+
   return (
     <ScrollView
-      ref={ref}
+      ref={page}
+      {...useFieldInView(page, content)}
       // A page of plain text must still scroll from the keyboard.
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       refreshControl={usePullToRefresh(onRefresh)}
       contentContainerStyle={{ flexGrow: 1 }}
     >
-      <View className={`grow ${className}`}>{children}</View>
+      <View ref={content} className={`grow ${className}`}>
+        {children}
+      </View>
     </ScrollView>
   );
 }

@@ -21,6 +21,7 @@ export function TextField(props: TextFieldProps): ReactElement {
   const noteId = useId();
   const note = error || hint;
   const restingBorder = error ? "border-danger" : "border-input-border";
+  const frame = input.readOnly ? "border-border bg-surface" : `bg-card ${isFocused ? "border-primary" : restingBorder}`;
   const described = note ? { "aria-describedby": noteId, "aria-invalid": Boolean(error), accessibilityHint: note } : {};
 
   return (
@@ -30,9 +31,7 @@ export function TextField(props: TextFieldProps): ReactElement {
           {label}
         </Text>
       )}
-      <View
-        className={`flex-row items-center rounded-xl border bg-card pr-1 ${isFocused ? "border-primary" : restingBorder}`}
-      >
+      <View className={`flex-row items-center rounded-xl border pr-1 ${frame}`}>
         <TextInput
           aria-label={label}
           placeholderTextColor={useColors().muted}
@@ -47,7 +46,7 @@ export function TextField(props: TextFieldProps): ReactElement {
             setFocused(false);
             onBlur?.(event);
           }}
-          className={`min-w-0 flex-1 px-4 py-3 text-[16px] text-ink ${input.multiline ? "max-h-60 min-h-32" : "min-h-14"}`}
+          className={`min-w-0 flex-1 px-4 py-3 text-[16px] text-ink ${input.multiline ? "max-h-60 min-h-32 leading-6" : "min-h-14"}`}
         />
         {action}
       </View>

@@ -13,12 +13,13 @@ interface CommentFormProps {
   editedId?: string;
 }
 
-export function CommentForm({ thread: { post, comments }, parentId, editedId }: CommentFormProps): ReactElement {
+export function CommentForm({ thread, parentId, editedId }: CommentFormProps): ReactElement {
+  const { post, comments } = thread;
   const edited = comments.find(({ id }) => id === editedId);
   const answered = comments.find(({ id }) => id === (edited?.parentId ?? parentId));
-  const draft = useCommentDraft(post, { edited, parentId });
+  const draft = useCommentDraft(thread, { editedId, parentId });
   return (
-    <DraftForm draft={draft} sendLabel={edited ? "Save" : "Send"}>
+    <DraftForm draft={draft} sendLabel={editedId ? "Save" : "Send"}>
       <Card className="gap-2">
         <Byline writing={answered ?? post} />
         <Text variant="secondary" numberOfLines={3}>

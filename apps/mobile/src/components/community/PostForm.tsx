@@ -12,9 +12,9 @@ export function PostForm({ edited, topic }: { edited?: Post; topic?: string }): 
   const topicField = draft.field("topic");
   return (
     <DraftForm draft={draft} sendLabel={edited ? "Save" : "Post"}>
-      <TextField label="Title" {...draft.field("title")} />
+      <TextField label="Title" {...draft.field("title")} {...draft.returnTo("body")} />
       <TextField label="Message" multiline {...draft.field("body")} />
-      <TextField label="Topic" {...topicField} />
+      <TextField label="Topic" enterKeyHint="done" {...topicField} />
       {chips.length > 0 && (
         <ChipRow label="Topics in use" chips={chips} chosen={topicField.value} onChoose={topicField.onChangeText} />
       )}

@@ -1,20 +1,20 @@
 import type { TaughtCourse } from "@companion/core/contracts/notifications";
 import { useState, type ReactElement } from "react";
 import { View } from "react-native";
+import type { DraftField } from "@/hooks/useDraft";
 import { Card } from "../common/Card";
+import { Icon } from "../common/Icon";
 import { Row } from "../common/Row";
 import { Sheet } from "../common/Sheet";
 import { Text } from "../common/Text";
 
 interface CourseChooserProps {
   courses: TaughtCourse[];
-  /** The chosen course's id. */
-  value: string;
-  error: string | undefined;
-  onChangeText(courseId: string): void;
+  /** Its value is the chosen course's id. */
+  field: DraftField;
 }
 
-export function CourseChooser({ courses, value, error, onChangeText }: CourseChooserProps): ReactElement {
+export function CourseChooser({ courses, field: { value, error, onChangeText } }: CourseChooserProps): ReactElement {
   const [isOpen, setOpen] = useState(false);
   const choose = (id: string): void => {
     onChangeText(id);
@@ -38,7 +38,12 @@ export function CourseChooser({ courses, value, error, onChangeText }: CourseCho
       <Sheet open={isOpen} title="Your courses" onClose={() => setOpen(false)}>
         <View>
           {courses.map(({ id, title }) => (
-            <Row key={id} title={title} onPress={() => choose(id)} />
+            <Row
+              key={id}
+              title={title}
+              trailing={id === value && <Icon name="checkmark" tone="primary" label="Chosen" />}
+              onPress={() => choose(id)}
+            />
           ))}
         </View>
       </Sheet>

@@ -1,11 +1,4 @@
-import {
-  commentText,
-  postText,
-  type Comment,
-  type CommentText,
-  type Post,
-  type PostText,
-} from "@companion/core/contracts/community";
+import { commentText, postText, type CommentText, type Post, type PostText } from "@companion/core/contracts/community";
 import { useState } from "react";
 import { newId } from "@/device/newId";
 import { communityApi } from "@/services/community";
@@ -13,6 +6,7 @@ import { useAppDispatch } from "@/store/hooks";
 import { enqueue } from "@/store/outbox/queue";
 import { useAppNavigation } from "../useAppNavigation";
 import { useDraft, type Draft } from "../useDraft";
+import type { ShownThread } from "./useThread";
 
 /** A new post waits in the Outbox; an edit needs the server at once. */
 export function usePostDraft(edited: Post | undefined, topic: string | undefined): Draft<PostText> {
@@ -34,17 +28,19 @@ export function usePostDraft(edited: Post | undefined, topic: string | undefined
   });
 }
 
+/** With an `editedId` it changes that comment, and never writes a new one, even once that one has gone. */
 export function useCommentDraft(
-  post: Post,
-  { edited, parentId }: { edited?: Comment; parentId?: string },
+  { post, comments }: ShownThread,
+  { editedId, parentId }: { editedId?: string; parentId?: string },
 ): Draft<CommentText> {
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
   const [id] = useState(newId);
   const [edit] = communityApi.useEditWritingMutation();
-  return useDraft(commentText, { body: edited?.body ?? "" }, async (text) => {
-    if (edited) {
-      await edit({ kind: "comment", id: edited.id, text }).unwrap();
+  const body = comments.find((comment) => comment.id === editedId)?.body ?? "";
+  return useDraft(commentText, { body }, async (text) => {
+    if (editedId) {
+      await edit({ kind: "comment", id: editedId, text }).unwrap();
       return navigation.goBack;
     }
     const queued = { ...text, id, postId: post.id, parentId, writtenAt: new Date().toISOString() };

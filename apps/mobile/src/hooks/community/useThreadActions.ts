@@ -29,7 +29,7 @@ export function useThreadActions(postId: string): ThreadActions {
     const message = "This can’t be undone. Any replies to it will stay.";
     if (!(await confirm({ title, message, confirmLabel: "Delete", destructive: true }))) return;
     await deleteWriting(writing).unwrap();
-    if (writing.kind === "post") navigation.goBack();
+    if (writing.kind === "post" && navigation.isFocused()) navigation.goBack();
   }
 
   return {

@@ -2,8 +2,6 @@ import type { Effort } from "@companion/core/contracts/achievements";
 import type { Loadable } from "@/components/common/QueryView";
 import { profileApi } from "@/services/profile";
 
-const { useEffortQuery } = profileApi;
-
 export function useEffort(): Loadable<Effort> {
-  return useEffortQuery(undefined);
+  return profileApi.useEffortQuery(undefined);
 }

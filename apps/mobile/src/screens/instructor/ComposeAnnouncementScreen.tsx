@@ -25,8 +25,8 @@ export function ComposeAnnouncementScreen({ route }: ScreenProps<"ComposeAnnounc
             />
           ) : (
             <DraftForm draft={draft} sendLabel="Send">
-              <CourseChooser courses={items} {...draft.field("courseId")} />
-              <TextField label="Title" {...draft.field("title")} />
+              <CourseChooser courses={items} field={draft.field("courseId")} />
+              <TextField label="Title" {...draft.field("title")} {...draft.returnTo("body")} />
               <TextField label="Message" multiline {...draft.field("body")} />
             </DraftForm>
           )

@@ -3,7 +3,7 @@ import { DetailHeader } from "@/components/common/DetailHeader";
 import { DraftForm } from "@/components/common/DraftForm";
 import { Screen } from "@/components/common/Screen";
 import { TextField } from "@/components/common/TextField";
-import { useNameDraft } from "@/hooks/profile/useAccount";
+import { useNameDraft } from "@/hooks/profile/accountChanges";
 
 export function NameScreen(): ReactElement {
   const draft = useNameDraft();
@@ -15,6 +15,8 @@ export function NameScreen(): ReactElement {
           label="Name"
           hint="Shown on your posts, and on certificates that you earn from now on."
           autoComplete="name"
+          autoCapitalize="words"
+          autoCorrect={false}
           enterKeyHint="done"
           onSubmitEditing={draft.send}
           {...draft.field("displayName")}

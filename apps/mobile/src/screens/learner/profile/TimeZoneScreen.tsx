@@ -9,7 +9,7 @@ import { Row } from "@/components/common/Row";
 import { Screen } from "@/components/common/Screen";
 import { SearchField } from "@/components/common/SearchField";
 import { zoneName } from "@/format/zoneName";
-import { useTimeZones } from "@/hooks/profile/useAccount";
+import { useTimeZones } from "@/hooks/profile/accountChanges";
 import { useUser } from "@/hooks/useUser";
 
 const deviceZone = new Intl.DateTimeFormat().resolvedOptions().timeZone;

@@ -42,13 +42,14 @@ export function useTimeZones(): Loadable<string[]> & { choose(timezone: string):
   const { data, error, isFetching, refetch } = useTimeZonesQuery(undefined);
   const [change, { isLoading: isSaving }] = useChangeProfileMutation();
   const save = useSaving();
+  const navigation = useAppNavigation();
   return {
     data: data?.items,
     error,
     isFetching,
     refetch,
     choose(timezone) {
-      if (!isSaving) save(change({ timezone })).then((leave) => leave(), toastFailure);
+      if (!isSaving) save(change({ timezone })).then((leave) => navigation.isFocused() && leave(), toastFailure);
     },
   };
 }
