@@ -5,16 +5,12 @@ import { sessionsApi } from "@/services/sessions";
 import { toastFailure } from "../toastFailure";
 import { useNow } from "../useNow";
 
-/** Under their headings: what is still to come, soonest first, then the past, latest first. */
-export function useLedSessions(): Loadable<(Session | string)[]> {
+/** What is still to come, soonest first, then the past, latest first. */
+export function useLedSessions(): Loadable<(Session & { isPast: boolean })[]> {
   const query = sessionsApi.useLedSessionsQuery(undefined);
   const now = useNow();
-  const groups = query.data && {
-    Upcoming: query.data.items.filter((session) => !hasEnded(session, now)),
-    Past: query.data.items.filter((session) => hasEnded(session, now)).reverse(),
-  };
-  const data =
-    groups && Object.entries(groups).flatMap(([title, items]) => (items.length > 0 ? [title, ...items] : []));
+  const all = query.data?.items.map((session) => ({ ...session, isPast: hasEnded(session, now) }));
+  const data = all && [...all.filter(({ isPast }) => !isPast), ...all.filter(({ isPast }) => isPast).reverse()];
   return { ...query, data };
 }
 

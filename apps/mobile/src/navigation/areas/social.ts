@@ -32,7 +32,7 @@ export const social: Area<SocialRoutes> = {
   screens: {
     Sessions: { component: SessionsScreen, path: "sessions", title: "Sessions" },
     SessionDetail: { component: SessionDetailScreen, path: "sessions/:sessionId", title: "Session" },
-    Rosters: { component: RostersScreen, path: "rosters", title: "Session rosters", instructorsOnly: true },
+    Rosters: { component: RostersScreen, path: "rosters", title: "Session Rosters", instructorsOnly: true },
     SessionRoster: {
       component: SessionRosterScreen,
       path: "sessions/:sessionId/roster",

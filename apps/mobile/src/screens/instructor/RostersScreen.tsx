@@ -1,8 +1,7 @@
 import type { ReactElement } from "react";
 import { DetailHeader } from "@/components/common/DetailHeader";
 import { EmptyState } from "@/components/common/EmptyState";
-import { GroupLabel } from "@/components/common/GroupLabel";
-import { List } from "@/components/common/List";
+import { GroupedList } from "@/components/common/GroupedList";
 import { QueryView } from "@/components/common/QueryView";
 import { Screen } from "@/components/common/Screen";
 import { SessionCard } from "@/components/sessions/SessionCard";
@@ -14,33 +13,29 @@ export function RostersScreen({ navigation }: ScreenProps<"Rosters">): ReactElem
   const sessions = useLedSessions();
   return (
     <Screen>
-      <DetailHeader title="Session rosters" />
+      <DetailHeader title="Session Rosters" />
       <QueryView query={sessions}>
-        {(rows) => (
-          <List
-            data={rows}
-            keyExtractor={(row) => (typeof row === "string" ? row : row.id)}
-            getItemType={(row) => typeof row}
-            renderItem={({ item }) =>
-              typeof item === "string" ? (
-                <GroupLabel title={item} />
-              ) : (
-                <SessionCard
-                  session={item}
-                  status={{ label: `${formatNumber(item.enrolledCount)} enrolled`, icon: "people" }}
-                  onPress={() => navigation.navigate("SessionRoster", { sessionId: item.id })}
-                />
-              )
-            }
+        {(items) => (
+          <GroupedList
+            items={items}
+            groupOf={({ isPast }) => (isPast ? "Past" : "Upcoming")}
             onRefresh={sessions.refetch}
-            ListEmptyComponent={
+            empty={
               <EmptyState
                 icon="people"
                 title="No sessions to lead"
                 message="Sessions show here once your administrator schedules them with you as an instructor."
               />
             }
-          />
+          >
+            {(session) => (
+              <SessionCard
+                session={session}
+                status={{ label: `${formatNumber(session.enrolledCount)} enrolled`, icon: "people" }}
+                onPress={() => navigation.navigate("SessionRoster", { sessionId: session.id })}
+              />
+            )}
+          </GroupedList>
         )}
       </QueryView>
     </Screen>

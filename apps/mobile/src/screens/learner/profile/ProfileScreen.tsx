@@ -37,7 +37,7 @@ export function ProfileScreen({ navigation: { navigate } }: ScreenProps<"Profile
             <GroupLabel title="Teaching" />
             <Card variant="rows">
               <Row icon="create" title="Grading Queue" onPress={() => navigate("GradingQueue")} />
-              <Row icon="people" title="Session rosters" onPress={() => navigate("Rosters")} />
+              <Row icon="people" title="Session Rosters" onPress={() => navigate("Rosters")} />
               <Row icon="megaphone" title="Send an announcement" onPress={() => navigate("ComposeAnnouncement")} />
             </Card>
           </>
