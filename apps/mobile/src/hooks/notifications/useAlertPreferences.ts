@@ -1,4 +1,9 @@
-import type { NotificationKind, NotificationPreferences } from "@companion/core/contracts/notifications";
+import type {
+  NotificationKind,
+  NotificationPreferences,
+  PreferenceChange,
+} from "@companion/core/contracts/notifications";
+import { useState } from "react";
 import { notificationsApi } from "@/services/notifications";
 import { useAppSelector } from "@/store/hooks";
 import { toastFailure } from "../toastFailure";
@@ -12,12 +17,15 @@ interface AlertPreferences {
 export function useAlertPreferences(): AlertPreferences {
   notificationsApi.useAlertPreferencesQuery(undefined);
   const saved = useAppSelector(({ inbox }) => inbox.preferences);
-  const [save, saving] = notificationsApi.useChangeAlertPreferencesMutation();
-  return {
-    preferences: saved && saving.isLoading ? { ...saved, ...saving.originalArgs } : saved,
-    change: (kind, on) =>
-      void save({ [kind]: on })
-        .unwrap()
-        .catch(toastFailure),
-  };
+  const [save] = notificationsApi.useChangeAlertPreferencesMutation();
+  const [unsaved, setUnsaved] = useState<PreferenceChange[]>([]);
+
+  async function change(kind: NotificationKind, on: boolean): Promise<void> {
+    const wanted = { [kind]: on };
+    setUnsaved((all) => [...all, wanted]);
+    await save(wanted).unwrap().catch(toastFailure);
+    setUnsaved((all) => all.filter((each) => each !== wanted));
+  }
+
+  return { preferences: saved && Object.assign({}, saved, ...unsaved), change };
 }
