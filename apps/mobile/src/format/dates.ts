@@ -1,7 +1,7 @@
 import { dayIn, daysBetween, zoneOrOwn } from "@companion/core/time/zones";
 
 /** An ISO 8601 moment from the server, or a time in milliseconds. */
-export type Moment = string | number | Date;
+type Moment = string | number | Date;
 
 const styles = {
   /** 31 Mar 2027 */

@@ -19,22 +19,20 @@ import { SubmissionFiles } from "./SubmissionFiles";
 
 function Obstacle({ isOnline, failure }: { isOnline: boolean; failure: RequestError | null }): ReactElement | null {
   if (!isOnline || failure?.status === 0) {
-    const message = "Your files are kept.";
-    return <Notice tone="warning" icon="cloud-offline" title="Connection needed" message={message} className="m-4" />;
+    return <Notice tone="warning" icon="cloud-offline" message="Connection needed" className="mx-4 my-3" />;
   }
-  return failure && <Notice tone="danger" message={failure.message} className="m-4" />;
+  return failure && <Notice tone="danger" message={failure.message} className="mx-4 my-3" />;
 }
 
-export function AssignmentBody({
-  assignment,
-  onRefresh,
-}: {
+interface AssignmentBodyProps {
   assignment: Assignment;
   onRefresh(): unknown;
-}): ReactElement {
-  const { id, brief, maxFiles, allowLate, serverTime, submission } = assignment;
+}
+
+export function AssignmentBody({ assignment, onRefresh }: AssignmentBodyProps): ReactElement {
+  const { brief, maxFiles, allowLate, serverTime, submission } = assignment;
   const attaching = useAttaching(assignment);
-  const { busyWith, failure, submit, withdraw, remove } = useSubmission(id);
+  const { busyWith, failure, submit, withdraw, remove } = useSubmission(assignment, onRefresh);
   const isOnline = useIsOnline();
   const dates = useDates();
 

@@ -16,13 +16,12 @@ const statusPills: Record<SubmissionStatus | "none", PillProps> = {
   graded: { label: "Graded", tone: "success", icon: "checkmark-circle" },
 };
 
-export function AssignmentHead({
-  assignment,
-  isOverdue,
-}: {
+interface AssignmentHeadProps {
   assignment: Assignment;
   isOverdue: boolean;
-}): ReactElement {
+}
+
+export function AssignmentHead({ assignment, isOverdue }: AssignmentHeadProps): ReactElement {
   const { title, courseTitle, maxScore, dueAt, submission } = assignment;
   const dates = useDates();
   const due = dueAt && `${isOverdue ? "Was due" : "Due"} ${dates.dateAndTime(dueAt)}`;

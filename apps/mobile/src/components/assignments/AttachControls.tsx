@@ -1,10 +1,10 @@
 import { limits } from "@companion/core/limits";
-import { openSettings } from "expo-linking";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { countOf, formatBytes } from "@/format/quantities";
 import type { Attaching } from "@/hooks/assignments/useAttaching";
 import { Button } from "../common/Button";
+import { GalleryDenied } from "../common/GalleryDenied";
 import { Notice } from "../common/Notice";
 import { Text } from "../common/Text";
 
@@ -16,17 +16,11 @@ interface AttachControlsProps {
 
 export function AttachControls({ attaching, maxFiles, disabled }: AttachControlsProps): ReactElement {
   const { refusals, isAccessDenied, pick } = attaching;
-  const look = { variant: "soft", size: "medium", className: "min-w-32 flex-1", disabled } as const;
+  const look = { variant: "soft", size: "medium", className: "grow", disabled } as const;
   return (
     <>
       {refusals.length > 0 && <Notice tone="danger" message={refusals.join("\n")} />}
-      {isAccessDenied && (
-        <Notice
-          tone="warning"
-          message="To attach from your gallery, allow access to photos."
-          action={{ label: "Open Settings", onPress: openSettings }}
-        />
-      )}
+      {isAccessDenied && <GalleryDenied />}
       <View className="flex-row flex-wrap gap-3">
         <Button
           {...look}

@@ -16,7 +16,7 @@ export function CertificateDetail({ certificate }: { certificate: Certificate })
   const { courseTitle, learnerName, issuedAt, verifyCode, pdfKey, revoked } = certificate;
   const { busy, run, verify } = useCertificateActions(certificate);
   const dates = useDates();
-  const action = { className: "flex-1", size: "medium", disabled: pdfKey === null } as const;
+  const action = { className: "grow", disabled: pdfKey === null } as const;
 
   return (
     <>
@@ -32,13 +32,13 @@ export function CertificateDetail({ certificate }: { certificate: Certificate })
           <Notice message="Your PDF is being made, and will appear here." icon="hourglass" />
         )}
         {!revoked && pdfKey !== null && <CertificatePreview pdfKey={pdfKey} title={`Certificate for ${courseTitle}`} />}
-        <Text variant="hero" heading={2}>
+        <Text variant="hero" heading={2} maxFontSizeMultiplier={1.5}>
           {courseTitle}
         </Text>
         <Card variant="rows">
           <Row icon="person" title={learnerName} detail="Issued to" />
           <Row icon="calendar" title={dates.date(issuedAt)} detail="Date of completion" />
-          <Row icon="key" title={verifyCode} detail="Verification code" />
+          <Row icon="key" title={verifyCode} detail="Verification code" selectable />
         </Card>
         <Card variant="rows">
           <Row

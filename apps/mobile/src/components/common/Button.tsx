@@ -18,10 +18,11 @@ const variants = {
   softDanger: { box: "bg-danger-tint", tone: "danger" },
 } satisfies Record<string, { box: string; tone: TextTone }>;
 
+/** Large text takes every label to about 26 points and no further, or a pinned button would fill a small phone. */
 const sizes = {
-  large: { box: "min-h-14 rounded-xl px-4", text: "section", icon: 20 },
-  medium: { box: "min-h-12 rounded-xl px-4", text: "label", icon: 18 },
-  small: { box: "min-h-11 min-w-11 rounded-lg px-3.5", text: "secondaryStrong", icon: 16 },
+  large: { box: "min-h-14 rounded-xl px-4", text: "section", icon: 20, growth: 1.4 },
+  medium: { box: "min-h-12 rounded-xl px-4", text: "label", icon: 18, growth: 1.6 },
+  small: { box: "min-h-11 min-w-11 rounded-lg px-3.5", text: "secondaryStrong", icon: 16, growth: 1.8 },
 } as const;
 
 export interface ButtonProps {
@@ -55,7 +56,7 @@ export function Button(props: ButtonProps): ReactElement {
     >
       <View className={`max-w-full flex-row items-center gap-2 ${busy ? "opacity-0" : ""}`}>
         {icon && <Icon name={icon} size={size.icon} tone={tone} />}
-        <Text variant={size.text} tone={tone} className="shrink text-center">
+        <Text variant={size.text} tone={tone} maxFontSizeMultiplier={size.growth} className="shrink text-center">
           {label}
         </Text>
       </View>

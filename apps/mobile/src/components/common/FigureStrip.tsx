@@ -11,11 +11,15 @@ export function FigureStrip({ figures }: { figures: readonly Figure[] }): ReactE
   return (
     <View className="flex-row rounded-2xl bg-surface py-3">
       {figures.map(({ value, label }, index) => (
-        <View key={label} accessible className={`flex-1 px-1 ${index > 0 ? "border-l border-border" : ""}`}>
-          <Text variant="title" className="text-center">
+        <View
+          key={label}
+          accessible
+          className={`flex-1 justify-between px-1 ${index > 0 ? "border-l border-border" : ""}`}
+        >
+          <Text variant="title" maxFontSizeMultiplier={1.4} className="text-center">
             {value}
           </Text>
-          <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.4} className="text-center">
+          <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.3} className="text-center">
             {label}
           </Text>
         </View>

@@ -32,14 +32,17 @@ export function Notice({ message, title, tone = "primary", icon, action, classNa
   return (
     <View
       role={isUrgent ? "alert" : "status"}
-      className={`flex-row items-center gap-3 rounded-xl pl-4 ${action ? "pr-1" : "pr-4"} ${washClass[tone]} ${className}`}
+      className={`flex-row flex-wrap items-center justify-end rounded-xl p-1 ${washClass[tone]} ${className}`}
     >
-      <Icon name={icon ?? icons[tone]} tone={tone} />
-      <View className="flex-1 py-3">
-        {title ? <Text variant="secondaryStrong">{title}</Text> : null}
-        <Text variant="secondary">{message}</Text>
+      {/* With less room than this beside it, the button drops to a line of its own. */}
+      <View className="shrink grow basis-48 flex-row items-center gap-3 px-3 py-2">
+        <Icon name={icon ?? icons[tone]} tone={tone} />
+        <View className="flex-1">
+          {title ? <Text variant="secondaryStrong">{title}</Text> : null}
+          <Text variant="secondary">{message}</Text>
+        </View>
       </View>
-      {action && <Button variant="card" size="small" className="my-1" {...action} />}
+      {action && <Button variant="card" size="small" {...action} />}
     </View>
   );
 }

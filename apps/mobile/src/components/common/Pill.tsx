@@ -13,7 +13,7 @@ export interface PillProps {
 /** It is as wide as its text inside a row, so put it in one. */
 export function Pill({ label, tone = "muted", icon }: PillProps): ReactElement {
   return (
-    <View className={`max-w-full flex-row items-center gap-1 rounded-full px-2.5 py-1 ${washClass[tone]}`}>
+    <View className={`max-w-full flex-row items-center gap-1 rounded-2xl px-2.5 py-1 ${washClass[tone]}`}>
       {icon && <Icon name={icon} size={13} tone={tone} />}
       <Text variant="captionStrong" tone={tone} className="shrink">
         {label}

@@ -22,7 +22,7 @@ export function ProgressBar({ percent, label, tone = "primary", className = "" }
       } as const)
     : { "aria-hidden": true };
   return (
-    <View {...meaning} className={`h-1.5 overflow-hidden rounded-full bg-surface ${className}`}>
+    <View {...meaning} className={`h-1.5 overflow-hidden rounded-full bg-border ${className}`}>
       <View className={`h-full rounded-full ${solidClass[tone]}`} style={{ width: `${percent}%` }} />
     </View>
   );

@@ -14,18 +14,20 @@ export interface RowContentProps {
   tone?: Tone;
   /** Greys the row, as for a locked lesson. */
   dimmed?: boolean;
+  /** For an address or a code that people will want to copy. */
+  selectable?: boolean;
 }
 
-export function RowContent({ title, detail, icon, tone, dimmed }: RowContentProps): ReactElement {
+export function RowContent({ title, detail, icon, tone, dimmed, selectable }: RowContentProps): ReactElement {
   return (
     <>
       {icon && <IconTile icon={icon} tone={dimmed ? "muted" : tone} />}
       <View className="flex-1">
-        <Text variant="label" tone={dimmed ? "muted" : "ink"} maxFontSizeMultiplier={1.8}>
+        <Text variant="label" tone={dimmed ? "muted" : "ink"} maxFontSizeMultiplier={1.8} selectable={selectable}>
           {title}
         </Text>
         {detail ? (
-          <Text variant="caption" tone="muted">
+          <Text variant="caption" tone="muted" selectable={selectable}>
             {detail}
           </Text>
         ) : null}

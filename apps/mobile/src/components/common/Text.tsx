@@ -18,10 +18,8 @@ const variants = {
   overline: "text-xs font-bold uppercase tracking-widest",
 };
 
-export type TextVariant = keyof typeof variants;
-
 export interface TextProps extends NativeTextProps {
-  variant?: TextVariant;
+  variant?: keyof typeof variants;
   tone?: TextTone;
   /** Makes it a heading of this level. A screen's header holds level 1. */
   heading?: 1 | 2 | 3;

@@ -19,11 +19,14 @@ export function Byline({ writing }: { writing: Shown<Post | Comment> }): ReactEl
         <Text variant="secondaryStrong" numberOfLines={1} className="max-w-full">
           {authorName}
         </Text>
-        <Text variant="caption" tone="muted">
-          {dates.ago(createdAt) + (editedAt ? " · Edited" : "")}
-        </Text>
+        {pending ? (
+          <Pill label="Waiting to send" tone="warning" icon="cloud-upload" />
+        ) : (
+          <Text variant="caption" tone="muted">
+            {dates.ago(createdAt) + (editedAt ? " · Edited" : "")}
+          </Text>
+        )}
       </View>
-      {pending && <Pill label="Waiting to send" tone="warning" icon="cloud-upload" />}
     </View>
   );
 }

@@ -14,7 +14,7 @@ export function CommentRow({ comment, actions }: { comment: Shown<Comment>; acti
       {Array.from({ length: comment.depth }, (_, level) => (
         <View key={level} className="ml-1.5 mr-3.5 w-0.5 bg-border" />
       ))}
-      <View className="flex-1 gap-1.5 py-2.5">
+      <View className="flex-1 gap-1.5 py-3">
         <Byline writing={comment} />
         <Text selectable tone={comment.deleted ? "muted" : "ink"}>
           {comment.body}

@@ -21,10 +21,8 @@ export function PostHead({ post, actions }: { post: Post; actions: ThreadActions
         {!post.deleted && (
           <>
             <Text selectable>{post.body}</Text>
-            <View className="flex-row items-center justify-between gap-4">
-              <View className="shrink pt-2">
-                <Pill label={post.topic} tone="primary" />
-              </View>
+            <View className="flex-row flex-wrap items-center justify-between gap-4">
+              <Pill label={post.topic} tone="primary" />
               <WritingActions kind="post" writing={post} actions={actions} />
             </View>
           </>

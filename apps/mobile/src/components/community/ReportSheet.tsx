@@ -1,7 +1,6 @@
 import type { ReactElement } from "react";
 import type { ThreadActions } from "@/hooks/community/useThreadActions";
-import { Card } from "../common/Card";
-import { Row } from "../common/Row";
+import { Button } from "../common/Button";
 import { Sheet } from "../common/Sheet";
 import { Text } from "../common/Text";
 
@@ -10,12 +9,10 @@ const reasons = ["Offensive or harassing", "Confidential information", "Spam", "
 export function ReportSheet({ actions: { reported, askToReport, report } }: { actions: ThreadActions }): ReactElement {
   return (
     <Sheet open={reported !== null} title={`Report this ${reported?.kind}`} onClose={() => askToReport(null)}>
-      <Text tone="muted">Your administrator will see your name and the reason. The author is not told.</Text>
-      <Card variant="rows">
-        {reasons.map((reason) => (
-          <Row key={reason} title={reason} onPress={() => report(reason)} />
-        ))}
-      </Card>
+      <Text tone="muted">Choose a reason to send it. Your administrator will see your name; the author will not.</Text>
+      {reasons.map((reason) => (
+        <Button key={reason} variant="outlined" size="medium" label={reason} onPress={() => report(reason)} />
+      ))}
     </Sheet>
   );
 }

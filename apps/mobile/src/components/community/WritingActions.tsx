@@ -27,7 +27,7 @@ export function WritingActions({ kind, writing, actions }: WritingActionsProps):
     />
   );
   return (
-    <View className="-mx-3.5 -mb-2 flex-row flex-wrap">
+    <View className="-mx-3.5 -my-2 shrink flex-row flex-wrap">
       {kind === "comment" && offer("Reply", () => actions.reply(id))}
       {isMine && offer("Edit", () => actions.edit({ kind, id }))}
       {isMine && offer("Delete", () => actions.remove({ kind, id }))}

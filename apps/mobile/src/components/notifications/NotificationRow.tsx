@@ -28,7 +28,7 @@ export function NotificationRow({ notification, onPress }: NotificationRowProps)
           <Text variant={read ? "secondary" : "secondaryStrong"} className="flex-1">
             {title}
           </Text>
-          <Text variant="caption" tone="muted">
+          <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.2}>
             {time}
           </Text>
         </View>

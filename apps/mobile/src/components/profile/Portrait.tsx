@@ -1,9 +1,8 @@
-import { openSettings } from "expo-linking";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Avatar } from "@/components/common/Avatar";
 import { Button } from "@/components/common/Button";
-import { Notice } from "@/components/common/Notice";
+import { GalleryDenied } from "@/components/common/GalleryDenied";
 import { Text } from "@/components/common/Text";
 import { usePhoto } from "@/hooks/profile/usePhoto";
 import { useUser } from "@/hooks/useUser";
@@ -16,7 +15,7 @@ export function Portrait(): ReactElement {
     <>
       <View className="items-center">
         <Avatar name={displayName} url={avatarUrl} size="large" />
-        <Text variant="hero" className="mt-3 max-w-full text-center">
+        <Text variant="hero" maxFontSizeMultiplier={1.5} className="mt-3 max-w-full text-center">
           {displayName}
         </Text>
         <Text variant="secondary" tone="muted" className="max-w-full text-center">
@@ -35,13 +34,7 @@ export function Portrait(): ReactElement {
           )}
         </View>
       </View>
-      {isAccessDenied && (
-        <Notice
-          tone="warning"
-          message="To choose a photo, allow access to your gallery."
-          action={{ label: "Open Settings", onPress: openSettings }}
-        />
-      )}
+      {isAccessDenied && <GalleryDenied />}
     </>
   );
 }

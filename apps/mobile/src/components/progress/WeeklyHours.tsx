@@ -29,7 +29,7 @@ export function WeeklyHours({ weeks }: { weeks: readonly Week[] }): ReactElement
         </Text>
       </View>
       <View accessible role="img" aria-label={inWords.join(". ")}>
-        <View aria-hidden className="h-44">
+        <View aria-hidden className="h-[164px]">
           <Suspense>
             <HourBars bars={bars} />
           </Suspense>

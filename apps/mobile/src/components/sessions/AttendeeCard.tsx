@@ -27,15 +27,17 @@ interface AttendeeCardProps {
 
 /** Pressing a mark that is on takes it back. */
 export function AttendeeCard({ attendee, onMark }: AttendeeCardProps): ReactElement {
-  const isWaiting = attendee.status === "waitlisted";
   return (
     <Card className="gap-3">
       <View className="flex-row items-center gap-3">
         <Avatar name={attendee.displayName} url={attendee.avatarUrl} size="small" />
         <RowContent title={attendee.displayName} detail={attendee.email} />
-        {isWaiting && <Pill label="Waitlist" tone="warning" icon="hourglass" />}
       </View>
-      {!isWaiting && (
+      {attendee.status === "waitlisted" ? (
+        <View className="flex-row">
+          <Pill label="On the waitlist" tone="warning" icon="hourglass" />
+        </View>
+      ) : (
         <View className="flex-row flex-wrap gap-2">
           {marks.map(({ status, label, icon, tone, look }) => {
             const isOn = attendee.status === status;

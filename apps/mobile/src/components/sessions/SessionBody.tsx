@@ -1,9 +1,8 @@
 import type { SessionDetail } from "@companion/core/contracts/sessions";
-import { canJoin, doorsOpenAt, hasEnded, hasStarted } from "@companion/core/sessions/schedule";
+import { canJoin, hasEnded, hasStarted } from "@companion/core/sessions/schedule";
 import { hasSeat, isBooked, seatsLeft } from "@companion/core/sessions/seats";
 import type { ReactElement } from "react";
 import { useSessionActions } from "@/hooks/sessions/useSessionActions";
-import { useDates } from "@/hooks/useDates";
 import { useNow } from "@/hooks/useNow";
 import { ActionBar } from "../common/ActionBar";
 import { Button } from "../common/Button";
@@ -19,7 +18,6 @@ interface SessionBodyProps {
 export function SessionBody({ session, onRefresh }: SessionBodyProps): ReactElement {
   const { myStatus, meetingUrl, overlaps, leading } = session;
   const actions = useSessionActions(session);
-  const dates = useDates();
   const now = useNow();
 
   if (hasEnded(session, now)) {
@@ -32,8 +30,6 @@ export function SessionBody({ session, onRefresh }: SessionBodyProps): ReactElem
   }
 
   const booked = isBooked(myStatus);
-  const isOpen = canJoin(session, now);
-  const opening = doorsOpenAt(session);
   return (
     <>
       <ScrollBody onRefresh={onRefresh}>
@@ -46,12 +42,6 @@ export function SessionBody({ session, onRefresh }: SessionBodyProps): ReactElem
           />
         )}
         {myStatus === "waitlisted" && <Notice message="If a seat comes free, you will be enrolled and notified." />}
-        {meetingUrl !== null && !isOpen && (
-          <Notice
-            tone="muted"
-            message={`You can join from ${dates.time(opening)} on ${dates.weekdayAndDate(opening)}.`}
-          />
-        )}
         {(hasSeat(myStatus) || leading) && (
           <Button
             variant="soft"
@@ -86,7 +76,13 @@ export function SessionBody({ session, onRefresh }: SessionBodyProps): ReactElem
             />
           )}
           {meetingUrl !== null && (
-            <Button icon="videocam" label="Join" disabled={!isOpen} onPress={actions.join} className="flex-1" />
+            <Button
+              icon="videocam"
+              label="Join"
+              disabled={!canJoin(session, now)}
+              onPress={actions.join}
+              className="flex-1"
+            />
           )}
         </ActionBar>
       )}

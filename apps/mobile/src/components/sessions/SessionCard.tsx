@@ -21,7 +21,9 @@ export function SessionCard({ session, status, onPress }: SessionCardProps): Rea
     <Card onPress={onPress} className="flex-row gap-4">
       <DateBlock moment={session.startAt} />
       <View className="flex-1 gap-1">
-        <Text variant="cardTitle">{session.title}</Text>
+        <Text variant="cardTitle" maxFontSizeMultiplier={1.6}>
+          {session.title}
+        </Text>
         <Text variant="secondary" tone="muted">
           {`${dates.weekday(session.startAt)}, ${hoursInWords(session, dates)}`}
         </Text>

@@ -1,8 +1,10 @@
 import type { Session } from "@companion/core/contracts/sessions";
+import { doorsOpenAt, JOIN_LEAD_MINUTES } from "@companion/core/sessions/schedule";
 import { hasSeat } from "@companion/core/sessions/seats";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { formatNumber } from "@/format/quantities";
+import { zoneName } from "@/format/zoneName";
 import { useDates } from "@/hooks/useDates";
 import { useUser } from "@/hooks/useUser";
 import { Card } from "../common/Card";
@@ -28,7 +30,7 @@ export function SessionFacts({ session }: { session: Session }): ReactElement {
               {courseTitle}
             </Text>
           ) : null}
-          <Text variant="hero" heading={2}>
+          <Text variant="hero" heading={2} maxFontSizeMultiplier={1.5}>
             {title}
           </Text>
         </View>
@@ -39,7 +41,7 @@ export function SessionFacts({ session }: { session: Session }): ReactElement {
             <Text variant="secondary" tone="muted">
               {hoursInWords(session, dates)}
             </Text>
-            <Text variant="caption" tone="muted">{`Your time zone, ${timezone.replaceAll("_", " ")}`}</Text>
+            <Text variant="caption" tone="muted">{`Your time zone: ${zoneName(timezone)}`}</Text>
           </View>
         </View>
         <View className="flex-row flex-wrap gap-2">
@@ -49,9 +51,16 @@ export function SessionFacts({ session }: { session: Session }): ReactElement {
       </Card>
       <Card variant="rows">
         {(venueName ?? venueAddress) ? (
-          <Row icon="location" title={venueName ?? "Venue"} detail={venueAddress ?? undefined} />
+          <Row icon="location" title={venueName ?? "Venue"} detail={venueAddress ?? undefined} selectable />
         ) : null}
-        {mode === "virtual" && <Row icon="videocam" title="Meeting link" detail={meetingUrl ?? noLink} />}
+        {mode === "virtual" && <Row icon="videocam" title="Meeting link" detail={meetingUrl ?? noLink} selectable />}
+        {meetingUrl !== null && (
+          <Row
+            icon="time"
+            title={`Join from ${dates.time(doorsOpenAt(session))}`}
+            detail={`${JOIN_LEAD_MINUTES} minutes before the start`}
+          />
+        )}
         <Row
           icon="people"
           title={seatsInWords(session)}

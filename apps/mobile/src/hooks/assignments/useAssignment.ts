@@ -3,6 +3,6 @@ import type { Loadable } from "@/components/common/QueryView";
 import { assignmentsApi } from "@/services/assignments";
 
 export function useAssignment(id: string): Loadable<Assignment> {
-  const { currentData, error, isFetching, refetch } = assignmentsApi.useAssignmentQuery(id);
-  return { data: currentData, error, isFetching, refetch };
+  const query = assignmentsApi.useAssignmentQuery(id);
+  return { ...query, data: query.currentData };
 }

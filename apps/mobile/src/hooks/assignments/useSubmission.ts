@@ -1,3 +1,5 @@
+import { handInRefusal } from "@companion/core/assignments/submissionRules";
+import type { Assignment } from "@companion/core/contracts/assignments";
 import { useState } from "react";
 import { changeSubmission, detachFile } from "@/services/assignments";
 import { useAppDispatch } from "@/store/hooks";
@@ -16,7 +18,8 @@ export interface SubmissionActions {
   remove(key: string): Promise<void>;
 }
 
-export function useSubmission(id: string): SubmissionActions {
+export function useSubmission(assignment: Assignment, refresh: () => unknown): SubmissionActions {
+  const { id, submission, serverTime } = assignment;
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const [busyWith, setBusyWith] = useState<Action | null>(null);
@@ -36,6 +39,12 @@ export function useSubmission(id: string): SubmissionActions {
     busyWith,
     failure,
     async submit(missingNames) {
+      const refusal = handInRefusal(assignment, submission?.files.length ?? 0, new Date(serverTime));
+      if (refusal) {
+        setFailure({ status: 409, ...refusal });
+        // The due date may have been moved since.
+        return void refresh();
+      }
       const question = {
         title: "Submit without every file?",
         message: `These did not upload: ${missingNames.join(", ")}.`,

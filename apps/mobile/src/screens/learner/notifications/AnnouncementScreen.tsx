@@ -22,7 +22,7 @@ export function AnnouncementScreen({ route }: ScreenProps<"Announcement">): Reac
             <Card variant="rows">
               <Row icon="megaphone" title={courseTitle} detail={`${authorName} · ${dates.dateAndTime(createdAt)}`} />
             </Card>
-            <Text variant="hero" heading={2}>
+            <Text variant="hero" heading={2} maxFontSizeMultiplier={1.5}>
               {title}
             </Text>
             <Text selectable>{body}</Text>
