@@ -13,9 +13,9 @@ test("Late assignment: past the due date, a submission is rejected and its statu
   await expect(app.text(/^Draft$/)).toBeVisible();
   const { submission } = await learner.get(path);
 
-  app.expectErrors(/status of 409/);
   await app.tap("Submit");
   await expect(app.page.getByRole("alert")).toContainText("does not accept late work");
   await expect(app.text(/^Draft$/)).toBeVisible();
+  expect((await learner.send("POST", `${path}/submit`, {})).status).toBe(409);
   expect((await learner.get(path)).submission).toEqual(submission);
 });

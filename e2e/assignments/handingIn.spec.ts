@@ -29,8 +29,8 @@ test("work is attached, submitted, withdrawn, mended and graded", async ({ app, 
   });
   await grader.tap(/^Open exit.jpg/);
   expect(await download).toBe("exit.jpg");
-  await grader.page.getByRole("textbox", { name: /^Score/ }).fill("17.5");
-  await grader.page.getByRole("textbox", { name: /^Feedback/ }).fill("Mark the stairs.");
+  await grader.field(/^Score/).fill("17.5");
+  await grader.field(/^Feedback/).fill("Mark the stairs.");
   await grader.tap(/^Save/);
 
   await expect(app.text(/^17.5 of 20 points$/)).toBeVisible();

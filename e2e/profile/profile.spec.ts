@@ -9,7 +9,7 @@ test("a learner changes their name, photo, time zone, theme and password", async
   await app.tap("Profile");
 
   await app.tap(/^Name/);
-  await page.getByRole("textbox", { name: "Name" }).fill("Ana Costa");
+  await app.field("Name").fill("Ana Costa");
   await app.tap("Save");
 
   const chooser = page.waitForEvent("filechooser");

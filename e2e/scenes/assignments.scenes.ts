@@ -43,7 +43,6 @@ scene("assignment", async ({ app, company, learner, shoot }) => {
 scene("assignment-overdue", async ({ app, company, learner, shoot }) => {
   await app.signIn(learner, await setAssignment(company, learner, { brief, dueAt: inDays(-2), allowLate: false }));
   await attach(app, "documents", "plan.pdf");
-  app.expectErrors(/status of 409/);
   await app.tap("Submit");
   await expect(app.page.getByRole("alert")).toBeVisible();
   await shoot("refused");

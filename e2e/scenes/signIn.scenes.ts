@@ -7,6 +7,7 @@ scene("sign-in", async ({ app, learner, shoot }) => {
   await shoot("empty");
 
   await app.tap("Sign in");
+  await expect(app.text("Enter your password")).toBeVisible();
   await shoot("invalid");
 
   app.expectErrors(/status of 401/);
@@ -27,6 +28,10 @@ scene("sign-in", async ({ app, learner, shoot }) => {
   await app.signIn(learner, "/no/such/page");
   await expect(app.text("This link leads nowhere")).toBeVisible();
   await shoot("not-found");
+
+  await learner.post("/auth/logout");
+  await expect(app.text("Session expired")).toBeVisible();
+  await shoot("expired");
 });
 
 scene("sign-in on a narrow phone, with large text", async ({ app, shoot }) => {

@@ -5,7 +5,7 @@ import { expect, test } from "../support/test";
 test("the mailed link signs in once, and leaves no token in the address", async ({ app, newApp, learner, server }) => {
   const { page } = app;
   await app.open();
-  await page.getByRole("textbox", { name: "Email" }).fill(learner.email);
+  await app.field("Email").fill(learner.email);
   await app.tap("Email me a link");
   await expect.poll(() => mailTo(learner.email, server.dataDir).length).toBe(1);
   const link = linkIn(mailTo(learner.email, server.dataDir)[0]!);
@@ -28,7 +28,7 @@ test("an expired session says so, and signing in by keyboard returns to the same
   await app.signIn(learner, "/downloads");
   await expect(app.text("Session expired")).toBeVisible();
 
-  await page.getByRole("textbox", { name: "Email" }).focus();
+  await app.field("Email").focus();
   await page.keyboard.type(`${learner.email}\n${PASSWORD}\n`);
   await expect(app.text("No downloads yet")).toBeVisible();
   await app.tap("Back");
@@ -42,4 +42,12 @@ test("someone removed from their company is told so", async ({ app, company, lea
   await app.open();
   await app.typeSignIn(learner.email, PASSWORD);
   await expect(app.text("Your account is not part of a company")).toBeVisible();
+});
+
+test("on a small phone, the answer to a press is brought into view", async ({ app, learner }) => {
+  await app.page.setViewportSize({ width: 568, height: 320 });
+  await app.open();
+  await app.field("Email").fill(learner.email);
+  await app.tap("Email me a link");
+  await expect(app.text("Check your email")).toBeInViewport();
 });

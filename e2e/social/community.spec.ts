@@ -1,7 +1,4 @@
-import type { App } from "../support/App";
 import { expect, test } from "../support/test";
-
-const field = (app: App, name: string) => app.page.getByRole("textbox", { name });
 
 test("a reply shows live in a second browser, as it was typed", async ({ company, learner, app, newApp }) => {
   const post = await learner.post("/posts", { topic: "Safety", title: "Which exit?", body: "The east door is shut." });
@@ -12,15 +9,15 @@ test("a reply shows live in a second browser, as it was typed", async ({ company
   await second.signIn(await company.addPerson({ name: "Ben Okafor" }), `/posts/${post.id}`);
   await second.tap("Add a comment");
   const typed = "مرحبا <img src=x> **west** 👩🏽‍🚒";
-  await field(second, "Your comment").fill(typed);
+  await second.field("Your comment").fill(typed);
   await second.tap("Send");
 
   await expect(app.text(typed)).toHaveCSS("direction", "rtl");
-  await expect(app.button("Reply to your post from Ben Okafor")).toBeVisible();
+  await expect(app.button("Your post has a reply from Ben Okafor")).toBeVisible();
   await expect(second.text(typed)).toHaveCount(1);
 
   await second.tap("Edit: Ben Okafor’s comment");
-  await field(second, "Your comment").fill("The west one.");
+  await second.field("Your comment").fill("The west one.");
   await second.tap("Save");
   await expect(second.text(/Edited/)).toBeVisible();
   await second.tap("Report: Ana Silva’s post");
@@ -37,15 +34,15 @@ test("a long post is refused and kept; offline, it waits through a restart and a
   await expect(app.text("No posts yet")).toBeVisible();
   await app.cutOffServer();
   await app.tap("New post");
-  await field(app, "Title").fill("Ladder checks");
-  await field(app, "Message").fill("x".repeat(5_001));
+  await app.field("Title").fill("Ladder checks");
+  await app.field("Message").fill("x".repeat(5_001));
   await app.tap("Post");
   await expect(app.text("Use at most 5,000 characters")).toBeVisible();
   await app.tap("Close");
   await app.tap("Keep writing");
-  await expect(field(app, "Message")).toHaveValue("x".repeat(5_001));
+  await expect(app.field("Message")).toHaveValue("x".repeat(5_001));
 
-  await field(app, "Message").fill("Who does them?");
+  await app.field("Message").fill("Who does them?");
   await app.tap("Post");
   await expect(app.text("Waiting to send")).toBeVisible();
   await app.open("/community");
@@ -82,14 +79,14 @@ test("the feed pages as it scrolls, and a long thread opens at a new comment or 
 
   await app.tap(/The oldest/);
   await app.tap("Add a comment");
-  await field(app, "Your comment").fill("The last word");
+  await app.field("Your comment").fill("The last word");
   await app.tap("Send");
   await expect(app.button("Add a comment")).toBeVisible();
   await expect(app.text("The last word")).toBeInViewport();
 
   await (await company.addPerson()).post(`/posts/${oldest.id}/comments`, { body: "Not quite the last" });
   await app.open("/notifications");
-  await app.tap(/^Unread\. Reply to your post/);
+  await app.tap(/^Unread\. Your post has a reply/);
   await expect(app.button("Add a comment")).toBeVisible();
   await expect(app.text("Not quite the last")).toBeInViewport();
 });

@@ -39,8 +39,8 @@ test("a learner is assigned a course and joins its session; the instructor marks
   await teacher.page.getByRole("checkbox", { name: "Attended: Ana Silva" }).click();
   await expect.poll(async () => (await learner.get("/sessions")).items[0].myStatus).toBe("attended");
   await teacher.tap("Announce to the course");
-  await teacher.page.getByRole("textbox", { name: "Title" }).fill("Slides are up");
-  await teacher.page.getByRole("textbox", { name: "Message" }).fill("Thank you all for coming.");
+  await teacher.field("Title").fill("Slides are up");
+  await teacher.field("Message").fill("Thank you all for coming.");
   await teacher.tap("Send");
 
   await app.tap("Slides are up");

@@ -2,23 +2,23 @@ import { expect, type Page } from "@playwright/test";
 import type { Person } from "../../apps/server/src/testing/company";
 import type { SpawnedServer } from "../../apps/server/src/testing/spawnServer";
 import { accessibilityFaults } from "./axe";
+import { ConsoleWatch } from "./ConsoleWatch";
 
 const NO_ANSWER = /net::ERR_|WebSocket connection/;
 
-/** The web build on one device. Its test fails on any console error that it did not say it expects. */
+/** The web build on one device. Its test fails on any console message that it did not say it expects. */
 export class App {
-  private readonly errors: string[] = [];
-  private readonly expectedErrors: RegExp[] = [];
   private isCutOff = false;
 
   constructor(
     readonly page: Page,
     private readonly server: Pick<SpawnedServer, "url" | "stop" | "start">,
-  ) {
-    page.on("pageerror", (error) => this.errors.push(error.stack ?? error.message));
-    page.on("console", (message) => {
-      if (message.type() === "error") this.errors.push(`${message.text()} ${message.location().url}`);
-    });
+    private readonly console = new ConsoleWatch(page.context()),
+  ) {}
+
+  /** Another tab of the same browser. */
+  async newTab() {
+    return new App(await this.page.context().newPage(), this.server, this.console);
   }
 
   /** Loads the app anew at a deep link, such as `/courses/<id>`. */
@@ -28,17 +28,17 @@ export class App {
 
   /** Starts the app as someone who signed in earlier. */
   async signIn({ token, user }: Pick<Person, "token" | "user">, path = "/") {
-    const blankPage = { contentType: "text/html", body: '<link rel="icon" href="data:,">' };
-    await this.page.route("**/app/blank", (route) => route.fulfill(blankPage));
-    await this.open("/blank");
-    await this.page.unroute("**/app/blank");
-    await this.page.evaluate((text) => localStorage.setItem("signed-in", text), JSON.stringify({ token, user }));
+    const storing = await this.page.addInitScript(
+      (text) => window === top && localStorage.setItem("signed-in", text),
+      JSON.stringify({ token, user }),
+    );
     await this.open(path);
+    await storing.dispose();
   }
 
   /** Fills in the sign-in screen, which must be showing. */
   async typeSignIn(email: string, password: string) {
-    await this.page.getByRole("textbox", { name: "Email" }).fill(email);
+    await this.field("Email").fill(email);
     await this.page.getByLabel("Password").fill(password);
     await this.tap("Sign in");
   }
@@ -50,6 +50,10 @@ export class App {
   /** Screens under the open one stay in the page, so this looks only at what can be seen. */
   text(text: string | RegExp) {
     return this.page.getByText(text).filter({ visible: true });
+  }
+
+  field(name: string | RegExp) {
+    return this.page.getByRole("textbox", { name });
   }
 
   async tap(name: string | RegExp) {
@@ -92,11 +96,11 @@ export class App {
 
   /** The browser logs every refused request, so a test of a refusal expects, say, `/status of 409/`. */
   expectErrors(pattern: RegExp) {
-    this.expectedErrors.push(pattern);
+    this.console.expect(pattern);
   }
 
   unexpectedErrors() {
-    return this.errors.filter((error) => !this.expectedErrors.some((pattern) => pattern.test(error)));
+    return this.console.unexpected();
   }
 
   async expectAccessible() {

@@ -1,0 +1,55 @@
+import type { App } from "../support/App";
+import { expect, test } from "../support/test";
+
+/** Keeps the next such request waiting. The function that it gives lets it through. */
+async function holdNext(app: App, url: string) {
+  let release!: () => void;
+  const released = new Promise<void>((resolve) => (release = resolve));
+  await app.page.route(url, (route) => released.then(() => route.continue()), { times: 1 });
+  return release;
+}
+
+test("Return moves on through a form, and sending goes to the field at fault", async ({ app, learner }) => {
+  await app.signIn(learner, "/posts/new");
+  await app.field("Title").fill("Ladder checks");
+  await app.page.keyboard.press("Enter");
+  await expect(app.field("Message")).toBeFocused();
+  await app.page.keyboard.type("Who does them?");
+
+  await app.field("Topic").fill(" ");
+  await app.tap("Post");
+  await expect(app.text("Write a topic")).toBeVisible();
+  await expect(app.field("Topic")).toBeFocused();
+});
+
+test("a save that ends after its screen was left closes no other screen", async ({ app, learner }) => {
+  await app.signIn(learner, "/profile");
+  await app.tap(/^Time zone/);
+  let release = await holdNext(app, "**/me");
+  await app.tap("Accra, Africa");
+  await app.tap("Back");
+  release();
+  await expect(app.button(/^Time zone.*Accra/)).toBeVisible();
+
+  await app.tap(/^Name/);
+  await app.field("Name").fill("Ana Costa");
+  release = await holdNext(app, "**/me");
+  await app.tap("Save");
+  await app.tap("Back");
+  await app.tap("Discard");
+  release();
+  await expect(app.button(/^Name.*Ana Costa/)).toBeVisible();
+  await expect(app.page).toHaveTitle(/^Profile/);
+});
+
+test("an alert switch stays as it was set while another is being saved", async ({ app, learner }) => {
+  const alerts = (name: string) => app.page.getByRole("switch", { name });
+  await app.signIn(learner, "/profile");
+  await expect(alerts("Replies")).toBeEnabled();
+  const release = await holdNext(app, "**/notifications/preferences");
+  await alerts("Replies").click();
+  await Promise.all([app.page.waitForResponse("**/notifications/preferences"), alerts("Deadlines").click()]);
+  await expect(alerts("Replies")).not.toBeChecked();
+  release();
+  await expect.poll(() => learner.get("/notifications/preferences")).toMatchObject({ reply: false, deadline: false });
+});
