@@ -40,7 +40,7 @@ const notShown: RequestError = {
 
 const notDownloaded: RequestError = {
   ...unreachable,
-  message: "This lesson isn’t on this device, and the server is out of reach. Check your connection and try again.",
+  message: "This lesson isn’t downloaded. Check your connection and try again.",
 };
 
 /** Opens a lesson's content once. Nothing but a retry opens it again, so no refresh can interrupt the learner. */
