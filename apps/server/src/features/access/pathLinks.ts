@@ -1,4 +1,5 @@
 import { sql } from "drizzle-orm";
+import { idParam } from "../../platform/database/preparedSql";
 import { courses } from "../courses/tables";
 import { enrollments } from "../enrollments/tables";
 import { pathEnrollments, pathSteps } from "../paths/tables";
@@ -13,5 +14,5 @@ export const pathLinks = sql`(
   join ${pathSteps} step using (path_id)
   left join ${enrollments} previous on previous.user_id = joined.user_id
     and previous.course_id = step.previous_course_id and previous.status <> 'completed'
-  where joined.user_id = ${sql.placeholder("userId")}
+  where joined.user_id = ${idParam("userId")}
   group by step.course_id)`;

@@ -3,7 +3,7 @@ import type { DeviceTime } from "@companion/core/progress/timeSpent";
 import type { Day } from "@companion/core/time/zones";
 import { sql } from "drizzle-orm";
 import type { Db } from "../../platform/database/database";
-import { preparedSql } from "../../platform/database/preparedSql";
+import { idParam, preparedSql } from "../../platform/database/preparedSql";
 import { courses, lessons } from "../courses/tables";
 import { enrollments } from "../enrollments/tables";
 import { lessonDays } from "../progress/tables";
@@ -53,7 +53,7 @@ const studyOfLesson = preparedSql<StudyOf, Omit<Study, "lessons"> & { outlineId:
       from ${lessons} lesson
       join ${courses} course on course.id = lesson.course_id
       join ${enrollments} enrollment on enrollment.course_id = course.id
-      where lesson.id = ${sql.placeholder("lessonId")} and enrollment.user_id = ${sql.placeholder("userId")}`,
+      where lesson.id = ${idParam("lessonId")} and enrollment.user_id = ${idParam("userId")}`,
 );
 
 /** In one statement. It checks nothing: the enrollment may be withdrawn, and the lesson archived or locked. */

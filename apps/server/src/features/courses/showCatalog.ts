@@ -1,7 +1,7 @@
 import type { List } from "@companion/core/contracts/common";
 import type { CatalogCourse } from "@companion/core/contracts/courses";
 import { sql } from "drizzle-orm";
-import { preparedSql } from "../../platform/database/preparedSql";
+import { idParam, preparedSql } from "../../platform/database/preparedSql";
 import type { Caller } from "../../platform/feature";
 import type { Platform } from "../../platform/platform";
 import { enrollments } from "../enrollments/tables";
@@ -13,8 +13,8 @@ const catalogOfTenant = preparedSql<{ userId: string; tenantId: string }, Catalo
   sql`select ${courseSummary}, course.total_lessons "totalLessons", enrollment.id is not null as enrolled
       from ${courses} course
       left join ${enrollments} enrollment on enrollment.course_id = course.id
-        and enrollment.user_id = ${sql.placeholder("userId")} and enrollment.status <> 'withdrawn'
-      where course.tenant_id = ${sql.placeholder("tenantId")} and course.self_enroll
+        and enrollment.user_id = ${idParam("userId")} and enrollment.status <> 'withdrawn'
+      where course.tenant_id = ${idParam("tenantId")} and course.self_enroll
       order by course.title, course.id`,
 );
 

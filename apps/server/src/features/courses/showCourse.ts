@@ -1,6 +1,7 @@
 import type { Course, CourseModule, CourseSummary, Lesson } from "@companion/core/contracts/courses";
 import { ENROLL_FIRST, lessonLocks } from "@companion/core/courses/locks";
 import { sql } from "drizzle-orm";
+import { idParam } from "../../platform/database/preparedSql";
 import { notFound } from "../../platform/errors";
 import type { Caller } from "../../platform/feature";
 import type { Platform } from "../../platform/platform";
@@ -20,7 +21,7 @@ interface CourseRow {
   records: LessonRecord[];
 }
 
-const courseId = sql.placeholder("courseId");
+const courseId = idParam("courseId");
 
 const courseOfLearner = signedInRead<{ courseId: string }, CourseRow>(
   "course_of_learner",
@@ -30,8 +31,8 @@ const courseOfLearner = signedInRead<{ courseId: string }, CourseRow>(
       from ${courses} course
       cross join lateral (select ${courseSummary}) shown
       left join ${enrollments} enrollment
-        on enrollment.course_id = course.id and enrollment.user_id = ${sql.placeholder("userId")} and status <> 'withdrawn'
-      where course.id = ${courseId} and course.tenant_id = ${sql.placeholder("tenantId")}`,
+        on enrollment.course_id = course.id and enrollment.user_id = ${idParam("userId")} and status <> 'withdrawn'
+      where course.id = ${courseId} and course.tenant_id = ${idParam("tenantId")}`,
 );
 
 function modulesOf(outline: Outline, records: LessonRecord[], courseLockedReason: string | null): CourseModule[] {

@@ -4,6 +4,7 @@ import { pathLock } from "@companion/core/courses/locks";
 import { sql } from "drizzle-orm";
 import type { Db } from "../../platform/database/database";
 import * as json from "../../platform/database/jsonText";
+import { idParam } from "../../platform/database/preparedSql";
 import { pathLinks } from "../access/pathLinks";
 import { summariesJson, type Edition } from "../access/courseSummaries";
 import { courses } from "../courses/tables";
@@ -51,7 +52,7 @@ export const cardRows = sql`(
   select course.id "courseId", course.outline_id "outlineId", status, ${ownMembers} as own,
     ${waitingByCourse} -> course.id::text "waitingFor"
   from ${enrollments} enrollment join ${courses} course on course.id = enrollment.course_id
-  where enrollment.user_id = ${sql.placeholder("userId")} and status <> 'withdrawn')`;
+  where enrollment.user_id = ${idParam("userId")} and status <> 'withdrawn')`;
 
 function pathMembers({ status, waitingFor }: Pick<CardRow, "status" | "waitingFor">): string {
   const fields: PathFields = { inPath: waitingFor !== null, ...pathLock(status, waitingFor ?? []) };

@@ -1,7 +1,7 @@
 import type { Enrollment } from "@companion/core/contracts/courses";
 import { and, eq, sql, type SQL } from "drizzle-orm";
 import { prepared } from "../../platform/database/database";
-import { preparedSql } from "../../platform/database/preparedSql";
+import { idParam, preparedSql } from "../../platform/database/preparedSql";
 import { ApiError, notFound } from "../../platform/errors";
 import type { Caller } from "../../platform/feature";
 import type { Platform } from "../../platform/platform";
@@ -31,7 +31,7 @@ const inCatalog = prepared((db) =>
 
 const cardOfCourse = preparedSql<{ userId: string; courseId: string }, CardRow>(
   "card_of_course",
-  sql`select * from ${cardRows} card where "courseId" = ${sql.placeholder("courseId")}`,
+  sql`select * from ${cardRows} card where "courseId" = ${idParam("courseId")}`,
 );
 
 export function selfEnroll(caller: Caller, courseId: string, platform: Platform): Promise<Enrollment> {

@@ -3,7 +3,7 @@ import type { Enrollment } from "@companion/core/contracts/courses";
 import type { LearningPath } from "@companion/core/contracts/paths";
 import { sql, type SQL } from "drizzle-orm";
 import { onlyRow, type Db } from "../../platform/database/database";
-import { preparedSql } from "../../platform/database/preparedSql";
+import { idParam, preparedSql } from "../../platform/database/preparedSql";
 import { notFound } from "../../platform/errors";
 import type { Caller } from "../../platform/feature";
 import type { Platform } from "../../platform/platform";
@@ -25,7 +25,7 @@ function pathsWhere(name: string, condition: SQL): (db: Db, values: object) => P
           select id, title, summary, due_at "dueAt",
             array(select course_id from ${pathSteps} where path_id = path.id order by "order") "courseIds"
           from ${pathEnrollments} join ${paths} path on path.id = path_id
-          where user_id = ${sql.placeholder("userId")} and ${condition}
+          where user_id = ${idParam("userId")} and ${condition}
         )
         select (select json_agg(joined order by title, id) from joined) as joined,
           (select json_agg(card) from ${cardRows} card
@@ -39,7 +39,7 @@ function pathsWhere(name: string, condition: SQL): (db: Db, values: object) => P
 }
 
 const allPaths = pathsWhere("all_paths", sql`true`);
-const onePath = pathsWhere("one_path", sql`path_id = ${sql.placeholder("pathId")}`);
+const onePath = pathsWhere("one_path", sql`path_id = ${idParam("pathId")}`);
 
 export async function showPaths(caller: Caller, { db }: Platform): Promise<List<LearningPath>> {
   return { items: await allPaths(db, { userId: caller.id }) };
