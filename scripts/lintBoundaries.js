@@ -1,5 +1,5 @@
 // What may import what. docs/architecture.md gives the reasons.
-import { existsSync, readdirSync } from "node:fs";
+import { readdirSync } from "node:fs";
 
 const server = "apps/server/src";
 const app = "apps/mobile/src";
@@ -18,7 +18,7 @@ const featureLayers = [
 ];
 
 const featuresFolder = new URL(`../${server}/features`, import.meta.url);
-const features = existsSync(featuresFolder) ? readdirSync(featuresFolder).filter((name) => !name.includes(".")) : [];
+const features = readdirSync(featuresFolder).filter((name) => !name.includes("."));
 const layerOf = (feature) => featureLayers.findIndex((layer) => layer.includes(feature));
 
 const featureZones = features.flatMap((feature) =>

@@ -21,18 +21,19 @@
   </main>
   <script>
     const { kind, steps } = THE_ACTIVITY;
-    const names = {
+    // What this version of SCORM calls things. Undefined in a plain interactive lesson, which reports nothing.
+    const scorm = {
       scorm12: { api: "API", prefix: "LMS", end: "Finish", place: "cmi.core.lesson_location", status: "cmi.core.lesson_status", exit: "cmi.core.exit" },
       scorm2004: { api: "API_1484_11", prefix: "", end: "Terminate", place: "cmi.location", status: "cmi.completion_status", exit: "cmi.exit" },
     }[kind];
-    const lms = (call, ...values) => parent[names.api][names.prefix + call](...values);
+    const lms = (call, ...values) => parent[scorm.api][scorm.prefix + call](...values);
     const part = (id) => document.getElementById(id);
 
     let step = 0;
-    if (names) {
+    if (scorm) {
       lms("Initialize", "");
-      step = Number(lms("GetValue", names.place)) % steps.length || 0;
-      lms("SetValue", names.exit, "suspend");
+      step = Number(lms("GetValue", scorm.place)) % steps.length || 0;
+      lms("SetValue", scorm.exit, "suspend");
     }
 
     function choice([text, outcome], index) {
@@ -48,11 +49,12 @@
     function show() {
       const [scene = "That was the last one. Well done.", ...choices] = steps[step] ?? [];
       const buttons = choices.map(choice);
+      // The right choice is written first, so each scene rotates them by another amount.
       buttons.push(...buttons.splice(0, (step + 1) % buttons.length));
       part("count").textContent = step < steps.length ? `· ${step + 1} of ${steps.length}` : "";
       part("scene").textContent = scene;
       part("choices").replaceChildren(...buttons);
-      part("verdict").textContent = step === steps.length && !names ? "Tap Mark complete to finish the lesson." : "";
+      part("verdict").textContent = step === steps.length && !scorm ? "Tap Mark complete to finish the lesson." : "";
       part("next").hidden = true;
     }
 
@@ -60,10 +62,10 @@
       step += 1;
       show();
       part("scene").focus();
-      if (!names) return;
-      lms("SetValue", names.place, String(step));
-      if (step === steps.length) lms("SetValue", names.status, "completed");
-      lms(step === steps.length ? names.end : "Commit", "");
+      if (!scorm) return;
+      lms("SetValue", scorm.place, String(step));
+      if (step === steps.length) lms("SetValue", scorm.status, "completed");
+      lms(step === steps.length ? scorm.end : "Commit", "");
     };
     show();
   </script>

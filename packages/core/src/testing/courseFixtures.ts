@@ -1,5 +1,6 @@
 import type { Course, Enrollment, Lesson } from "../contracts/courses";
 import { courseProgressOf } from "../courses/courseProgress";
+import { enrollmentIn } from "../courses/list/testing/enrollments";
 import { lessonLocks, pathLock } from "../courses/locks";
 import { untouchedLesson } from "../progress/place";
 
@@ -31,35 +32,18 @@ export function lessonWith(id: string, changes: Partial<Lesson> = {}): Lesson {
 
 /** A course as the server sends it to someone who has just enrolled. */
 export function newCourse(id: string, lessons: Lesson[], after: string[] = []): Course & { enrollment: Enrollment } {
-  const summary = {
-    id,
-    title: `Course ${id}`,
-    summary: "",
-    coverUrl: null,
-    selfEnroll: false,
-    estimatedMinutes: 10 * lessons.length,
-    givesCertificate: false,
-  };
+  const summary = { ...enrollmentIn(`Course ${id}`).course, id, estimatedMinutes: 10 * lessons.length };
   const history = { completedAt: null, lastLessonId: null };
   const predecessors = after.map((other) => ({ id: other, title: `Course ${other}` }));
   const lock = pathLock("not_started", predecessors);
   const lockOf = lessonLocks(lessons, lock.lockedReason);
-  const enrollment: Enrollment = {
+  const enrollment = enrollmentIn(summary.title, {
     ...courseProgressOf(lessons, summary.estimatedMinutes, history),
-    ...history,
     ...lock,
-    id: `enrollment-${id}`,
-    userId: "learner",
     courseId: id,
-    source: "assigned",
-    starred: false,
-    enrolledAt: "2027-01-01T00:00:00.000Z",
-    dueAt: null,
-    lastOpenedAt: null,
-    certificateId: null,
     inPath: after.length > 0,
     course: summary,
-  };
+  });
   const locked = lessons.map((lesson) => ({ ...lesson, lockedReason: lockOf(lesson) }));
   const modules = [{ id: "module", title: "Basics", order: 0, lessons: locked }];
   const owner = { tenantId: "tenant", certificateTemplateId: null };

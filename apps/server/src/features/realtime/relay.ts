@@ -1,7 +1,7 @@
 import { notification } from "@companion/core/contracts/notifications";
 import { and, count, eq, gt, not, sql, type SQL } from "drizzle-orm";
 import type { Db } from "../../platform/database/database";
-import type { Signal } from "../../platform/events";
+import type { ServerEvent, Signal } from "../../platform/events";
 import type { Platform } from "../../platform/platform";
 import { signIns, users } from "../accounts/tables";
 import { notifications } from "../notifications/tables";
@@ -44,7 +44,7 @@ async function stillValid(tokenHashes: string[], { db, now }: Platform): Promise
 }
 
 /** Turns a signal into events for people connected here, in a few statements however many they are. */
-export async function relay(board: Switchboard, userIds: string[], signal: Signal, platform: Platform): Promise<void> {
+async function relay(board: Switchboard, userIds: string[], signal: Signal, platform: Platform): Promise<void> {
   switch (signal.type) {
     case "notified":
       return sendNotifications(board, userIds, signal.cause, platform.db);
@@ -55,4 +55,26 @@ export async function relay(board: Switchboard, userIds: string[], signal: Signa
     default:
       for (const userId of userIds) board.send(userId, signal);
   }
+}
+
+interface Relays {
+  pass(event: ServerEvent): void;
+  /** Resolves once all that was passed so far has gone out. */
+  finished(): Promise<void>;
+}
+
+/** Relays one event at a time, so that an older count never overtakes a newer one. */
+export function relayInTurn(board: Switchboard, platform: Platform): Relays {
+  let relaying = Promise.resolve();
+  function pass({ userIds, signal }: ServerEvent): void {
+    const connected = board.connectedAmong(userIds);
+    if (connected.length === 0) return;
+    relaying = relaying
+      .then(() => relay(board, connected, signal, platform))
+      .catch((error: unknown) => {
+        platform.log.warn({ err: error }, "A live event was not delivered");
+        board.askToReconnect(connected);
+      });
+  }
+  return { pass, finished: () => relaying };
 }
