@@ -26,8 +26,9 @@ export async function publishContent(
   content: TestContent,
   options: Options = {},
 ): Promise<Published> {
-  // Calling the command's code spares a process, but only Vitest can load it.
-  const publish = process.env.VITEST ? publishInProcess : publishByCommand;
+  // Calling the command's code spares a process, but Jest cannot load it.
+  const inVitestOrPlaywright = process.env.VITEST || process.env.TEST_WORKER_INDEX;
+  const publish = inVitestOrPlaywright ? publishInProcess : publishByCommand;
   const report = await inFolder(contentFiles(content), (folder) => publish(company, folder, options));
   return { report, courses: Object.fromEntries(report.courses.map((course) => [course.key, course])) };
 }
