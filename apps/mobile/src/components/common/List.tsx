@@ -8,7 +8,8 @@ interface ListProps<Item> extends Omit<FlashListProps<Item>, "onRefresh" | "refr
   ref?: Ref<FlashListRef<Item>>;
 }
 
-const gutter = { paddingHorizontal: 16, paddingBottom: 24 };
+// It grows so that an empty state is centred, as on any other screen.
+const content = { flexGrow: 1, paddingHorizontal: 16, paddingBottom: 24 };
 
 // FlashList would hold the visible row in place, which is wrong once a filter has changed.
 const followTheData = { disabled: true };
@@ -22,7 +23,7 @@ export function List<Item>({ onRefresh, ...list }: ListProps<Item>): ReactElemen
   return (
     <FlashList
       tabIndex={0}
-      contentContainerStyle={gutter}
+      contentContainerStyle={content}
       ItemSeparatorComponent={Gap}
       maintainVisibleContentPosition={followTheData}
       keyboardShouldPersistTaps="handled"
