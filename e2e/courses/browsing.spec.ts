@@ -48,6 +48,18 @@ test("with the server down, a cold start shows the stored list, and every contro
     }
   });
 
+  await test.step("each sort", async () => {
+    for (const [sort, ...expected] of [
+      ["Title", "Budgets", "Data", "Fire", "Forklift", "Giving", "Leading", "Sécurité"],
+      ["Due date", "Data", "Fire", "Budgets", "Forklift", "Leading", "Sécurité", "Giving"],
+      ["Last opened", "Fire", "Forklift", "Data", "Giving", "Budgets", "Leading", "Sécurité"],
+      ["Time left", "Forklift", "Leading", "Fire", "Data", "Budgets", "Sécurité", "Giving"],
+    ] as const) {
+      await list.sortBy(sort);
+      await list.expectCourses(...expected);
+    }
+  });
+
   await test.step("search, filters, chip and sort together", async () => {
     await list.search.fill("INCENDIE securite");
     await list.expectCourses("Sécurité");
@@ -129,5 +141,6 @@ test("Back keeps the chip, query and scroll; a restart keeps the chip, sort and 
   await expect(app.button("Show as cards")).toBeVisible();
   await expect(app.button("Sort by: Title")).toBeVisible();
   await expect(list.chip("Not started")).toBeChecked();
+  await expect(list.chip("Not started")).toBeInViewport({ ratio: 1 });
   await expect(list.search).toHaveValue("");
 });

@@ -39,7 +39,7 @@ test("a finished lesson moves the card, its chip, the counts, Home and Course De
 });
 
 test("Course Detail tells each lesson's standing, and Home what is due", async ({ app, company, learner }) => {
-  await makeBusy(company, learner);
+  const courses = await makeBusy(company, learner);
   await app.signIn(learner);
   await expect(app.button("Resume at 2:30")).toBeVisible();
   await expect(app.button("Data protection essentials, Overdue by 2 days, 62% complete")).toBeVisible();
@@ -53,6 +53,11 @@ test("Course Detail tells each lesson's standing, and Home what is due", async (
   await expect(app.button("Knowledge check, Quiz, 1 question, Finish “The drill” first, Locked")).toBeDisabled();
   await expect(app.button("Leave course")).toHaveCount(0);
   await app.expectAccessible();
+
+  await app.open(`/courses/${courses.forklift!.id}`);
+  await expect(app.button("Test, Quiz, 1 question, best score 0%, Out of attempts, In progress")).toBeVisible();
+  await app.open(`/courses/${courses.feedback!.id}`);
+  await expect(app.button(/^Certificate earned/)).toBeVisible();
 });
 
 test("leaving a course and enrolling again brings its progress back", async ({ app, company, learner }) => {
@@ -66,8 +71,9 @@ test("leaving a course and enrolling again brings its progress back", async ({ a
   await app.tap("Leave");
   await expect(app.text("No courses yet")).toBeVisible();
 
-  await app.tap("Browse the Catalog");
+  await app.tap("Catalog");
   await app.tap(/^Spreadsheets/);
+  await expect(app.text("Enroll in this course first")).toBeVisible();
   await app.tap("Enroll");
   await expect(app.text("50%")).toBeVisible();
   await expect(app.button(/^Page 2,/)).toBeEnabled();

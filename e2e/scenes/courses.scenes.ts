@@ -72,7 +72,6 @@ for (const [name, viewport, textScale] of [
     await enlargeText(app.page, textScale);
     const show = async (path: string, words: string) => {
       await app.signIn(learner, path);
-
       await expect(app.text(words)).toBeVisible();
     };
 
@@ -83,6 +82,9 @@ for (const [name, viewport, textScale] of [
     await app.page.getByRole("searchbox").fill("budgets");
     await shoot(`${name}-list-long-title`);
     await app.tap("Clear search");
+    await app.page.getByRole("radio", { name: /^Not started/ }).click();
+    await shoot(`${name}-list-last-chip`);
+    await app.page.getByRole("radio", { name: /^All/ }).click();
     await app.tap("Show as compact rows");
     await shoot(`${name}-list-rows`);
     await app.tap("Filters");

@@ -5,7 +5,8 @@ import { Button } from "@/components/common/Button";
 import { Pill } from "@/components/common/Pill";
 import { Tappable } from "@/components/common/Tappable";
 import { Text } from "@/components/common/Text";
-import { countOf, formatMinutes } from "@/format/quantities";
+import { offerWords } from "@/format/courses/cardWords";
+import { factLine } from "@/format/factLine";
 import { CourseCover } from "./CourseCover";
 
 interface CatalogCardProps {
@@ -16,8 +17,7 @@ interface CatalogCardProps {
 }
 
 export function CatalogCard({ course, isEnrolling, onOpen, onEnroll }: CatalogCardProps): ReactElement {
-  const { title, summary, totalLessons, estimatedMinutes, givesCertificate, enrolled } = course;
-  const facts = [countOf(totalLessons, "lesson"), formatMinutes(estimatedMinutes), givesCertificate && "Certificate"];
+  const { title, summary, enrolled } = course;
 
   return (
     <View className="rounded-2xl border border-border bg-card">
@@ -34,9 +34,9 @@ export function CatalogCard({ course, isEnrolling, onOpen, onEnroll }: CatalogCa
           ) : null}
         </View>
       </Tappable>
-      <View className="min-h-14 flex-row flex-wrap items-center justify-end gap-x-3 gap-y-1 px-4 pb-3">
+      <View className="min-h-14 flex-row flex-wrap content-center items-center justify-end gap-x-3 gap-y-1 px-4 pb-3">
         <Text variant="caption" tone="muted" className="grow basis-32">
-          {facts.filter(Boolean).join(" · ")}
+          {factLine(offerWords(course))}
         </Text>
         {enrolled ? (
           <Pill label="Enrolled" tone="success" icon="checkmark-circle" />

@@ -18,13 +18,9 @@ interface CourseBannerProps {
 export function CourseBanner({ title, summary, coverUrl }: CourseBannerProps): ReactElement {
   const colors = useColors();
   return (
-    <View className="min-h-[150px] justify-end overflow-hidden rounded-3xl bg-cover-end">
-      <LinearGradient
-        colors={[colors["cover-start"], colors["cover-end"]]}
-        start={[0, 0]}
-        end={[1, 1]}
-        style={StyleSheet.absoluteFill}
-      />
+    <View
+      className={`min-h-[150px] justify-end overflow-hidden rounded-3xl ${coverUrl ? "bg-surface" : "bg-cover-end"}`}
+    >
       {coverUrl ? (
         <>
           <Image
@@ -35,8 +31,14 @@ export function CourseBanner({ title, summary, coverUrl }: CourseBannerProps): R
           />
           <LinearGradient colors={["transparent", colors.scrim]} style={fade} />
         </>
-      ) : null}
-
+      ) : (
+        <LinearGradient
+          colors={[colors["cover-start"], colors["cover-end"]]}
+          start={[0, 0]}
+          end={[1, 1]}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
       <View className={`gap-1 px-5 pb-5 ${coverUrl ? "bg-scrim" : "pt-5"}`}>
         <Text variant="hero" tone="on-fill" heading={2}>
           {title}

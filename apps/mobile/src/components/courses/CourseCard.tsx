@@ -1,7 +1,7 @@
 import type { Enrollment } from "@companion/core/contracts/courses";
 import type { Calendar } from "@companion/core/courses/list/due";
 import { memo, type ReactElement } from "react";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 import { Button } from "@/components/common/Button";
 import { Tappable } from "@/components/common/Tappable";
 import { Text } from "@/components/common/Text";
@@ -23,32 +23,32 @@ export const CourseCard = memo(function CourseCard(props: CourseCardProps): Reac
   const { enrollment, calendar, isOffline, actions } = props;
   const { course, status, lockedReason } = enrollment;
   const marks = marksOf(enrollment, calendar, isOffline);
-  const open = (): void => actions.open(course.id);
 
   return (
-    <View testID="course" className="rounded-2xl border border-border bg-card">
+    <View testID="course" className="mb-3 gap-2.5 rounded-2xl border border-border bg-card px-4 pb-3 pt-4">
+      {/* It lies under the whole card and says all of it, so the text takes no touches and is not read again. */}
       <Tappable
         aria-label={cardSentence(enrollment, marks)}
-        onPress={open}
-        className="min-h-20 justify-center gap-1.5 pb-2 pl-[84px] pr-4 pt-4"
-      >
-        <Text variant="cardTitle" tone={lockedReason ? "muted" : "ink"} numberOfLines={3} className="pr-8">
-          {course.title}
-        </Text>
-        <Marks marks={marks} />
-      </Tappable>
-      {/* Laid over the button rather than in it, because its initials are no part of the button's name. */}
-      <CourseCover course={course} className="absolute left-4 top-4" />
-      <View className="flex-row flex-wrap items-center justify-end gap-x-3 gap-y-1 px-4 pb-3">
-        {/* A thumb may land here too. A screen reader has heard all this in the card's sentence. */}
-        <Pressable aria-hidden accessible={false} tabIndex={-1} onPress={open} className="grow basis-32 gap-1 py-1">
-          <CourseMeter enrollment={enrollment} />
+        onPress={() => actions.open(course.id)}
+        className="absolute inset-0 rounded-2xl active:bg-surface"
+      />
+      <View aria-hidden pointerEvents="none" className="flex-row gap-3">
+        <CourseCover course={course} />
+        <View className="flex-1 flex-row flex-wrap content-center gap-1.5">
+          <Text variant="cardTitle" tone={lockedReason ? "muted" : "ink"} numberOfLines={3} className="w-full pr-8">
+            {course.title}
+          </Text>
+          <Marks marks={marks} />
+        </View>
+      </View>
+      <View pointerEvents="box-none" className="flex-row flex-wrap items-center justify-end gap-x-3 gap-y-1">
+        <CourseMeter enrollment={enrollment} aria-hidden pointerEvents="none" className="grow basis-32">
           {lockedReason ? (
-            <Text variant="caption" tone="muted">
+            <Text variant="caption" tone="muted" className="w-full py-0.5">
               {lockedReason}
             </Text>
           ) : null}
-        </Pressable>
+        </CourseMeter>
         {!lockedReason && (
           <Button
             variant="soft"

@@ -13,7 +13,12 @@ import { NoMatches } from "./NoMatches";
 
 // A chip, a sort or a keystroke draws every mounted card again, so cards out of view wait for the next scroll.
 const drawAhead = { resting: 20, scrolling: 250 };
-const SPARE_CARDS = 1;
+
+/** Out of view, FlashList keeps the controls and one card to recycle. */
+const SPARE_ROWS = 2;
+
+/** The controls are the first row. Under a header, FlashList would draw that header's height of cards out of view. */
+type Row = "controls" | Enrollment;
 
 interface CourseListProps {
   entries: readonly Entry[];
@@ -24,33 +29,32 @@ export function CourseList({ entries, onRefresh }: CourseListProps): ReactElemen
   const list = useMyCourses(entries);
   const { shown, choices, calendar, offlineCourseIds } = list;
   const actions = useCourseActions();
-  const scroller = useRef<FlashListRef<Enrollment>>(null);
+  const scroller = useRef<FlashListRef<Row>>(null);
   useScrollToTop(scroller);
   const [lastScrolled, setLastScrolled] = useState<MyCourses["choices"]>();
   // Home can set the filters too, and their pills must then be in view.
   useEffect(() => scroller.current?.scrollToOffset({ offset: 0 }), [choices.filters]);
-  const isCompact = choices.layout === "rows";
-  const Course = isCompact ? CourseRow : CourseCard;
+  const Course = choices.layout === "rows" ? CourseRow : CourseCard;
+
+  function draw({ item: row }: { item: Row }): ReactElement {
+    if (row === "controls") return <CourseListControls list={list} />;
+    return (
+      <Course enrollment={row} calendar={calendar} isOffline={offlineCourseIds.has(row.courseId)} actions={actions} />
+    );
+  }
 
   return (
-    <List
+    <List<Row>
       ref={scroller}
-      data={shown}
+      data={["controls", ...shown]}
+      keyExtractor={(row) => (row === "controls" ? row : row.id)}
+      getItemType={(row) => (row === "controls" ? row : "course")}
+      renderItem={draw}
       drawDistance={lastScrolled === choices ? drawAhead.scrolling : drawAhead.resting}
-      maxItemsInRecyclePool={SPARE_CARDS}
+      maxItemsInRecyclePool={SPARE_ROWS}
       onScroll={() => setLastScrolled(choices)}
-      keyExtractor={({ id }) => id}
-      renderItem={({ item }) => (
-        <Course
-          enrollment={item}
-          calendar={calendar}
-          isOffline={offlineCourseIds.has(item.courseId)}
-          actions={actions}
-        />
-      )}
-      {...(isCompact && { ItemSeparatorComponent: null })}
-      ListHeaderComponent={<CourseListControls list={list} />}
-      ListEmptyComponent={<NoMatches list={list} />}
+      ItemSeparatorComponent={null}
+      ListFooterComponent={shown.length === 0 ? <NoMatches list={list} /> : null}
       onRefresh={onRefresh}
     />
   );

@@ -49,7 +49,7 @@ export function CourseListControls({ list }: { list: MyCourses }): ReactElement 
       />
       <FilterPills chosen={filters} onRemove={toggle} />
       <View className="flex-row items-center gap-1">
-        <Text variant="caption" tone="muted" aria-live="polite" className="flex-1">
+        <Text variant="caption" tone="muted" aria-live="polite" className="flex-1 py-2">
           {countOf(shown.length, "course")}
           {overdue > 0 && " · "}
           {overdue > 0 && <Text variant="captionStrong" tone="danger">{`${formatNumber(overdue)}\u00a0overdue`}</Text>}

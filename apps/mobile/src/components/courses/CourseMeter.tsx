@@ -1,28 +1,34 @@
 import type { Enrollment } from "@companion/core/contracts/courses";
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { View, type ViewProps } from "react-native";
 import { ProgressBar } from "@/components/common/ProgressBar";
 import { Text } from "@/components/common/Text";
 import { progressWords } from "@/format/courses/cardWords";
-import { factLine } from "@/format/courses/factLine";
+import { factLine } from "@/format/factLine";
 
-export function PercentBar({ enrollment: { percent, status } }: { enrollment: Enrollment }): ReactElement {
+/** The bar and its figure, for a row. */
+export function PercentBar({ percent, status }: Pick<Enrollment, "percent" | "status">): ReactElement {
   return (
-    <View className="flex-row items-center gap-2">
-      <ProgressBar percent={percent} tone={status === "completed" ? "success" : "primary"} className="flex-1" />
+    <>
+      <ProgressBar percent={percent} tone={status === "completed" ? "success" : "primary"} className="min-w-8 flex-1" />
       <Text variant="captionStrong" className="min-w-8 text-right">{`${percent}%`}</Text>
-    </View>
+    </>
   );
 }
 
-/** Lessons done and time left, over the bar. */
-export function CourseMeter({ enrollment }: { enrollment: Enrollment }): ReactElement {
+interface CourseMeterProps extends ViewProps {
+  enrollment: Enrollment;
+}
+
+/** Lessons done and time left, over the bar. Children go under it. */
+export function CourseMeter({ enrollment, children, className = "", ...view }: CourseMeterProps): ReactElement {
   return (
-    <View className="gap-0.5">
-      <Text variant="caption" tone="muted">
+    <View {...view} className={`flex-row flex-wrap items-center gap-x-2 gap-y-0.5 ${className}`}>
+      <Text variant="caption" tone="muted" className="w-full">
         {factLine(progressWords(enrollment))}
       </Text>
-      <PercentBar enrollment={enrollment} />
+      <PercentBar percent={enrollment.percent} status={enrollment.status} />
+      {children}
     </View>
   );
 }

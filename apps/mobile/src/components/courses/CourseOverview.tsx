@@ -5,8 +5,8 @@ import { Card } from "@/components/common/Card";
 import { Notice } from "@/components/common/Notice";
 import { Row } from "@/components/common/Row";
 import { Text } from "@/components/common/Text";
-import { marksOf, type MarkKind } from "@/format/courses/cardWords";
-import { countOf, formatMinutes } from "@/format/quantities";
+import { marksOf, offerWords } from "@/format/courses/cardWords";
+import { factLine } from "@/format/factLine";
 import { useCalendar } from "@/hooks/courses/useCalendar";
 import { useCourseActions } from "@/hooks/courses/useCourseActions";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
@@ -15,8 +15,6 @@ import { CourseMeter } from "./CourseMeter";
 import { Marks } from "./Marks";
 import { StarButton } from "./StarButton";
 
-const shownInFull: MarkKind[] = ["locked", "certificate_earned"];
-
 /** What stands above a course's lessons. */
 export function CourseOverview({ course }: { course: Course }): ReactElement {
   const { enrollment, lockedReason } = course;
@@ -24,7 +22,7 @@ export function CourseOverview({ course }: { course: Course }): ReactElement {
   const { toggleStar } = useCourseActions();
   const navigation = useAppNavigation();
   const certificateId = enrollment?.certificateId;
-  const lessonCount = course.modules.reduce((sum, { lessons }) => sum + lessons.length, 0);
+  const totalLessons = course.modules.reduce((sum, { lessons }) => sum + lessons.length, 0);
 
   return (
     <View className="gap-3">
@@ -32,19 +30,19 @@ export function CourseOverview({ course }: { course: Course }): ReactElement {
       {enrollment ? (
         <>
           <View className="-my-2 flex-row items-center">
-            <View className="flex-1 py-2">
-              <Marks marks={marksOf(enrollment, calendar).filter(({ kind }) => !shownInFull.includes(kind))} />
+            <View className="flex-1 flex-row flex-wrap gap-1.5 py-2">
+              <Marks marks={marksOf(enrollment, calendar).filter(({ kind }) => kind !== "certificate_earned")} />
             </View>
             <StarButton enrollment={enrollment} onToggle={toggleStar} className="-mr-2" />
           </View>
           <CourseMeter enrollment={enrollment} />
-          {lockedReason ? <Notice tone="muted" icon="lock-closed" title="Locked" message={lockedReason} /> : null}
         </>
       ) : (
         <Text variant="secondary" tone="muted">
-          {`${countOf(lessonCount, "lesson")} · ${formatMinutes(course.estimatedMinutes)}`}
+          {factLine(offerWords({ ...course, totalLessons }))}
         </Text>
       )}
+      {lockedReason ? <Notice tone="muted" icon="lock-closed" message={lockedReason} /> : null}
       {certificateId ? (
         <Card variant="rows">
           <Row

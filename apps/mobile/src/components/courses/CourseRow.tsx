@@ -14,7 +14,7 @@ import { StarButton } from "./StarButton";
 /** The compact form of a card. */
 export const CourseRow = memo(function CourseRow(props: CourseCardProps): ReactElement {
   const { enrollment, calendar, isOffline, actions } = props;
-  const { course, status, lockedReason } = enrollment;
+  const { course, status, percent, lockedReason } = enrollment;
   const marks = marksOf(enrollment, calendar, isOffline);
 
   return (
@@ -36,8 +36,11 @@ export const CourseRow = memo(function CourseRow(props: CourseCardProps): ReactE
             ))}
           </Text>
         )}
-        <PercentBar enrollment={enrollment} />
+        <View className="flex-row items-center gap-2">
+          <PercentBar percent={percent} status={status} />
+        </View>
       </Tappable>
+      {/* Laid over the button rather than in it, because its initials are no part of the button's name. */}
       <CourseCover course={course} size="small" className="absolute left-0" />
       <StarButton enrollment={enrollment} onToggle={actions.toggleStar} />
       {lockedReason ? (

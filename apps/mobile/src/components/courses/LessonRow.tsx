@@ -1,23 +1,13 @@
-import type { Lesson, LessonType } from "@companion/core/contracts/courses";
+import type { Lesson } from "@companion/core/contracts/courses";
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
-import { Icon, type IconName } from "@/components/common/Icon";
+import { Icon } from "@/components/common/Icon";
 import { rowClass, RowContent } from "@/components/common/RowContent";
 import { Tappable } from "@/components/common/Tappable";
 import { statusWords } from "@/format/courses/cardWords";
-import { factLine } from "@/format/courses/factLine";
 import { lessonFacts } from "@/format/courses/lessonWords";
-
-export const lessonIcons: Record<LessonType, IconName> = {
-  video: "play",
-  pdf: "document-text",
-  document: "reader",
-  interactive: "shapes",
-  scorm12: "cube",
-  scorm2004: "cube",
-  quiz: "help-circle",
-  assignment: "create",
-};
+import { factLine } from "@/format/factLine";
+import { lessonIcons } from "./lessonIcons";
 
 const statusLooks = {
   not_started: { name: "ellipse-outline", tone: "muted" },
@@ -49,10 +39,12 @@ export function LessonRow({
   const isLocked = lockedReason !== null;
   const facts = lessonFacts(lesson);
   const ownReason = lockedReason === courseLockedReason ? null : lockedReason;
-  const edges = `${isFirst ? "rounded-t-2xl border-t pt-1" : ""} ${isLast ? "rounded-b-2xl border-b pb-1" : ""}`;
+  const top = isFirst ? "rounded-t-2xl border-t pt-1" : "";
+  // FlashList may place the next row a pixel too low, so each reaches a pixel under the next.
+  const bottom = isLast ? "rounded-b-2xl border-b pb-1" : "-mb-px pb-px";
 
   return (
-    <View className={`flex-row items-center gap-1 border-x border-border bg-card px-4 ${edges}`}>
+    <View className={`flex-row items-center gap-1 border-x border-border bg-card px-4 ${top} ${bottom}`}>
       <Tappable
         aria-label={[title, ...facts, ...(isLocked ? [lockedReason, "Locked"] : [statusWords[status]])].join(", ")}
         disabled={isLocked}

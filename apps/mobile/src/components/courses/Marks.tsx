@@ -1,5 +1,4 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
 import { Pill, type PillProps } from "@/components/common/Pill";
 import type { Mark, MarkKind } from "@/format/courses/cardWords";
 
@@ -18,14 +17,7 @@ export const markLooks: Record<MarkKind, Omit<PillProps, "label">> = {
   offline: { tone: "muted", icon: "arrow-down-circle" },
 };
 
-export function Marks({ marks }: { marks: readonly Mark[] }): ReactElement | null {
-  if (marks.length === 0) return null;
-  // Keyed by place, so a recycled card reuses its pills.
-  return (
-    <View className="flex-row flex-wrap gap-1.5">
-      {marks.map(({ kind, text }, place) => (
-        <Pill key={place} label={text} {...markLooks[kind]} />
-      ))}
-    </View>
-  );
+/** Pills, for a row that wraps. They are keyed by place, so a recycled card reuses them. */
+export function Marks({ marks }: { marks: readonly Mark[] }): ReactElement[] {
+  return marks.map(({ kind, text }, place) => <Pill key={place} label={text} {...markLooks[kind]} />);
 }

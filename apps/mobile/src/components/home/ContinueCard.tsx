@@ -8,13 +8,14 @@ import { Tappable } from "@/components/common/Tappable";
 import { Text } from "@/components/common/Text";
 import { CourseCover } from "@/components/courses/CourseCover";
 import { CourseMeter } from "@/components/courses/CourseMeter";
-import { lessonIcons } from "@/components/courses/LessonRow";
-
+import { lessonIcons } from "@/components/courses/lessonIcons";
+import { Marks } from "@/components/courses/Marks";
+import { standingWords } from "@/format/courses/cardWords";
 import { lessonTypeWords, resumeWords } from "@/format/courses/lessonWords";
 import { useCourseActions } from "@/hooks/courses/useCourseActions";
 
 export function ContinueCard({ enrollment }: { enrollment: Enrollment }): ReactElement {
-  const { course, status, nextLesson } = enrollment;
+  const { course, status, standing, nextLesson } = enrollment;
   const { open, resume } = useCourseActions();
 
   return (
@@ -25,9 +26,12 @@ export function ContinueCard({ enrollment }: { enrollment: Enrollment }): ReactE
       <Tappable onPress={() => open(course.id)} className="-mt-1 gap-4">
         <View className="flex-row items-center gap-3">
           <CourseCover course={course} />
-          <Text variant="title" numberOfLines={3} className="flex-1">
-            {course.title}
-          </Text>
+          <View className="flex-1 items-start gap-1">
+            <Text variant="title" numberOfLines={3} className="max-w-full">
+              {course.title}
+            </Text>
+            {standing && <Marks marks={[{ kind: standing, text: standingWords[standing] }]} />}
+          </View>
         </View>
         <CourseMeter enrollment={enrollment} />
       </Tappable>

@@ -1,4 +1,4 @@
-import type { Enrollment, Standing } from "@companion/core/contracts/courses";
+import type { CatalogCourse, Enrollment, Standing } from "@companion/core/contracts/courses";
 import type { ProgressStatus } from "@companion/core/contracts/progress";
 import { dateWords, dueWords, urgencyOf, type Calendar, type Urgency } from "@companion/core/courses/list/due";
 import { dueMoment } from "@companion/core/courses/list/entries";
@@ -68,6 +68,12 @@ export function progressWords({ status, completedLessons, totalLessons, minutesL
   if (status === "not_started") return [lessons, formatMinutes(minutesLeft)];
   const done = `${completedLessons} of ${lessons}`;
   return minutesLeft === 0 ? [done] : [done, `${formatMinutes(minutesLeft)} left`];
+}
+
+/** What a course holds, for someone who has not enrolled: "6 lessons", "1 h" and "Certificate". */
+export function offerWords(course: Omit<CatalogCourse, "enrolled">): string[] {
+  const size = [countOf(course.totalLessons, "lesson"), formatMinutes(course.estimatedMinutes)];
+  return course.givesCertificate ? [...size, "Certificate"] : size;
 }
 
 /** All that a card shows, in its order, for a screen reader to say in one breath. */

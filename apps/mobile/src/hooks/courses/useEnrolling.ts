@@ -1,8 +1,8 @@
 import type { CourseName, Enrollment } from "@companion/core/contracts/courses";
 import { useState } from "react";
 import { coursesApi } from "@/services/courses";
-import { asRequestError } from "../requestErrors";
 import { toast } from "../toast";
+import { toastFailure } from "../toastFailure";
 import { useConfirm } from "../useConfirm";
 
 const { useEnrollMutation, useLeaveMutation } = coursesApi;
@@ -26,7 +26,7 @@ export function useEnrolling(): Enrolling {
     setJoining((ids) => [...ids, id]);
     const { error } = await sendEnroll(id);
     setJoining((ids) => ids.filter((other) => other !== id));
-    if (error) toast.error(asRequestError(error).message);
+    if (error) toastFailure(error);
     else toast.success(`“${title}” is in My Courses`);
   }
 
@@ -39,7 +39,7 @@ export function useEnrolling(): Enrolling {
     });
     if (!agreed) return false;
     const { error } = await sendLeave(enrollment);
-    if (error) toast.error(asRequestError(error).message);
+    if (error) toastFailure(error);
     return !error;
   }
 

@@ -32,6 +32,7 @@ export function PathDetailScreen({ route }: ScreenProps<"PathDetail">): ReactEle
                 <CourseCard enrollment={step} calendar={calendar} actions={actions} />
               </View>
             )}
+            ItemSeparatorComponent={null}
             ListHeaderComponent={
               <View className="gap-3 pb-3">
                 <CourseBanner title={path.title} summary={path.summary} />
