@@ -1,13 +1,13 @@
 import type { GradingRow } from "@companion/core/contracts/grading";
 import type { ReactElement } from "react";
 import { View } from "react-native";
+import { Card } from "@/components/common/Card";
+import { Icon } from "@/components/common/Icon";
+import { IconTile } from "@/components/common/IconTile";
+import { Pill } from "@/components/common/Pill";
+import { Text } from "@/components/common/Text";
 import { formatNumber } from "@/format/quantities";
 import { useDates } from "@/hooks/useDates";
-import { Card } from "../common/Card";
-import { Icon } from "../common/Icon";
-import { IconTile } from "../common/IconTile";
-import { Pill } from "../common/Pill";
-import { Text } from "../common/Text";
 
 const kinds = {
   essay: { icon: "create", name: "Essay" },

@@ -1,12 +1,12 @@
 import type { GradingItem } from "@companion/core/contracts/grading";
 import type { ReactElement } from "react";
 import { View } from "react-native";
+import { Card } from "@/components/common/Card";
+import { GroupLabel } from "@/components/common/GroupLabel";
+import { Row } from "@/components/common/Row";
+import { Text } from "@/components/common/Text";
+import { QuestionPicture } from "@/components/quizzes/QuestionPicture";
 import { formatBytes } from "@/format/quantities";
-import { Card } from "../common/Card";
-import { GroupLabel } from "../common/GroupLabel";
-import { Row } from "../common/Row";
-import { Text } from "../common/Text";
-import { QuestionPicture } from "../quizzes/QuestionPicture";
 
 export function SubmittedWork({
   item,

@@ -2,27 +2,18 @@ import { gradeRequest, type GradingItem } from "@companion/core/contracts/gradin
 import { scoreFault } from "@companion/core/grading/scoreFault";
 import { authoredNumber } from "@companion/core/quizzes/authoredValues";
 import { useState } from "react";
-import type { Loadable } from "@/components/common/QueryView";
 import { gradingApi } from "@/services/grading";
 import { asRequestError } from "../requestErrors";
 
-const { useGradingItemQuery, useGradeMutation } = gradingApi;
-
-export function useGradingItem(itemId: string): Loadable<GradingItem> {
-  // A quiet refresh would turn a first grade into the correction of someone else's.
-  const { currentData, error, isFetching, refetch } = useGradingItemQuery(itemId, {
-    refetchOnFocus: false,
-    refetchOnReconnect: false,
-  });
-  return { data: currentData, error, isFetching, refetch };
-}
+const { useGradeMutation } = gradingApi;
 
 type Fields = Record<"score" | "feedback", string>;
 
 export interface GradeForm extends Fields {
   faults: Partial<Fields>;
   change(field: keyof Fields, text: string): void;
-  save(): Promise<void>;
+  /** Resolves to what is wrong with the fields, in which case nothing was sent. */
+  save(): Promise<Partial<Fields>>;
   isSaving: boolean;
   hasUnsaved: boolean;
   error: unknown;
@@ -36,16 +27,17 @@ export function useGradeForm(item: GradingItem, reloadItem: () => unknown): Grad
   const [faults, setFaults] = useState<Partial<Fields>>({});
   const [grade, { data: saved, isLoading, error }] = useGradeMutation();
 
-  async function save(): Promise<void> {
+  async function save(): Promise<Partial<Fields>> {
     const score = authoredNumber.safeParse(fields.score).data ?? NaN;
     const found = {
       score: scoreFault(score, item.maxScore) ?? undefined,
       feedback: gradeRequest.shape.feedback.safeParse(fields.feedback).error?.issues[0]?.message,
     };
     setFaults(found);
-    if (found.score || found.feedback) return;
+    if (found.score || found.feedback) return found;
     const reply = await grade({ itemId: item.id, isCorrection: item.score !== null, score, feedback: fields.feedback });
     if (asRequestError(reply.error).code === "already_graded") reloadItem();
+    return {};
   }
 
   return {

@@ -1,8 +1,7 @@
 import { openExternalLink } from "@/device/externalLinks";
 import { serverUrl } from "@/format/serverUrl";
 import { useLazyFileLinkQuery } from "@/services/files";
-import { asRequestError } from "../requestErrors";
-import { toast } from "../toast";
+import { toastFailure } from "../toastFailure";
 
 /** Hands a file to the phone's browser, which shows or saves it. */
 export function useOpenSubmittedFile(): (key: string) => Promise<void> {
@@ -11,5 +10,5 @@ export function useOpenSubmittedFile(): (key: string) => Promise<void> {
     askForLink(key)
       .unwrap()
       .then(({ url }) => openExternalLink(serverUrl(url)))
-      .catch((error: unknown) => toast.error(asRequestError(error).message));
+      .catch(toastFailure);
 }

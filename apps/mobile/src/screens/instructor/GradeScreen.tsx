@@ -2,8 +2,8 @@ import type { ReactElement } from "react";
 import { DetailHeader } from "@/components/common/DetailHeader";
 import { QueryView } from "@/components/common/QueryView";
 import { Screen } from "@/components/common/Screen";
-import { GradeSheet } from "@/components/grading/GradeSheet";
-import { useGradingItem } from "@/hooks/grading/useGradeForm";
+import { GradingForm } from "@/components/grading/GradingForm";
+import { useGradingItem } from "@/hooks/grading/useGradingItem";
 import { toast } from "@/hooks/toast";
 import type { ScreenProps } from "@/navigation/routes";
 
@@ -20,7 +20,7 @@ export function GradeScreen({ navigation, route }: ScreenProps<"Grade">): ReactE
     <Screen>
       <DetailHeader title="Grade" />
       <QueryView query={query}>
-        {(item) => <GradeSheet key={item.id} item={item} onReload={query.refetch} onSaved={goOn} />}
+        {(item) => <GradingForm key={item.id} item={item} onReload={query.refetch} onSaved={goOn} />}
       </QueryView>
     </Screen>
   );

@@ -1,28 +1,28 @@
 import type { GradingItem } from "@companion/core/contracts/grading";
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useRef, type ReactElement } from "react";
-import type { ScrollView } from "react-native";
+import { View, type ScrollView } from "react-native";
+import { ActionBar } from "@/components/common/ActionBar";
+import { Button } from "@/components/common/Button";
+import { GroupLabel } from "@/components/common/GroupLabel";
+import { ScrollBody } from "@/components/common/ScrollBody";
+import { TextField } from "@/components/common/TextField";
+import { RequestFailure } from "@/components/quizzes/RequestFailure";
 import { formatNumber } from "@/format/quantities";
 import { useGradeForm } from "@/hooks/grading/useGradeForm";
 import { useOpenSubmittedFile } from "@/hooks/grading/useOpenSubmittedFile";
 import { useConfirm } from "@/hooks/useConfirm";
-import { ActionBar } from "../common/ActionBar";
-import { Button } from "../common/Button";
-import { GroupLabel } from "../common/GroupLabel";
-import { ScrollBody } from "../common/ScrollBody";
-import { TextField } from "../common/TextField";
-import { RequestFailure } from "../quizzes/RequestFailure";
 import { QueueCard } from "./QueueCard";
 import { SubmittedWork } from "./SubmittedWork";
 
-interface GradeSheetProps {
+interface GradingFormProps {
   item: GradingItem;
   onReload(): unknown;
   /** With the next item to grade; null after a correction, or when none waits. */
   onSaved(nextId: string | null): void;
 }
 
-export function GradeSheet({ item, onReload, onSaved }: GradeSheetProps): ReactElement {
+export function GradingForm({ item, onReload, onSaved }: GradingFormProps): ReactElement {
   const form = useGradeForm(item, onReload);
   const openFile = useOpenSubmittedFile();
   const navigation = useNavigation();
@@ -44,11 +44,14 @@ export function GradeSheet({ item, onReload, onSaved }: GradeSheetProps): ReactE
     if (form.saved) goOn(form.saved.nextId);
   }, [form.saved]);
 
-  // Under a long essay, a fault in the form would be out of sight.
+  // Under a long essay, or with the keyboard open, the field at fault would be out of sight.
   const page = useRef<ScrollView>(null);
-  useEffect(() => {
-    if (form.faults.score || form.faults.feedback) page.current?.scrollToEnd({ animated: false });
-  }, [form.faults]);
+  const scoreTop = useRef(0);
+  async function save(): Promise<void> {
+    const faults = await form.save();
+    if (faults.score) page.current?.scrollTo({ y: scoreTop.current, animated: false });
+    else if (faults.feedback) page.current?.scrollToEnd({ animated: false });
+  }
 
   return (
     <>
@@ -56,13 +59,15 @@ export function GradeSheet({ item, onReload, onSaved }: GradeSheetProps): ReactE
         <QueueCard row={item} />
         <SubmittedWork item={item} onOpenFile={openFile} />
         <GroupLabel title={item.graderName ? `Graded by ${item.graderName}` : "Grade"} />
-        <TextField
-          label={`Score out of ${formatNumber(item.maxScore)}`}
-          inputMode="decimal"
-          value={form.score}
-          error={form.faults.score}
-          onChangeText={(text) => form.change("score", text)}
-        />
+        <View onLayout={({ nativeEvent }) => (scoreTop.current = nativeEvent.layout.y)}>
+          <TextField
+            label={`Score out of ${formatNumber(item.maxScore)}`}
+            inputMode="decimal"
+            value={form.score}
+            error={form.faults.score}
+            onChangeText={(text) => form.change("score", text)}
+          />
+        </View>
         <TextField
           label="Feedback"
           multiline
@@ -77,7 +82,7 @@ export function GradeSheet({ item, onReload, onSaved }: GradeSheetProps): ReactE
           className="flex-1"
           label={isCorrection ? "Correct the grade" : "Save and next"}
           busy={form.isSaving}
-          onPress={form.save}
+          onPress={save}
         />
       </ActionBar>
     </>
