@@ -24,8 +24,8 @@ test("Attempt limit: with both attempts used, Start is refused with No attempts 
   await app.tap("Close");
 
   await expect(app.text("2 attempts used")).toBeVisible();
-  app.expectErrors(/status of 409/);
   await app.tap("Start");
   await expect(app.page.getByRole("alert")).toContainText("No attempts left");
+  await expect(learner.post(`${intro}/attempts`)).rejects.toThrow("No attempts left");
   expect((await learner.get(intro)).attemptsUsed).toBe(2);
 });

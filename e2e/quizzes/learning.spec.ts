@@ -37,8 +37,7 @@ test("all six types can be answered by keyboard alone", async ({ app, company, l
   await press("Next");
   await write("By the stairs.");
   await press("Submit");
-  await expect(heading(app, "1 partly answered")).toBeVisible();
-  await expect(heading(app, "1 flagged")).toBeVisible();
+  await expect(heading(app, "1 partly answered · 1 flagged")).toBeVisible();
   await app.expectAccessible();
   await press("Question 4, partly answered");
   await press(/^Cooking oil:/);
@@ -67,7 +66,7 @@ test("a result explains itself, keeps the key until a pass, and leads to practic
   await pick(app, "Heat", "Fuel");
   await app.tap("Submit");
 
-  await expect(app.text("0.8 more would reach 70%.")).toBeVisible();
+  await expect(app.text("0.8 points short of 70%.")).toBeVisible();
   await expect(app.text("Reception would only have to call them for you.")).toBeVisible();
   await expect(app.text("Right answers show once you pass.")).toBeVisible();
   await expect(app.text("The fire service")).toHaveCount(0);
@@ -105,7 +104,16 @@ test("the overview of a long quiz opens at the current question", async ({ app, 
   await app.tap("Start");
   await expect(app.page.getByRole("radio")).toHaveText(["A. Heat", "B. Fuel", "C. Both A and B"]);
   await app.tap("All questions");
+  await pick(app, "101–125");
   await app.tap("Question 120, unanswered");
+  await pick(app, "A. Heat");
   await app.tap("All questions");
-  await expect(app.button("Question 120, unanswered, current")).toBeInViewport({ ratio: 1 });
+  await expect(app.text("1 answered · 149 unanswered")).toBeVisible();
+  await expect(app.button("Question 120, answered, current")).toBeInViewport({ ratio: 1 });
+  await expect(option(app, "101–125")).toBeInViewport({ ratio: 1 });
+
+  await app.tap("Submit quiz");
+  await pick(app, "127–150");
+  await app.tap("Question 150, unanswered");
+  await expect(heading(app, "150 of 150")).toBeVisible();
 });

@@ -1,5 +1,16 @@
+import { setAssignment, upload } from "@companion/server/testing/assignments";
 import { samplePicture } from "@companion/server/testing/samples";
-import { answerField, assignQuiz, expectSaved, flag, heading, match, pick, questions } from "../quizzes/takingQuizzes";
+import {
+  answerField,
+  assignQuiz,
+  expectSaved,
+  flag,
+  heading,
+  match,
+  option,
+  pick,
+  questions,
+} from "../quizzes/takingQuizzes";
 import { enlargeText } from "../support/largeText";
 import { expect, scene } from "../support/scene";
 
@@ -111,7 +122,6 @@ for (const width of [390, 320]) {
       await shoot("21-queue-empty");
 
       await app.signIn(learner, intro);
-      app.expectErrors(/status of 409/);
       await app.tap("Start");
       await expect(app.text("No attempts left")).toBeVisible();
       await shoot("22-no-attempts-left");
@@ -156,3 +166,41 @@ scene(
     await shoot("large-6-right-answer");
   },
 );
+
+for (const viewport of [
+  { width: 390, height: 844 },
+  { width: 320, height: 568 },
+]) {
+  scene(`a long quiz, ${viewport.width} wide`, async ({ app, company, learner, shoot }) => {
+    const many = Array.from({ length: 110 }, (_, index) => ({ ...trueFalse, prompt: `Statement ${index + 1}` }));
+    const { intro } = await assignQuiz(company, learner, { questions: many });
+    await app.page.setViewportSize(viewport);
+    await app.signIn(learner, intro);
+    await app.tap("Start");
+    await app.tap("All questions");
+    await pick(app, "76–100");
+    await app.tap("Question 88, unanswered");
+    await pick(app, "True");
+    await flag(app).click();
+    await app.tap("All questions");
+    await expect(option(app, "76–100")).toBeInViewport({ ratio: 1 });
+    await shoot(`${viewport.width}-24-long-overview`);
+    await app.tap("Submit quiz");
+    await shoot(`${viewport.width}-25-long-submit-check`);
+  });
+}
+
+scene("grading an assignment", async ({ app, company, learner, shoot }) => {
+  const dana = await company.addPerson({ name: "Dana Reyes", role: "instructor" });
+  const path = await setAssignment(company, learner, { brief: "Draw your way out.", maxScore: 20 });
+  const names = ["Exit plan for the second floor, east wing (final).pdf", "stairwell.jpg"];
+  await learner.put(`${path}/submission`, { files: await Promise.all(names.map((name) => upload(learner, name))) });
+  await learner.post(`${path}/submit`);
+
+  await app.signIn(dana, "/grading");
+  await app.tap(/Ana Silva/);
+  await app.page.getByLabel("Score out of 20").fill("25");
+  await app.tap("Save and next");
+  await expect(app.page.getByRole("alert")).toBeVisible();
+  await shoot("grade-assignment");
+});

@@ -1,9 +1,10 @@
 import type { AnswerValue, Question } from "@companion/core/contracts/quizzes";
 import { useEffect, useRef, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
+import { Text } from "@/components/common/Text";
 import { moveFocus } from "@/device/moveFocus";
+import { factLine } from "@/format/factLine";
 import { countOf } from "@/format/quantities";
-import { Text } from "../common/Text";
 import { QuestionPicture } from "./QuestionPicture";
 import { viewOf } from "./questionTypes";
 
@@ -30,7 +31,7 @@ export function QuestionPage({ question, value, onChange, action }: QuestionPage
     <View className="gap-3">
       <View className="-mb-2 min-h-11 flex-row items-center justify-between gap-2">
         <Text variant="secondary" tone="muted" className="shrink">
-          {instruction} · {countOf(question.points, "point")}
+          {instruction} · {factLine([countOf(question.points, "point")])}
         </Text>
         {action}
       </View>

@@ -1,8 +1,8 @@
 import { Image } from "expo-image";
 import { useState, type ReactElement } from "react";
 import { View } from "react-native";
+import { Text } from "@/components/common/Text";
 import { serverUrl } from "@/format/serverUrl";
-import { Text } from "../common/Text";
 
 const heights = { prompt: 260, review: 120, option: 72 };
 

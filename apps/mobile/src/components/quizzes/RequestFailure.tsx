@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
+import { Notice } from "@/components/common/Notice";
 import { asRequestError } from "@/hooks/requestErrors";
-import { Notice } from "../common/Notice";
 
 interface RequestFailureProps {
   error: unknown;

@@ -4,8 +4,7 @@ import type { ComponentType } from "react";
 import { asList, type AnswerProps } from "./answers/answerProps";
 import { Essay } from "./answers/Essay";
 import { MatchPairs } from "./answers/MatchPairs";
-import { PickOne } from "./answers/PickOne";
-import { PickSeveral } from "./answers/PickSeveral";
+import { PickOptions } from "./answers/PickOptions";
 import { ShortAnswer } from "./answers/ShortAnswer";
 
 /** Everything about a question type that the screens need. */
@@ -23,10 +22,10 @@ interface TypeView<Type extends QuestionType> {
 }
 
 const views: { [Type in QuestionType]: TypeView<Type> } = {
-  single: { Input: PickOne, instruction: "Choose one", answerLead: "You chose" },
-  true_false: { Input: PickOne, instruction: "True or false", answerLead: "You chose" },
+  single: { Input: PickOptions, instruction: "Choose one", answerLead: "You chose" },
+  true_false: { Input: PickOptions, instruction: "True or false", answerLead: "You chose" },
   multiple: {
-    Input: PickSeveral,
+    Input: PickOptions,
     instruction: "Choose all that apply",
     rule: "A wrong pick cancels a right one.",
     answerLead: "You chose",

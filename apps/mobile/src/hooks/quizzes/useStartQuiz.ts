@@ -1,3 +1,4 @@
+import type { QuizIntro } from "@companion/core/contracts/quizzes";
 import { Image } from "expo-image";
 import { useState } from "react";
 import { serverUrl } from "@/format/serverUrl";
@@ -6,8 +7,11 @@ import { quizzesApi } from "@/services/quizzes";
 import { useAppDispatch } from "@/store/hooks";
 import { flushOutbox } from "@/store/outbox/queue";
 import { asRequestError, type RequestError } from "../requestErrors";
+import { isOutOfAttempts } from "./isOutOfAttempts";
 
 const PICTURES_WAIT_MS = 15_000;
+
+const noAttemptsLeft: RequestError = { status: 409, code: "no_attempts_left", message: "No attempts left" };
 
 /** A picture that is slow or missing must not keep the learner from the quiz. */
 function loadPictures(paths: string[]): Promise<unknown> {
@@ -33,11 +37,18 @@ export function useStartQuiz(quizId: string, onStarted: (attemptId: string) => v
   const [isStarting, setStarting] = useState(false);
   const [failure, setFailure] = useState<RequestError | null>(null);
 
+  /** The stored intro will do, unless it shows no attempt left: another may have been granted since. */
+  async function currentQuiz(): Promise<QuizIntro | undefined> {
+    const { initiate } = quizzesApi.endpoints.quiz;
+    const { data: stored } = await dispatch(initiate(quizId, { subscribe: false, forceRefetch: false }));
+    if (!stored || !isOutOfAttempts(stored)) return stored;
+    return dispatch(initiate(quizId, { subscribe: false, forceRefetch: true })).unwrap();
+  }
+
   async function prepareAndStart(): Promise<void> {
     await dispatch(flushOutbox());
-    const { data: quiz } = await dispatch(
-      quizzesApi.endpoints.quiz.initiate(quizId, { subscribe: false, forceRefetch: false }),
-    );
+    const quiz = await currentQuiz();
+    if (quiz && isOutOfAttempts(quiz)) return setFailure(noAttemptsLeft);
     await loadPictures(quiz?.imageUrls ?? []);
     onStarted(await dispatch(startAttempt(quizId)));
   }

@@ -1,7 +1,7 @@
 import { limits } from "@companion/core/limits";
 import type { ReactElement } from "react";
+import { TextField } from "@/components/common/TextField";
 import { formatNumber } from "@/format/quantities";
-import { TextField } from "../../common/TextField";
 import { asText, type AnswerProps } from "./answerProps";
 
 export function Essay({ value, onChange }: AnswerProps<"essay">): ReactElement {

@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from "react";
 import { View } from "react-native";
-import { Button } from "../../common/Button";
-import { Icon } from "../../common/Icon";
-import { Sheet } from "../../common/Sheet";
-import { Tappable } from "../../common/Tappable";
-import { Text } from "../../common/Text";
+import { Button } from "@/components/common/Button";
+import { Icon } from "@/components/common/Icon";
+import { Sheet } from "@/components/common/Sheet";
+import { Tappable } from "@/components/common/Tappable";
+import { Text } from "@/components/common/Text";
 import { asList, type AnswerProps } from "./answerProps";
-import { PickOne } from "./PickOne";
+import { OptionList } from "./OptionList";
 
 export function MatchPairs({ question, value, onChange }: AnswerProps<"matching">): ReactElement {
   const [openRow, setOpenRow] = useState<number | null>(null);
@@ -53,7 +53,7 @@ export function MatchPairs({ question, value, onChange }: AnswerProps<"matching"
             ) : undefined
           }
         >
-          <PickOne question={{ options: question.right }} unlettered value={matches[openRow]} onChange={match} />
+          <OptionList role="radio" options={question.right} pickedIds={[matches[openRow] ?? ""]} onPress={match} />
         </Sheet>
       )}
     </View>

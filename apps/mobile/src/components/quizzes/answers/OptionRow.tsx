@@ -1,15 +1,14 @@
 import type { Choice } from "@companion/core/contracts/quizzes";
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { Icon } from "../../common/Icon";
-import { Tappable } from "../../common/Tappable";
-import { Text } from "../../common/Text";
+import { Icon } from "@/components/common/Icon";
+import { Tappable } from "@/components/common/Tappable";
+import { Text } from "@/components/common/Text";
 import { QuestionPicture } from "../QuestionPicture";
 
 interface OptionRowProps {
   role: "radio" | "checkbox";
   option: Choice;
-  /** Given where an option names others by letter. */
   letter?: string;
   picked: boolean;
   onPress(): void;

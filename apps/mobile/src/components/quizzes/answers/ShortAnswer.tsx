@@ -1,6 +1,6 @@
 import { limits } from "@companion/core/limits";
 import type { ReactElement } from "react";
-import { TextField } from "../../common/TextField";
+import { TextField } from "@/components/common/TextField";
 import { asText, type AnswerProps } from "./answerProps";
 
 export function ShortAnswer({ value, onChange }: AnswerProps<"short_answer">): ReactElement {

@@ -1,16 +1,16 @@
 import type { AttemptSummary } from "@companion/core/contracts/quizzes";
 import type { ReactElement } from "react";
 import { View } from "react-native";
+import { Card } from "@/components/common/Card";
+import { Icon } from "@/components/common/Icon";
+import { Pill, type PillProps } from "@/components/common/Pill";
+import { Text } from "@/components/common/Text";
 import { formatSeconds } from "@/format/quantities";
 import { useDates } from "@/hooks/useDates";
-import { Card } from "../../common/Card";
-import { Icon } from "../../common/Icon";
-import { Pill, type PillProps } from "../../common/Pill";
-import { Text } from "../../common/Text";
 
 function pillOf({ status, passed, percent }: AttemptSummary): PillProps {
   if (status === "in_progress") return { label: "In progress", tone: "primary" };
-  if (status === "awaiting_grading") return { label: "Awaiting grading", tone: "warning" };
+  if (status === "awaiting_grading") return { label: "Awaiting grading", tone: "primary" };
   return passed
     ? { label: `${percent}% · Passed`, tone: "success" }
     : { label: `${percent}% · Not passed`, tone: "danger" };

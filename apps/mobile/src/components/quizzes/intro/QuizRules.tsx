@@ -1,9 +1,9 @@
 import type { QuizIntro } from "@companion/core/contracts/quizzes";
 import type { ReactElement } from "react";
 import { View } from "react-native";
+import { Icon, type IconName } from "@/components/common/Icon";
+import { Text } from "@/components/common/Text";
 import { formatSeconds } from "@/format/quantities";
-import { Icon, type IconName } from "../../common/Icon";
-import { Text } from "../../common/Text";
 
 export function QuizRules({ quiz }: { quiz: QuizIntro }): ReactElement {
   const isTimed = quiz.timeLimitSec !== null;
@@ -28,7 +28,7 @@ export function QuizRules({ quiz }: { quiz: QuizIntro }): ReactElement {
       {rules
         .filter(([applies]) => applies)
         .map(([, icon, text]) => (
-          <View key={text} className="flex-row gap-3">
+          <View key={text} className="flex-row items-center gap-3">
             <Icon name={icon} tone="muted" />
             <Text variant="secondary" tone="muted" className="flex-1">
               {text}

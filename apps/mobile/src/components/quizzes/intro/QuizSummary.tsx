@@ -1,18 +1,20 @@
 import type { QuizIntro } from "@companion/core/contracts/quizzes";
 import type { ReactElement } from "react";
 import { View } from "react-native";
+import { Card } from "@/components/common/Card";
+import { FigureStrip } from "@/components/common/FigureStrip";
+import { IconTile } from "@/components/common/IconTile";
+import { Pill } from "@/components/common/Pill";
+import { Text } from "@/components/common/Text";
+import { factLine } from "@/format/factLine";
 import { countOf, formatSeconds } from "@/format/quantities";
-import { Card } from "../../common/Card";
-import { FigureStrip } from "../../common/FigureStrip";
-import { IconTile } from "../../common/IconTile";
-import { Pill } from "../../common/Pill";
-import { Text } from "../../common/Text";
 
 /** So that "4 min 40 s" wraps between its two parts. */
 const unitsAttached = (duration: string): string => duration.replace(/(\d) /g, "$1\u00a0");
 
 export function QuizSummary({ quiz }: { quiz: QuizIntro }): ReactElement {
   const { timeLimitSec, total, bestPercent, quizPassed } = quiz;
+  const size = [countOf(quiz.questionCount, "question"), ...(total === null ? [] : [countOf(total, "point")])];
   const figures = [
     { value: timeLimitSec === null ? "None" : unitsAttached(formatSeconds(timeLimitSec)), label: "Time limit" },
     { value: `${quiz.passPercent}%`, label: "Pass mark" },
@@ -30,8 +32,7 @@ export function QuizSummary({ quiz }: { quiz: QuizIntro }): ReactElement {
             {quiz.title}
           </Text>
           <Text variant="caption" tone="muted">
-            {countOf(quiz.questionCount, "question")}
-            {total !== null && ` · ${countOf(total, "point")}`}
+            {factLine(size)}
           </Text>
         </View>
       </View>

@@ -1,8 +1,8 @@
 import type { AnswerLine, KeyLine } from "@companion/core/contracts/quizzes";
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { Icon } from "../../common/Icon";
-import { Text } from "../../common/Text";
+import { Icon } from "@/components/common/Icon";
+import { Text } from "@/components/common/Text";
 import { QuestionPicture } from "../QuestionPicture";
 
 const marks = {

@@ -1,12 +1,12 @@
 import type { MarkedQuestion } from "@companion/core/contracts/quizzes";
 import type { ReactElement } from "react";
 import { View } from "react-native";
+import { Card } from "@/components/common/Card";
+import { Icon } from "@/components/common/Icon";
+import { Pill } from "@/components/common/Pill";
+import { Tappable } from "@/components/common/Tappable";
+import { Text } from "@/components/common/Text";
 import { formatNumber } from "@/format/quantities";
-import { Card } from "../../common/Card";
-import { Icon } from "../../common/Icon";
-import { Pill } from "../../common/Pill";
-import { Tappable } from "../../common/Tappable";
-import { Text } from "../../common/Text";
 import { QuestionPicture } from "../QuestionPicture";
 import { viewOf } from "../questionTypes";
 import { AnswerLines } from "./AnswerLines";

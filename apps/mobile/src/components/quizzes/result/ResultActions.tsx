@@ -1,10 +1,11 @@
 import type { AttemptResult } from "@companion/core/contracts/quizzes";
 import type { ReactElement } from "react";
+import { ActionBar } from "@/components/common/ActionBar";
+import { Button, type ButtonProps } from "@/components/common/Button";
 import { useOpenLesson } from "@/hooks/courses/useOpenLesson";
+import { isOutOfAttempts } from "@/hooks/quizzes/isOutOfAttempts";
 import { useLessonAfter } from "@/hooks/quizzes/useLessonAfter";
 import { useStartQuiz } from "@/hooks/quizzes/useStartQuiz";
-import { ActionBar } from "../../common/ActionBar";
-import { Button, type ButtonProps } from "../../common/Button";
 import { RequestFailure } from "../RequestFailure";
 
 interface ResultActionsProps {
@@ -15,9 +16,9 @@ interface ResultActionsProps {
 
 /** The way on: the next lesson after a pass, else another attempt, else the course. */
 export function ResultActions(props: ResultActionsProps): ReactElement {
-  const { quizPassed, passed, attemptsLeft, openAttemptId } = props.result;
+  const { quizPassed, passed } = props.result;
   if (quizPassed) return <AfterPass {...props} />;
-  if (passed === false && (attemptsLeft > 0 || openAttemptId)) return <AfterFail {...props} />;
+  if (passed === false && !isOutOfAttempts(props.result)) return <AfterFail {...props} />;
   return <Bar onCourse={props.onCourse} />;
 }
 

@@ -1,11 +1,11 @@
 import type { AttemptResult, Outcome } from "@companion/core/contracts/quizzes";
 import { useState, type ReactElement } from "react";
 import { View } from "react-native";
+import { Button } from "@/components/common/Button";
+import { ChipRow } from "@/components/common/ChipRow";
+import { List } from "@/components/common/List";
+import { Text } from "@/components/common/Text";
 import { useHasPainted } from "@/hooks/useHasPainted";
-import { Button } from "../../common/Button";
-import { ChipRow } from "../../common/ChipRow";
-import { List } from "../../common/List";
-import { Text } from "../../common/Text";
 import { MarkedCard } from "./MarkedCard";
 import { ResultNotices } from "./ResultNotices";
 import { ScoreCard } from "./ScoreCard";

@@ -1,11 +1,12 @@
 import type { AttemptResult } from "@companion/core/contracts/quizzes";
 import type { ReactElement } from "react";
-import { Notice } from "../../common/Notice";
+import { Notice } from "@/components/common/Notice";
+import { isOutOfAttempts } from "@/hooks/quizzes/isOutOfAttempts";
 import { WhomToAsk } from "../WhomToAsk";
 
 export function ResultNotices({ result }: { result: AttemptResult }): ReactElement {
   const { timedOut, lateAnswers, counts, passed, quizPassed, bestPercent } = result;
-  const isOutOfAttempts = passed === false && !quizPassed && result.attemptsLeft === 0 && !result.openAttemptId;
+  const needsAnotherAttempt = passed === false && !quizPassed && isOutOfAttempts(result);
   return (
     <>
       {timedOut && <Notice tone="muted" icon="alarm" message="Time ran out, so the quiz was submitted for you." />}
@@ -16,7 +17,7 @@ export function ResultNotices({ result }: { result: AttemptResult }): ReactEleme
       {counts && quizPassed && passed === false && (
         <Notice tone="success" message={`Your pass with ${bestPercent}% still counts.`} />
       )}
-      {isOutOfAttempts && <WhomToAsk contacts={result.contacts} />}
+      {needsAnotherAttempt && <WhomToAsk contacts={result.contacts} />}
     </>
   );
 }

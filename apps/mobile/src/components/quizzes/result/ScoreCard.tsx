@@ -1,10 +1,10 @@
 import type { AttemptResult } from "@companion/core/contracts/quizzes";
 import { useEffect, useRef, type ReactElement } from "react";
 import { useWindowDimensions, View } from "react-native";
+import { Card } from "@/components/common/Card";
+import { Pill } from "@/components/common/Pill";
+import { Text } from "@/components/common/Text";
 import { moveFocus } from "@/device/moveFocus";
-import { Card } from "../../common/Card";
-import { Pill } from "../../common/Pill";
-import { Text } from "../../common/Text";
 import { ScoreRing } from "./ScoreRing";
 import { changeOf, verdictOf } from "./wording";
 

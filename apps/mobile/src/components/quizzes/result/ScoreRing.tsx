@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import Svg, { Circle, Line } from "react-native-svg";
+import { Text } from "@/components/common/Text";
 import type { Tone } from "@/theme/tones";
 import { useColors } from "@/theme/useColors";
-import { Text } from "../../common/Text";
 
 const SIZE = 116;
 const CENTRE = SIZE / 2;

@@ -1,7 +1,7 @@
 import type { AttemptResult, Outcome, RightAnswerState } from "@companion/core/contracts/quizzes";
+import type { PillProps } from "@/components/common/Pill";
 import { countOf, formatNumber } from "@/format/quantities";
 import type { Tone } from "@/theme/tones";
-import type { PillProps } from "../../common/Pill";
 
 export const outcomePills: Record<Outcome, PillProps> = {
   correct: { label: "Correct", tone: "success", icon: "checkmark-circle" },
@@ -19,7 +19,7 @@ export const rightAnswersNote: Record<RightAnswerState, string | null> = {
   never: "This quiz doesn’t show its right answers.",
 };
 
-export interface Verdict {
+interface Verdict {
   title: string;
   tone: Tone;
   points: string;
@@ -38,7 +38,7 @@ export function verdictOf(result: AttemptResult): Verdict {
     title: "Not passed",
     tone: "warning",
     points,
-    detail: `${formatNumber(pointsShort ?? 0)} more would reach ${passPercent}%.`,
+    detail: `${countOf(pointsShort ?? 0, "point")} short of ${passPercent}%.`,
   };
 }
 

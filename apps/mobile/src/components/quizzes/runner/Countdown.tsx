@@ -1,11 +1,11 @@
 import { useEffect, useEffectEvent, useRef, type ReactElement } from "react";
 import { View } from "react-native";
+import { Icon } from "@/components/common/Icon";
+import { Text } from "@/components/common/Text";
 import { formatClock, formatSeconds } from "@/format/quantities";
 import { useSecondsLeft } from "@/hooks/quizzes/useSecondsLeft";
 import { toast } from "@/hooks/toast";
 import { washClass } from "@/theme/tones";
-import { Icon } from "../../common/Icon";
-import { Text } from "../../common/Text";
 
 const warnings = [
   { seconds: 60, tone: "danger", message: "Less than 1 minute left" },

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
-import { Icon } from "../../common/Icon";
-import { Tappable } from "../../common/Tappable";
-import { Text } from "../../common/Text";
+import { Icon } from "@/components/common/Icon";
+import { Tappable } from "@/components/common/Tappable";
+import { Text } from "@/components/common/Text";
 
 export function FlagToggle({ flagged, onPress }: { flagged: boolean; onPress(): void }): ReactElement {
   const tone = flagged ? "warning" : "muted";

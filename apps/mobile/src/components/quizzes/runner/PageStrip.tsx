@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { ProgressBar } from "../../common/ProgressBar";
+import { ProgressBar } from "@/components/common/ProgressBar";
 import type { PageMark } from "./pageMarks";
 
 /** More segments than this would be too thin to read. */

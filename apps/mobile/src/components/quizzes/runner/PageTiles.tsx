@@ -1,52 +1,49 @@
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { View } from "react-native";
-import { useHasPainted } from "@/hooks/useHasPainted";
-import { Icon } from "../../common/Icon";
-import { Tappable } from "../../common/Tappable";
-import { Text } from "../../common/Text";
+import { ChipRow } from "@/components/common/ChipRow";
 import type { PageMark } from "./pageMarks";
+import { PageTile } from "./PageTile";
 
-const TILES_ON_A_SCREEN = 72;
-
-const looks = {
-  answered: { box: "border-primary-fill bg-primary-fill", tone: "on-fill", words: "answered" },
-  partly: { box: "border-dashed border-primary bg-primary-tint", tone: "primary", words: "partly answered" },
-  unanswered: { box: "border-input-border", tone: "ink", words: "unanswered" },
-} as const;
+/** Five rows of five fit the smallest phone. */
+const TILES_AT_ONCE = 25;
 
 interface PageTilesProps {
   marks: PageMark[];
   current?: number;
   onPick(page: number): void;
-  /** Tells how far down the current question's tile lies. */
-  onCurrentPlaced?(top: number): void;
 }
 
-export function PageTiles({ marks, current, onPick, onCurrentPlaced }: PageTilesProps): ReactElement {
-  const drawn = useHasPainted() ? marks : marks.slice(0, TILES_ON_A_SCREEN);
-  return (
-    <View className="flex-row flex-wrap gap-2.5 pt-1.5">
-      {drawn.map(({ page, completeness, flagged }) => {
-        const { box, tone, words } = looks[completeness];
-        return (
-          <Tappable
-            key={page}
-            aria-label={`Question ${page + 1}, ${words}${flagged ? ", flagged" : ""}${page === current ? ", current" : ""}`}
-            onPress={() => onPick(page)}
-            onLayout={page === current ? ({ nativeEvent }) => onCurrentPlaced?.(nativeEvent.layout.y) : undefined}
-            className={`min-h-12 min-w-12 items-center justify-center rounded-xl px-1 ${page === current ? "border-[3px]" : "border"} ${box}`}
-          >
-            <Text variant="label" tone={tone} className={page === current ? "underline" : ""}>
-              {page + 1}
-            </Text>
-            {flagged && (
-              <View className="absolute -right-1.5 -top-1.5 rounded-full bg-warning-tint p-1">
-                <Icon name="flag" size={12} tone="warning" />
-              </View>
-            )}
-          </Tappable>
-        );
-      })}
-    </View>
+/** A tile for each question. A long quiz shows one range of them at a time, beginning with the current question's. */
+export function PageTiles({ marks, current, onPick }: PageTilesProps): ReactElement {
+  const ranges = rangesOf(marks);
+  const [chosen, setChosen] = useState(() =>
+    Math.max(
+      0,
+      ranges.findIndex((range) => range.some(({ page }) => page === current)),
+    ),
   );
+  const chips = ranges.map((range, value) => ({ value, label: rangeWords(range) }));
+
+  return (
+    <>
+      {ranges.length > 1 && <ChipRow label="Questions to show" chips={chips} chosen={chosen} onChoose={setChosen} />}
+      {/* A short last range keeps the full height, so that the chips stay under the thumb. */}
+      <View className={`flex-row flex-wrap gap-y-2.5 pt-1.5 ${ranges.length > 1 ? "min-h-72" : ""}`}>
+        {ranges[chosen]?.map((mark, place) => (
+          <PageTile key={place} {...mark} isCurrent={mark.page === current} onPick={onPick} />
+        ))}
+      </View>
+    </>
+  );
+}
+
+function rangesOf(marks: PageMark[]): PageMark[][] {
+  const length = Math.ceil(marks.length / TILES_AT_ONCE);
+  return Array.from({ length }, (_, index) => marks.slice(index * TILES_AT_ONCE, (index + 1) * TILES_AT_ONCE));
+}
+
+/** "26–50", or "51" for a range of one. */
+function rangeWords(range: PageMark[]): string {
+  const numbers = range.map(({ page }) => page + 1);
+  return [...new Set([numbers[0], numbers.at(-1)])].join("–");
 }

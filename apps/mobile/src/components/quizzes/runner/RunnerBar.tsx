@@ -1,46 +1,63 @@
-import type { ReactElement } from "react";
-import { ActionBar } from "../../common/ActionBar";
-import { Button } from "../../common/Button";
-import { IconButton } from "../../common/IconButton";
+import { useState, type ReactElement } from "react";
+import { ActionBar } from "@/components/common/ActionBar";
+import { Button } from "@/components/common/Button";
+import { IconButton } from "@/components/common/IconButton";
+import { Overview } from "./Overview";
+import { needsALook, type PageMark } from "./pageMarks";
+import { SubmitCheck } from "./SubmitCheck";
 
 interface RunnerBarProps {
+  marks: PageMark[];
   page: number;
-  pageCount: number;
   isSubmitting: boolean;
   onTurn(page: number): void;
-  onOverview(): void;
   onSubmit(): void;
 }
 
-export function RunnerBar({
-  page,
-  pageCount,
-  isSubmitting,
-  onTurn,
-  onOverview,
-  onSubmit,
-}: RunnerBarProps): ReactElement {
+/** The ways through a quiz: page by page, by the overview, and out by Submit, which asks first if anything is left. */
+export function RunnerBar({ marks, page, isSubmitting, onTurn, onSubmit }: RunnerBarProps): ReactElement {
+  const [overlay, setOverlay] = useState<"overview" | "check" | null>(null);
+  const close = (): void => setOverlay(null);
+
+  function jumpTo(picked: number): void {
+    close();
+    onTurn(picked);
+  }
+  function submitNow(): void {
+    close();
+    onSubmit();
+  }
+  const askToSubmit = (): void => (marks.some(needsALook) ? setOverlay("check") : submitNow());
+
   const forward =
-    page === pageCount - 1 || isSubmitting
-      ? { label: "Submit", onPress: onSubmit }
+    page === marks.length - 1 || isSubmitting
+      ? { label: "Submit", onPress: askToSubmit }
       : { label: "Next", onPress: () => onTurn(page + 1) };
+
   return (
-    <ActionBar>
-      <Button
-        variant="outlined"
-        className="flex-1"
-        label="Back"
-        disabled={page === 0}
-        onPress={() => onTurn(page - 1)}
-      />
-      <IconButton
-        variant="outlined"
-        icon="grid-outline"
-        label="All questions"
-        disabled={isSubmitting}
-        onPress={onOverview}
-      />
-      <Button className="flex-1" busy={isSubmitting} {...forward} />
-    </ActionBar>
+    <>
+      <ActionBar>
+        <Button
+          variant="outlined"
+          className="flex-1"
+          label="Back"
+          disabled={page === 0}
+          onPress={() => onTurn(page - 1)}
+        />
+        <IconButton
+          variant="outlined"
+          icon="grid-outline"
+          label="All questions"
+          disabled={isSubmitting}
+          onPress={() => setOverlay("overview")}
+          className="self-center"
+        />
+        <Button className="flex-1" busy={isSubmitting} {...forward} />
+      </ActionBar>
+      {overlay === "overview" && (
+        <Overview marks={marks} page={page} onPick={jumpTo} onSubmit={askToSubmit} onClose={close} />
+      )}
+      {overlay === "check" && <SubmitCheck marks={marks} onPick={jumpTo} onSubmit={submitNow} onClose={close} />}
+    </>
   );
 }

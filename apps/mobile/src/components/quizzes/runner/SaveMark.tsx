@@ -1,9 +1,9 @@
 import { useEffect, type ReactElement } from "react";
 import { AccessibilityInfo, View } from "react-native";
-import { useSaveState, type SaveState } from "@/hooks/quizzes/useDraft";
+import { Icon, type IconName } from "@/components/common/Icon";
+import { Text } from "@/components/common/Text";
+import { useSaveState, type SaveState } from "@/hooks/quizzes/useSaveState";
 import type { Tone } from "@/theme/tones";
-import { Icon, type IconName } from "../../common/Icon";
-import { Text } from "../../common/Text";
 
 const marks: Record<SaveState, { icon?: IconName; tone: Tone; text: string }> = {
   untouched: { tone: "muted", text: "" },
@@ -28,7 +28,10 @@ export function SaveMark({ attemptId }: { attemptId: string }): ReactElement {
   }, [isTrouble, message]);
 
   return (
-    <View role={isTrouble ? "alert" : undefined} className="min-h-8 flex-row items-center justify-center gap-1.5 px-4">
+    <View
+      role={isTrouble ? "alert" : undefined}
+      className="min-h-8 flex-row items-center justify-center gap-1.5 px-4 py-1.5"
+    >
       {icon && <Icon name={icon} size={16} tone={tone} />}
       <Text variant="caption" tone={tone} className="shrink">
         {message}

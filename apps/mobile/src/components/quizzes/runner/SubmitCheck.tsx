@@ -1,8 +1,9 @@
-import { Fragment, type ReactElement } from "react";
-import { Button } from "../../common/Button";
-import { Dialog } from "../../common/Dialog";
-import { Text } from "../../common/Text";
-import type { PageMark } from "./pageMarks";
+import type { ReactElement } from "react";
+import { Button } from "@/components/common/Button";
+import { Dialog } from "@/components/common/Dialog";
+import { Text } from "@/components/common/Text";
+import { factLine } from "@/format/factLine";
+import { needsALook, tallyWords, type PageMark } from "./pageMarks";
 import { PageTiles } from "./PageTiles";
 
 interface SubmitCheckProps {
@@ -13,12 +14,6 @@ interface SubmitCheckProps {
 }
 
 export function SubmitCheck({ marks, onPick, onSubmit, onClose }: SubmitCheckProps): ReactElement {
-  const groups = Object.entries({
-    unanswered: marks.filter(({ completeness }) => completeness === "unanswered"),
-    "partly answered": marks.filter(({ completeness }) => completeness === "partly"),
-    flagged: marks.filter(({ flagged }) => flagged),
-  }).filter(([, group]) => group.length > 0);
-
   return (
     <Dialog
       open
@@ -32,14 +27,10 @@ export function SubmitCheck({ marks, onPick, onSubmit, onClose }: SubmitCheckPro
       }
     >
       <Text tone="muted">You can’t change your answers afterwards.</Text>
-      {groups.map(([words, group]) => (
-        <Fragment key={words}>
-          <Text variant="secondaryStrong" heading={3} className="pt-2">
-            {group.length} {words}
-          </Text>
-          <PageTiles marks={group} onPick={onPick} />
-        </Fragment>
-      ))}
+      <Text variant="secondaryStrong" heading={3} className="pt-2">
+        {factLine(tallyWords(marks, ["unanswered", "partly"]))}
+      </Text>
+      <PageTiles marks={marks.filter(needsALook)} onPick={onPick} />
     </Dialog>
   );
 }

@@ -1,5 +1,5 @@
 import type { Question } from "@companion/core/contracts/quizzes";
-import type { DraftView } from "@/hooks/quizzes/useDraft";
+import type { AnswerSheet } from "@/hooks/quizzes/useAnswerSheet";
 import { completenessOf, type Completeness } from "../questionTypes";
 
 /** How one question stands, for the strip, the overview and the check before submitting. */
@@ -9,7 +9,7 @@ export interface PageMark {
   flagged: boolean;
 }
 
-export function pageMarks(questions: Question[], answers: DraftView["answers"], flagged: string[]): PageMark[] {
+export function pageMarks(questions: Question[], answers: AnswerSheet["answers"], flagged: string[]): PageMark[] {
   const flags = new Set(flagged);
   return questions.map((question, page) => ({
     page,
@@ -19,3 +19,20 @@ export function pageMarks(questions: Question[], answers: DraftView["answers"], 
 }
 
 export const needsALook = ({ completeness, flagged }: PageMark): boolean => flagged || completeness !== "answered";
+
+export const completenessWords: Record<Completeness, string> = {
+  answered: "answered",
+  partly: "partly answered",
+  unanswered: "unanswered",
+};
+
+/** "3 answered", "1 unanswered", "1 flagged": those of the counts that are not zero. */
+export function tallyWords(marks: PageMark[], counted: Completeness[]): string[] {
+  const counts = counted.map((kind) => ({
+    words: completenessWords[kind],
+    count: marks.filter(({ completeness }) => completeness === kind).length,
+  }));
+  return [...counts, { words: "flagged", count: marks.filter(({ flagged }) => flagged).length }]
+    .filter(({ count }) => count > 0)
+    .map(({ words, count }) => `${count} ${words}`);
+}

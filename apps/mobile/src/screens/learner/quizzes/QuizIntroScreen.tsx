@@ -13,11 +13,10 @@ import { QuizSummary } from "@/components/quizzes/intro/QuizSummary";
 import { RequestFailure } from "@/components/quizzes/RequestFailure";
 import { WhomToAsk } from "@/components/quizzes/WhomToAsk";
 import { countOf } from "@/format/quantities";
+import { isOutOfAttempts } from "@/hooks/quizzes/isOutOfAttempts";
 import { useQuizIntro } from "@/hooks/quizzes/useQuizIntro";
 import { useStartQuiz } from "@/hooks/quizzes/useStartQuiz";
 import type { ScreenProps } from "@/navigation/routes";
-
-const isOutOfAttempts = ({ attemptsLeft, openAttemptId }: QuizIntro): boolean => attemptsLeft === 0 && !openAttemptId;
 
 function startLabel(quiz: QuizIntro): string {
   return quiz.attemptsUsed === 0 || isOutOfAttempts(quiz) ? "Start" : `Start attempt ${quiz.attemptsUsed + 1}`;

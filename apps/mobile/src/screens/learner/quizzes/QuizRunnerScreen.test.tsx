@@ -158,3 +158,17 @@ test("the phone's own Back asks before leaving", async () => {
   await tap("Leave");
   expect(await screen.findByRole("button", { name: "Resume attempt" })).toBeOnTheScreen();
 });
+
+test("with no attempt left Start refuses, until another is granted", async () => {
+  const { company, ana, intro } = await assignQuiz({ maxAttempts: 1, questions: [single] });
+  await ana.post(`/attempts/${(await ana.post(`${intro}/attempts`)).id}/submit`, {});
+  await startAppAs(ana, "/");
+  await screen.findByText("Out of attempts");
+  await tap("Resume");
+  await tap("Start");
+  await screen.findByText("No attempts left");
+
+  await company.admin.post("/quizzes/extra-attempt", { course: "fire", quiz: "check", email: ana.email });
+  await tap("Start");
+  expect(await radio("Reception")).toBeOnTheScreen();
+});

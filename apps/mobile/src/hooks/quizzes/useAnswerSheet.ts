@@ -1,10 +1,8 @@
 import type { AnswerValue } from "@companion/core/contracts/quizzes";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
-import { answered, type Draft, flagToggled, hasUnsent, pageTurned, selectDraft } from "@/store/quizzes/drafts";
-import { isPassing } from "../requestErrors";
-import { useIsOnline } from "../useIsOnline";
+import { answered, type Draft, flagToggled, pageTurned, selectDraft } from "@/store/quizzes/drafts";
 
-export interface DraftView {
+export interface AnswerSheet {
   page: number;
   deadlineAt: string | null;
   answers: Draft["answers"];
@@ -17,8 +15,8 @@ export interface DraftView {
 const NO_ANSWERS = {};
 const NO_FLAGS: string[] = [];
 
-/** Each part is selected alone, so that a save coming back redraws nothing. */
-export function useDraft(attemptId: string): DraftView {
+/** The learner's answers, flags and page in an open attempt. Each is selected alone, so that a save coming back redraws nothing. */
+export function useAnswerSheet(attemptId: string): AnswerSheet {
   const dispatch = useAppDispatch();
   return {
     page: useAppSelector((state) => selectDraft(state, attemptId)?.page ?? 0),
@@ -29,15 +27,4 @@ export function useDraft(attemptId: string): DraftView {
     toggleFlag: (questionId) => dispatch(flagToggled({ attemptId, questionId })),
     turnTo: (page) => dispatch(pageTurned({ attemptId, page })),
   };
-}
-
-export type SaveState = "untouched" | "saving" | "saved" | "disconnected" | "refused";
-
-export function useSaveState(attemptId: string): { state: SaveState; refusal?: string } {
-  const draft = useAppSelector((state) => selectDraft(state, attemptId));
-  const isOnline = useIsOnline();
-  if (draft?.failure && !isPassing(draft.failure)) return { state: "refused", refusal: draft.failure.message };
-  if (!isOnline || draft?.failure) return { state: "disconnected" };
-  if (draft && hasUnsent(draft)) return { state: "saving" };
-  return { state: Object.keys(draft?.answers ?? {}).length > 0 ? "saved" : "untouched" };
 }

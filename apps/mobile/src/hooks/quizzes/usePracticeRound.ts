@@ -1,0 +1,47 @@
+import type { AnswerValue, MarkedQuestion, Question } from "@companion/core/contracts/quizzes";
+import { useState } from "react";
+import { quizzesApi } from "@/services/quizzes";
+
+const { useMarkPracticeMutation } = quizzesApi;
+
+export interface PracticeRound {
+  questions: Question[];
+  page: number;
+  /** Undefined once the round is over. */
+  question: Question | undefined;
+  value: AnswerValue | undefined;
+  marked: MarkedQuestion | undefined;
+  /** The questions of this round that were not wholly right. */
+  missed: Question[];
+  isChecking: boolean;
+  error: unknown;
+  answer(value: AnswerValue): void;
+  check(): void;
+  next(): void;
+  repeatMissed(): void;
+}
+
+export function usePracticeRound(attemptId: string, all: Question[]): PracticeRound {
+  const [round, setRound] = useState({ questions: all, page: 0, missed: [] as Question[] });
+  const [value, setValue] = useState<AnswerValue>();
+  const [mark, { data: marked, isLoading, error, reset }] = useMarkPracticeMutation();
+  const question = round.questions[round.page];
+
+  return {
+    ...round,
+    question,
+    value,
+    marked,
+    isChecking: isLoading,
+    error,
+    answer: setValue,
+    check: () => question && void mark({ attemptId, questionId: question.id, value: value ?? "" }),
+    next() {
+      const missed = question && marked?.outcome !== "correct" ? [...round.missed, question] : round.missed;
+      setRound({ ...round, page: round.page + 1, missed });
+      setValue(undefined);
+      reset();
+    },
+    repeatMissed: () => setRound({ questions: round.missed, page: 0, missed: [] }),
+  };
+}
