@@ -48,4 +48,7 @@ scene("long names on a narrow phone, with large text", async ({ app, company, sh
   await app.open("/sessions");
   await expect(app.button("Retry")).toBeVisible();
   await shoot("sessions-server-down");
+  await app.open("/progress");
+  await expect(app.text("Connection needed")).toBeVisible();
+  await shoot("progress-server-down");
 });

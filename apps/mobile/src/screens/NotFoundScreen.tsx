@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { DetailHeader } from "@/components/common/DetailHeader";
-import { EmptyState } from "@/components/common/EmptyState";
+import { EmptyPage } from "@/components/common/EmptyPage";
 import { Screen } from "@/components/common/Screen";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 
@@ -9,7 +9,7 @@ export function NotFoundScreen(): ReactElement {
   return (
     <Screen>
       <DetailHeader title="Not found" />
-      <EmptyState
+      <EmptyPage
         icon="compass"
         title="This link leads nowhere"
         message="It may be mistyped, or meant for someone else."

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { EmptyState } from "@/components/common/EmptyState";
+import { EmptyPage } from "@/components/common/EmptyPage";
 import { Screen } from "@/components/common/Screen";
 import { Text } from "@/components/common/Text";
 import { Theme } from "@/theme/Theme";
@@ -11,7 +11,7 @@ export function OpenElsewhereScreen({ onTakeOver }: { onTakeOver(): void }): Rea
         <Text variant="section" heading={1} className="px-4 py-5 text-center">
           Learning Companion
         </Text>
-        <EmptyState
+        <EmptyPage
           icon="browsers"
           title="Already open in another tab"
           message="The app works in one tab at a time. Your progress comes with you."

@@ -1,5 +1,5 @@
 import { Component, type ReactNode } from "react";
-import { EmptyState } from "./EmptyState";
+import { EmptyPage } from "./EmptyPage";
 import { Screen } from "./Screen";
 
 /** Keeps a fault in one screen from closing the app. */
@@ -14,7 +14,7 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, { hasFaile
     if (!this.state.hasFailed) return this.props.children;
     return (
       <Screen>
-        <EmptyState
+        <EmptyPage
           icon="alert-circle"
           tone="danger"
           title="Something went wrong"

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { asRequestError } from "@/hooks/requestErrors";
-import { EmptyState } from "./EmptyState";
+import { EmptyPage } from "./EmptyPage";
 
 /** Takes the place of content that could not be loaded, and says why. */
 export function LoadFailure({ error, onRetry }: { error: unknown; onRetry(): unknown }): ReactElement {
@@ -9,10 +9,10 @@ export function LoadFailure({ error, onRetry }: { error: unknown; onRetry(): unk
 
   if (status === 0) {
     return (
-      <EmptyState icon="cloud-offline" tone="warning" title="Connection needed" message={message} action={action} />
+      <EmptyPage icon="cloud-offline" tone="warning" title="Connection needed" message={message} action={action} />
     );
   }
-  if (code === "locked") return <EmptyState icon="lock-closed" tone="muted" title="Locked" message={message} />;
-  if (status === 404) return <EmptyState icon="help-circle" tone="muted" title="Not available" message={message} />;
-  return <EmptyState icon="alert-circle" tone="danger" title="Couldn’t load this" message={message} action={action} />;
+  if (code === "locked") return <EmptyPage icon="lock-closed" tone="muted" title="Locked" message={message} />;
+  if (status === 404) return <EmptyPage icon="help-circle" tone="muted" title="Not available" message={message} />;
+  return <EmptyPage icon="alert-circle" tone="danger" title="Couldn’t load this" message={message} action={action} />;
 }

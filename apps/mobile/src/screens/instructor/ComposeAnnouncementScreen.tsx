@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { DetailHeader } from "@/components/common/DetailHeader";
 import { DraftForm } from "@/components/common/DraftForm";
-import { EmptyState } from "@/components/common/EmptyState";
+import { EmptyPage } from "@/components/common/EmptyPage";
 import { QueryView } from "@/components/common/QueryView";
 import { Screen } from "@/components/common/Screen";
 import { TextField } from "@/components/common/TextField";
@@ -18,7 +18,7 @@ export function ComposeAnnouncementScreen({ route }: ScreenProps<"ComposeAnnounc
       <QueryView query={courses}>
         {({ items }) =>
           items.length === 0 ? (
-            <EmptyState
+            <EmptyPage
               icon="megaphone"
               title="No courses to announce to"
               message="Ask your administrator to name you as an instructor of a course."
