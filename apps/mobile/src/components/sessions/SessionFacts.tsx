@@ -1,5 +1,5 @@
 import type { Session } from "@companion/core/contracts/sessions";
-import { doorsOpenAt, JOIN_LEAD_MINUTES } from "@companion/core/sessions/schedule";
+import { doorsOpenAt } from "@companion/core/sessions/schedule";
 import { hasSeat } from "@companion/core/sessions/seats";
 import type { ReactElement } from "react";
 import { View } from "react-native";
@@ -58,7 +58,7 @@ export function SessionFacts({ session }: { session: Session }): ReactElement {
           <Row
             icon="time"
             title={`Join from ${dates.time(doorsOpenAt(session))}`}
-            detail={`${JOIN_LEAD_MINUTES} minutes before the start`}
+            detail={dates.day(doorsOpenAt(session))}
           />
         )}
         <Row
