@@ -10,6 +10,7 @@ const names = [
   ["windows-1250", "Eva Němcová"],
   ["windows-1250", "Łukasz Nowak"],
   ["windows-1250", "Lech Wałęsa"],
+  ["windows-1250", "Jan Urbański"],
   ["windows-1250", "Erdős Pál"],
   ["windows-1250", "Szűcs Anna"],
   ["windows-1250", "Ana Petrović"],
@@ -46,12 +47,17 @@ test.each(names)("Unicode is known by its bytes, even if %s is named: %s", (code
   }
 });
 
+test.each(["utf16le", "utf16be"])("%s with hardly any ASCII keeps its byte order", (encoding) => {
+  const text = 'Языковой стандарт должен иметь форму <язык> или <язык>–<территория>. Например, "0" или "1". {=A ~B}';
+  expect(readText(iconv.encode(` ${text}`, encoding, { addBOM: true })).text).toBe(` ${text}`);
+});
+
 test.each([
   "José Müller, Zoë O’Neil, Françoise Lefèvre, Søren Røed",
   "João Conceição Simões, Inês Sá, Mª Jesús Muñoz, Gal·la Agnès, Niccolò Calì",
   "Åsa Jääskeläinen, René Éluard, Benoît Lecœur, Jürgen Groß, Miloš Novák",
   "It costs £5, or €6 – don’t pay more… Say “stop” at 5 °C, ½ a cup, 10 m³ or 5 µm. © Acme®",
-  "« Où est la clé créée en août ? » ¿Qué pasó? ¡Sí! „Größe“ – è così, perché può",
+  "« Où est la clé créée en août ? Dîner à Nîmes, connaître l’île. » ¿Qué pasó? ¡Sí! „Größe“ – è così, perché può",
 ])("Western text needs no option: %s", (text) => {
   expect(readText(iconv.encode(text, "windows-1252")).text).toBe(text);
 });

@@ -5,7 +5,7 @@ import { NOT_WESTERN } from "./notWestern";
 import { UnreadableFile } from "./unreadableFile";
 
 /** Offered more code pages, the detector reads one Western list in ten as Czech or Russian: Muñoz as Muńoz. */
-const DETECTED = ["utf-8", "utf-16-le", "utf-16-be", "cp1252"];
+const DETECTED = ["utf-8", "utf-16", "utf-16-le", "utf-16-be", "cp1252"];
 const LETTERS_SHOWN = 20;
 const WAY_OUT = 'Save it as UTF-8 ("CSV UTF-8" in Excel), or name its encoding, as in --encoding windows-1250.';
 
@@ -21,9 +21,11 @@ export function readText(bytes: Uint8Array, codePage?: string): FileText {
   const { encoding } = chardet.detect(bytes, { includeEncodings: DETECTED, maxBytes: bytes.length + 1 });
   if (!encoding)
     throw new UnreadableFile("This is not a text file. Save it as UTF-8 text or, if it is a spreadsheet, as XLSX.");
-  // The detector still says UTF-8 if it finds a byte order mark, or a bad byte at the very end.
+  // The detector still says UTF-8 of a file with a bad byte at its very end.
   const isUnicode = /^utf-16/i.test(encoding) || isUtf8(bytes);
-  const text = iconv.decode(bytes, isUnicode ? encoding : (codePage ?? "cp1252")).replace(/\r\n?/g, "\n");
+  // Behind a byte order mark it says only "UTF-16", which iconv takes for little-endian.
+  const unicode = bytes[0] === 0xfe && bytes[1] === 0xff ? "utf-16be" : encoding;
+  const text = iconv.decode(bytes, isUnicode ? unicode : (codePage ?? "cp1252")).replace(/\r\n?/g, "\n");
   if (isUnicode) return { text };
 
   const misread = (codePage ? [/\uFFFD/] : NOT_WESTERN).map((sign) => sign.exec(text)).find(Boolean);

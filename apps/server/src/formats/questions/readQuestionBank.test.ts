@@ -37,6 +37,11 @@ test.each(["windows-1251", "utf8"])("XML that says windows-1251 needs no option,
   expect(bank).toMatchObject({ questions: [{ prompt: "Кто звонил?" }], notes: [] });
 });
 
+test("a question with a million answers is skipped unread", async () => {
+  const { skipped } = await readQuestionBank(Buffer.from(`Which? {${"~".repeat(1e6)}}`), "bank.gift");
+  expect(skipped).toMatchObject([{ reason: expect.stringContaining("thousands of answers") }]);
+});
+
 test("whatever is spliced into a bank, the readers give sound questions or a reason", async () => {
   const signs = String.raw`{ } = ~ # #### :: -> % %50% \ // [html] [markdown] < > </ <p> <b> </b> <br> <sup> </sup> <![CDATA[ ]]> <text> </question> & &#0; " , | T A) ANSWER: __proto__`;
   const splice = fc.tuple(

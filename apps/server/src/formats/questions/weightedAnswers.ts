@@ -31,7 +31,8 @@ export function choiceAnswers(answers: WeightedAnswer[], pickOne: boolean, readi
   const right = single && options.some(isFull) ? options.filter(isFull) : gaining;
 
   const [gain, loss] = single ? [100, 0] : [100 / right.length, -100 / right.length];
-  if (options.some((option) => Math.abs(option.weight - (right.includes(option) ? gain : loss)) > 0.5)) {
+  const rightOnes = new Set(right);
+  if (options.some((option) => Math.abs(option.weight - (rightOnes.has(option) ? gain : loss)) > 0.5)) {
     reading.note(`Its own weights give way to: ${single ? "all or nothing" : "a wrong pick cancels a right one"}`);
   }
   if (single && right.length > 1)

@@ -1,3 +1,4 @@
+import { limits } from "@companion/core/limits";
 import { textAlone } from "../content";
 import type { TextFormat } from "../markup";
 import { quoted, type Reading, Skipped, unsupported } from "../reading";
@@ -16,6 +17,8 @@ const FEEDBACK = /(?<!&)#(?![0-9a-f]{6}[;"'])/i;
 /** An answer is never empty, so a # at its start, as in #ff0000 or #include, is text. */
 const ANSWER_FEEDBACK = new RegExp(`(?!^)${FEEDBACK.source}`, "i");
 const WEIGHT = /^\s*%\s?(-?\d{1,3}(?:[.,]\d+)?)\s?%/;
+/** Far more than any question has, even with HTML attributes among its answers. */
+const MOST_MARKS = 10_000;
 export const TRUE_FALSE = /^\s*(T|TRUE|F|FALSE)\s*(#|$)/i;
 
 interface Marked {
@@ -64,6 +67,9 @@ export function giftAnswers(block: GiftText, format: TextFormat, reading: Readin
 /** Each = or ~ starts an answer. Authors forget to escape the = of "x = 5" and of HTML attributes, so those stay text. */
 function splitAtMarks(block: GiftText, reading: Reading): Marked[] {
   const { syntax } = block;
+  if (syntax.split(/[=~]/, MOST_MARKS).length === MOST_MARKS) {
+    throw new Skipped(`It has thousands of answers, and the limit is ${limits.optionsInQuestion}`);
+  }
   const first = syntax.search(/\S/);
   if (!/[=~]/.test(syntax.charAt(first))) {
     if (/~/.test(syntax)) throw new Skipped("Its first answer does not start with = or ~");

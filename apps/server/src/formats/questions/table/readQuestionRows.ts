@@ -1,4 +1,3 @@
-import type { AuthoredQuestion } from "@companion/core/quizzes/authoredQuestion";
 import type { TableRow } from "../../tables/readTable";
 import { type BankEntry, quoted, type Reading, Skipped, unsupported } from "../reading";
 import { readPoints } from "../readPoints";
@@ -9,7 +8,7 @@ import { type Option, rightOptions } from "./rightOptions";
 type Cells = TableRow<string>["cells"];
 
 /** "Multiple choice" means one pick to some authors and several to others, so there the key decides. */
-const TYPE_NAMES: [AuthoredQuestion["type"] | "choice", RegExp][] = [
+const TYPE_NAMES = [
   ["single", /^single(choice|answer|select)?$/],
   ["multiple", /^multi(ple)?(answers?|response|select)?$/],
   ["choice", /^(mcq?|multi(ple)?choice)$/],
@@ -17,7 +16,7 @@ const TYPE_NAMES: [AuthoredQuestion["type"] | "choice", RegExp][] = [
   ["matching", /^match(ing)?$/],
   ["short_answer", /^short(answer)?$/],
   ["essay", /^essay$/],
-];
+] as const;
 const TRUE = /^(true|t|yes|y|1)$/i;
 const FALSE = /^(false|f|no|n|0)$/i;
 
