@@ -34,18 +34,18 @@ export function checkNodes(document: Document, at: (node: Node) => Field): void 
 
 /** Inside [ ], a comma ends an item even in 1,000, or between a word processor's quotes. */
 function checkCommas(items: Scalar[], at: (node: Node) => Field): void {
-  items.forEach((item, index) => {
+  const pairs = items.flatMap((item, index) => {
     const next = items[index + 1];
-    if (item.type !== "PLAIN" || next?.type !== "PLAIN") return;
-    const joined = `${item.source},${next.source}`;
+    if (item.type !== "PLAIN" || next?.type !== "PLAIN") return [];
+    return { item, joined: `${item.source},${next.source}`, spaced: next.range?.[0] !== (item.range?.[1] ?? 0) + 1 };
+  });
+  // A list with no spaces at all, such as [1,2,3], is how programs write one.
+  const oneNumber = pairs.some(({ spaced }) => spaced) ? /\d,\d/ : /^\d{1,2},\d{3}\b|\d,0\d\d\b/;
+  for (const { item, joined, spaced } of pairs) {
     if (/^[“‘][^”’]*$/.test(item.source ?? "")) {
       at(item).fault(`${item.source} ends at the comma after it. Use straight quotes, not curly ones.`);
-    } else if (
-      next.range?.[0] === (item.range?.[1] ?? 0) + 1 &&
-      /\d$/.test(item.source ?? "") &&
-      /^\d/.test(next.source ?? "")
-    ) {
+    } else if (!spaced && oneNumber.test(joined)) {
       at(item).fault(`${joined} could be one item or two. Put it in quotes, or put a space after the comma.`);
     }
-  });
+  }
 }

@@ -46,6 +46,9 @@ describe("what is refused", () => {
 
   test.each([
     ["[1,000]", ["1,000 could be one item or two"]],
+    ["[1,500]", ["1,500 could be one item or two"]],
+    ["[1,2,3]", []],
+    ["[100,200,300]", []],
     ["[3,5 kg, 4 kg]", ["3,5 kg could be one item or two"]],
     ["[“Stop, drop”, Roll]", ["Use straight quotes"]],
     ['["1,000", 1000, 2, “Roll”,Drop]', []],
