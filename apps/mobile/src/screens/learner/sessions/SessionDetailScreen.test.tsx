@@ -1,6 +1,7 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { createEventInCalendarAsync, requestCalendarPermissionsAsync } from "expo-calendar/legacy";
 import { Linking, Platform } from "react-native";
+import { dateFormats } from "@/format/dates";
 import { restartApp, setOnline, startAppAs, tap } from "@/testing/app";
 import { host } from "@/testing/host";
 import { newCompany } from "@/testing/server";
@@ -60,6 +61,8 @@ test("Join waits until 15 minutes before the start, then opens the meeting", asy
   const startAt = hoursAhead(1);
   await enrollIn(sampleSession({ mode: "virtual", startAt }));
   expect(screen.getByRole("button", { name: "Join" })).toBeDisabled();
+  const opening = dateFormats("Asia/Tokyo").time(Date.parse(startAt) - 15 * 60_000);
+  expect(screen.getByText(`Join from ${opening}`)).toBeVisible();
 
   const elapse = 46 * 60_000;
   const realNow = Date.now;
