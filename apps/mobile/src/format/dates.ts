@@ -14,7 +14,6 @@ const styles = {
   month: { month: "short" },
   dayOfMonth: { day: "numeric" },
   time: { hour: "numeric", minute: "2-digit" },
-  timeWithZone: { hour: "numeric", minute: "2-digit", timeZoneName: "short" },
   dateAndTime: { day: "numeric", month: "short", year: "numeric", hour: "numeric", minute: "2-digit" },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 

@@ -12,18 +12,16 @@ const exits = {
 interface DetailHeaderProps {
   title: string;
   exit?: keyof typeof exits;
-  /** Replaces going back. To ask before leaving, use `usePreventRemove`, which also covers Android's Back. */
-  onExit?(): void;
   /** At the far end. */
   children?: ReactNode;
 }
 
-export function DetailHeader({ title, exit = "back", onExit, children }: DetailHeaderProps): ReactElement {
+export function DetailHeader({ title, exit = "back", children }: DetailHeaderProps): ReactElement {
   const navigation = useNavigation();
   return (
     <View className="flex-row items-center gap-2 px-4 py-3">
       <View className="min-w-12 shrink-0 grow basis-0 items-start">
-        <IconButton {...exits[exit]} onPress={onExit ?? navigation.goBack} />
+        <IconButton {...exits[exit]} onPress={navigation.goBack} />
       </View>
       <Text
         variant="section"

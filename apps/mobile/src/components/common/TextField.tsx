@@ -5,8 +5,6 @@ import { Text } from "./Text";
 
 interface TextFieldProps extends TextInputProps {
   label: string;
-  /** Keeps the label for screen readers alone, where the text above already asks the question. */
-  labelHidden?: boolean;
   error?: string | null;
   /** Shown under the field while there is no error. */
   hint?: string;
@@ -16,7 +14,7 @@ interface TextFieldProps extends TextInputProps {
 }
 
 export function TextField(props: TextFieldProps): ReactElement {
-  const { label, labelHidden, error, hint, action, className = "", onFocus, onBlur, ...input } = props;
+  const { label, error, hint, action, className = "", onFocus, onBlur, ...input } = props;
   const [isFocused, setFocused] = useState(false);
   const noteId = useId();
   const note = error || hint;
@@ -26,11 +24,9 @@ export function TextField(props: TextFieldProps): ReactElement {
 
   return (
     <View className={`gap-2 ${className}`}>
-      {!labelHidden && (
-        <Text variant="secondaryStrong" aria-hidden>
-          {label}
-        </Text>
-      )}
+      <Text variant="secondaryStrong" aria-hidden>
+        {label}
+      </Text>
       <View className={`flex-row items-center rounded-xl border pr-1 ${frame}`}>
         <TextInput
           aria-label={label}
