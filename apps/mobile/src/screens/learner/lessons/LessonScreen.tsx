@@ -1,7 +1,7 @@
 import type { LessonType } from "@companion/core/contracts/courses";
 import { useEffect, useEffectEvent, type ComponentType, type ReactElement } from "react";
 import { DetailHeader } from "@/components/common/DetailHeader";
-import { EmptyState } from "@/components/common/EmptyState";
+import { EmptyPage } from "@/components/common/EmptyPage";
 import { QueryView } from "@/components/common/QueryView";
 import { Screen } from "@/components/common/Screen";
 import { Spinner } from "@/components/common/Spinner";
@@ -28,7 +28,7 @@ function Locked({ course, lesson }: LessonInCourse): ReactElement {
   const navigation = useAppNavigation();
   const action = { label: "Open the course", onPress: () => navigation.popTo("CourseDetail", { courseId: course.id }) };
   return (
-    <EmptyState icon="lock-closed" tone="muted" title="Locked" message={lesson.lockedReason ?? ""} action={action} />
+    <EmptyPage icon="lock-closed" tone="muted" title="Locked" message={lesson.lockedReason ?? ""} action={action} />
   );
 }
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { DetailHeader } from "@/components/common/DetailHeader";
-import { EmptyState } from "@/components/common/EmptyState";
+import { EmptyPage } from "@/components/common/EmptyPage";
 import { FigureStrip } from "@/components/common/FigureStrip";
 import { List } from "@/components/common/List";
 import { Screen } from "@/components/common/Screen";
@@ -33,7 +33,7 @@ export function DownloadsScreen({ navigation }: ScreenProps<"Downloads">): React
           ListHeaderComponentStyle={{ paddingBottom: 12 }}
         />
       ) : (
-        <EmptyState
+        <EmptyPage
           icon="download"
           title="No downloads yet"
           message="Open a course and tap its download button to learn with no connection."

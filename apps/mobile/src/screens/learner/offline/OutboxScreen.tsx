@@ -3,7 +3,7 @@ import { ActionBar } from "@/components/common/ActionBar";
 import { Button } from "@/components/common/Button";
 import { Card } from "@/components/common/Card";
 import { DetailHeader } from "@/components/common/DetailHeader";
-import { EmptyState } from "@/components/common/EmptyState";
+import { EmptyPage } from "@/components/common/EmptyPage";
 import { GroupLabel } from "@/components/common/GroupLabel";
 import { List } from "@/components/common/List";
 import { Row } from "@/components/common/Row";
@@ -39,7 +39,7 @@ export function OutboxScreen(): ReactElement {
       {entries.length > 0 ? (
         <List data={entries} keyExtractor={({ id }) => id} renderItem={draw} />
       ) : (
-        <EmptyState
+        <EmptyPage
           icon="cloud-done"
           tone="success"
           title="Everything is synced"
