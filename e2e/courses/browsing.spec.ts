@@ -144,3 +144,18 @@ test("Back keeps the chip, query and scroll; a restart keeps the chip, sort and 
   await expect(list.chip("Not started")).toBeInViewport({ ratio: 1 });
   await expect(list.search).toHaveValue("");
 });
+
+test("the search field keeps the focus when the browser scrolls the list", async ({ app, company, learner }) => {
+  await makeBusy(company, learner);
+  const list = new MyCourses(app);
+  await app.signIn(learner, "/courses");
+  await list.search.focus();
+  // As a phone's browser does when its keyboard opens.
+  await list.search.evaluate(async (search) => {
+    const scroller = search.closest("div[tabindex='0']")!;
+    scroller.scrollTop = 10;
+    await new Promise((resolve) => scroller.addEventListener("scroll", () => requestAnimationFrame(resolve)));
+  });
+  await app.page.keyboard.type("fire");
+  await list.expectCourses("Fire");
+});

@@ -1,6 +1,7 @@
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
 import type { ReactElement, Ref } from "react";
 import { View } from "react-native";
+import { keyboardDismissMode } from "@/device/keyboard";
 import { usePullToRefresh } from "./usePullToRefresh";
 
 interface ListProps<Item> extends Omit<FlashListProps<Item>, "onRefresh" | "refreshing"> {
@@ -27,7 +28,7 @@ export function List<Item>({ onRefresh, ...list }: ListProps<Item>): ReactElemen
       ItemSeparatorComponent={Gap}
       maintainVisibleContentPosition={followTheData}
       keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
+      keyboardDismissMode={keyboardDismissMode}
       refreshControl={usePullToRefresh(onRefresh)}
       {...list}
     />
