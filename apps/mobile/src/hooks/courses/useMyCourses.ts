@@ -2,20 +2,29 @@ import { browse, type Browsed } from "@companion/core/courses/list/browse";
 import type { Entry } from "@companion/core/courses/list/entries";
 import type { FilterContext } from "@companion/core/courses/list/filters";
 import { sortEntries } from "@companion/core/courses/list/sorts";
-import { useMemo } from "react";
+import { useDeferredValue, useMemo } from "react";
 import { choicesChanged, type CourseChoices } from "@/store/courses/choices";
 import { selectOfflineCourseIds } from "@/store/downloads/selectors";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { useCalendar } from "./useCalendar";
 
-export interface MyCourses extends Browsed, FilterContext {
+interface Choosing {
   choices: CourseChoices;
   choose(changes: Partial<CourseChoices>): void;
 }
 
-export function useMyCourses(entries: readonly Entry[]): MyCourses {
+export type MyCourses = Choosing & Browsed & FilterContext;
+
+export function useCourseChoices(): Choosing {
   const dispatch = useAppDispatch();
   const choices = useAppSelector((state) => state.courseChoices);
+  return { choices, choose: (changes) => dispatch(choicesChanged(changes)) };
+}
+
+export function useMyCourses(entries: readonly Entry[]): MyCourses {
+  const { choices: latest, choose } = useCourseChoices();
+  // A control answers at once, and the cards follow in a render that the next tap or key may interrupt.
+  const choices = useDeferredValue(latest);
   const offlineCourseIds = useAppSelector(selectOfflineCourseIds);
   const calendar = useCalendar();
   const { chip, query, filters, sort } = choices;
@@ -24,5 +33,5 @@ export function useMyCourses(entries: readonly Entry[]): MyCourses {
   const sorted = useMemo(() => sortEntries(entries, sort, calendar), [entries, sort, calendar]);
   const browsed = browse(sorted, { chip, query, filters }, { calendar, offlineCourseIds });
 
-  return { ...browsed, calendar, offlineCourseIds, choices, choose: (changes) => dispatch(choicesChanged(changes)) };
+  return { ...browsed, calendar, offlineCourseIds, choices, choose };
 }
