@@ -1,6 +1,6 @@
-import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
+import { FlashList, useFlashListContext, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
 import type { ReactElement, Ref } from "react";
-import { View } from "react-native";
+import { View, type LayoutChangeEvent, type ViewProps } from "react-native";
 import { keyboardDismissMode } from "@/device/keyboard";
 import { usePullToRefresh } from "./usePullToRefresh";
 
@@ -19,12 +19,22 @@ function Gap(): ReactElement {
   return <View className="h-3" />;
 }
 
+/** A row's size can arrive after the list has shrunk past it, and FlashList would throw. */
+function Cell({ index, onLayout, ...view }: ViewProps & { index: number }): ReactElement {
+  const list = useFlashListContext();
+  function report(event: LayoutChangeEvent): void {
+    if (list?.getRef()?.getLayout(index)) onLayout?.(event);
+  }
+  return <View {...view} onLayout={report} />;
+}
+
 /** A FlashList with the gutter, the gap between cards and pull to refresh. Rows are recycled, with their state. */
 export function List<Item>({ onRefresh, ...list }: ListProps<Item>): ReactElement {
   return (
     <FlashList
       tabIndex={0}
       contentContainerStyle={content}
+      CellRendererComponent={Cell}
       ItemSeparatorComponent={Gap}
       maintainVisibleContentPosition={followTheData}
       keyboardShouldPersistTaps="handled"

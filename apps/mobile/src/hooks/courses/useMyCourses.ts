@@ -2,10 +2,11 @@ import { browse, type Browsed } from "@companion/core/courses/list/browse";
 import type { Entry } from "@companion/core/courses/list/entries";
 import type { FilterContext } from "@companion/core/courses/list/filters";
 import { sortEntries } from "@companion/core/courses/list/sorts";
-import { useDeferredValue, useMemo } from "react";
+import { useMemo } from "react";
 import { choicesChanged, type CourseChoices } from "@/store/courses/choices";
 import { selectOfflineCourseIds } from "@/store/downloads/selectors";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
+import { useAfterPaint } from "../useAfterPaint";
 import { useCalendar } from "./useCalendar";
 
 interface Choosing {
@@ -23,8 +24,8 @@ export function useCourseChoices(): Choosing {
 
 export function useMyCourses(entries: readonly Entry[]): MyCourses {
   const { choices: latest, choose } = useCourseChoices();
-  // A control answers at once, and the cards follow in a render that the next tap or key may interrupt.
-  const choices = useDeferredValue(latest);
+  // A control answers at once, and the cards follow in the next frame.
+  const choices = useAfterPaint(latest);
   const offlineCourseIds = useAppSelector(selectOfflineCourseIds);
   const calendar = useCalendar();
   const { chip, query, filters, sort } = choices;

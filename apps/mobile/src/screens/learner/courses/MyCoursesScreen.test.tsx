@@ -30,9 +30,9 @@ test("chips, search and filters narrow the list with no request", async () => {
   network.requests.length = 0;
 
   await tap("In progress, 3", "radio");
-  expect(cardCount()).toBe(3);
+  await waitFor(() => expect(cardCount()).toBe(3));
   await typeInto("Search courses", "minutes FIRST");
-  expect(cardCount()).toBe(1);
+  await waitFor(() => expect(cardCount()).toBe(1));
   await tap("Filters");
   await tap("Overdue", "checkbox");
   await tap("Show 0 courses");
@@ -63,7 +63,7 @@ test("one learner's stored list is never shown to another", async () => {
   setOnline(false);
   await startAppAs(ben, "/courses");
   await screen.findByText("Connection needed");
-  expect(cardCount()).toBe(0);
+  await waitFor(() => expect(cardCount()).toBe(0));
 });
 
 test("a refresh that was overtaken by a star does not undo it", async () => {
