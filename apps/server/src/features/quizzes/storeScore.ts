@@ -36,7 +36,10 @@ export async function reportStanding(tx: Tx, userId: string, record: QuizRecord,
 export async function storeScore(tx: Tx, unscored: Sitting, score: Score, now: Date): Promise<ScoredSitting> {
   const { status, percent, passed, soFar, total } = score;
   const sitting = amended(unscored, { status, percent, passed, score: soFar.valueOf(), total: total.valueOf() });
-  await updateAttempt(tx).execute(sitting.attempt);
-  await reportStanding(tx, sitting.attempt.userId, sitting.record, now);
+  // Sent together, which saves a round trip.
+  await Promise.all([
+    updateAttempt(tx).execute(sitting.attempt),
+    reportStanding(tx, sitting.attempt.userId, sitting.record, now),
+  ]);
   return { ...sitting, score };
 }
