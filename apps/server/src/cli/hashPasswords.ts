@@ -1,8 +1,7 @@
 import { availableParallelism } from "node:os";
 import type { List } from "@companion/core/contracts/common";
 import type { ImportedPassword } from "@companion/core/contracts/people";
-import { verify } from "@node-rs/argon2";
-import { hashPassword } from "../features/accounts/passwords";
+import { hashPassword, isHashOf } from "../features/accounts/passwords";
 import type { StaffMember } from "../formats/staff/readStaffList";
 import { chunks } from "../platform/chunks";
 import type { AdminClient } from "./adminClient";
@@ -24,8 +23,8 @@ export async function hashPasswords(
   const lastImported = new Map(items.map(({ email, passwordHash }) => [email, passwordHash]));
   const worked = new Map<string, Promise<string>>();
   async function hashOf(password: string, last = ""): Promise<string> {
-    // Not the server's own check, which keeps to two cores.
-    return last && (await verify(last, password.normalize("NFKC"))) ? last : hashPassword(password);
+    // Not `passwordMatches`, which keeps to two cores.
+    return last && (await isHashOf(password, last)) ? last : hashPassword(password);
   }
 
   let reportedAt = Date.now();

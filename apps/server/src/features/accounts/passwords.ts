@@ -7,6 +7,10 @@ export function hashPassword(password: string): Promise<string> {
   return hash(password.normalize("NFKC"));
 }
 
+export function isHashOf(password: string, passwordHash: string): Promise<boolean> {
+  return verify(passwordHash, password.normalize("NFKC"));
+}
+
 /** Each check holds 19 MiB and a worker thread. A morning's rush of sign-ins must leave threads for serving files. */
 const twoAtATime = pLimit(2);
 
@@ -15,5 +19,5 @@ let decoyHash: Promise<string> | undefined;
 /** Takes as long with no hash as with one, so that timing does not tell which addresses exist. */
 export async function passwordMatches(password: string, passwordHash: string | null | undefined): Promise<boolean> {
   const expected = passwordHash ?? (await (decoyHash ??= hashPassword(randomToken())));
-  return twoAtATime(() => verify(expected, password.normalize("NFKC")));
+  return twoAtATime(() => isHashOf(password, expected));
 }
