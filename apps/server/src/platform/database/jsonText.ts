@@ -1,4 +1,4 @@
-// SQL that writes JSON by joining text, in half the time of `row_to_json`. It escapes nothing itself, so it has no
+// SQL that writes JSON by joining text, which is quicker than `row_to_json`. It escapes nothing itself, so it has no
 // function for text that people write. Arguments are SQL expressions from our own source.
 import { sql, type SQL } from "drizzle-orm";
 
