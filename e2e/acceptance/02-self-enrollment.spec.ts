@@ -1,12 +1,12 @@
-import { pages } from "../../apps/server/src/testing/busyLearner";
+import { numberedPages } from "../../apps/server/src/testing/busyLearner";
 import { publishContent } from "../../apps/server/src/testing/publishContent";
 import { expect, test } from "../support/test";
 
 test("Self-enrollment: Enroll puts a catalog course in My Courses at 0%", async ({ app, company, learner }) => {
   await publishContent(company, {
     courses: {
-      open: { title: "Spreadsheets", selfEnroll: true, lessons: pages(2) },
-      closed: { title: "By invitation", selfEnroll: false, lessons: pages(1) },
+      open: { title: "Spreadsheets", selfEnroll: true, lessons: numberedPages(2) },
+      closed: { title: "By invitation", selfEnroll: false, lessons: numberedPages(1) },
     },
   });
   await app.signIn(learner, "/courses");

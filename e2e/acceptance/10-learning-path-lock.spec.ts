@@ -1,10 +1,13 @@
-import { pages } from "../../apps/server/src/testing/busyLearner";
+import { numberedPages } from "../../apps/server/src/testing/busyLearner";
 import { publishContent } from "../../apps/server/src/testing/publishContent";
 import { expect, test } from "../support/test";
 
 test("Learning path lock: Y is locked and names X, until X is completed", async ({ app, company, learner }) => {
   await publishContent(company, {
-    courses: { x: { title: "Course X", lessons: pages(1) }, y: { title: "Course Y", lessons: pages(1) } },
+    courses: {
+      x: { title: "Course X", lessons: numberedPages(1) },
+      y: { title: "Course Y", lessons: numberedPages(1) },
+    },
     paths: [{ key: "onboarding", title: "Onboarding", courses: ["x", "y"] }],
   });
   await company.admin.post("/assign", { paths: ["onboarding"], emails: [learner.email] });

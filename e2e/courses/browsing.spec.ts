@@ -1,4 +1,4 @@
-import { makeBusy, pages } from "../../apps/server/src/testing/busyLearner";
+import { makeBusy, numberedPages } from "../../apps/server/src/testing/busyLearner";
 import { publishContent } from "../../apps/server/src/testing/publishContent";
 import { expect, test } from "../support/test";
 import { MyCourses } from "./MyCourses";
@@ -109,7 +109,7 @@ test("Back keeps the chip, query and scroll; a restart keeps the chip, sort and 
   learner,
 }) => {
   const keys = Array.from({ length: 30 }, (_, n) => `Module ${n + 1}`);
-  const courses = Object.fromEntries(keys.map((title, n) => [`m${n}`, { title, lessons: pages(1) }]));
+  const courses = Object.fromEntries(keys.map((title, n) => [`m${n}`, { title, lessons: numberedPages(1) }]));
   await publishContent(company, { courses });
   await company.admin.post("/assign", { courses: Object.keys(courses), emails: [learner.email] });
   const list = new MyCourses(app);

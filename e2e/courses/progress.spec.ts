@@ -1,4 +1,4 @@
-import { completeLessons, makeBusy, pages } from "../../apps/server/src/testing/busyLearner";
+import { completeLessons, makeBusy, numberedPages } from "../../apps/server/src/testing/busyLearner";
 import { publishCourse } from "../../apps/server/src/testing/publishContent";
 import { expect, test } from "../support/test";
 import { MyCourses } from "./MyCourses";
@@ -61,7 +61,11 @@ test("Course Detail tells each lesson's standing, and Home what is due", async (
 });
 
 test("leaving a course and enrolling again brings its progress back", async ({ app, company, learner }) => {
-  const course = await publishCourse(company, "sheets", { title: "Spreadsheets", selfEnroll: true, lessons: pages(2) });
+  const course = await publishCourse(company, "sheets", {
+    title: "Spreadsheets",
+    selfEnroll: true,
+    lessons: numberedPages(2),
+  });
   await learner.post("/enrollments", { courseId: course.id });
   await completeLessons(learner, [course.lessons["page-1"]]);
 

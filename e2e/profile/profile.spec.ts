@@ -1,5 +1,5 @@
 import { PASSWORD } from "../../apps/server/src/testing/company";
-import { assignedCourse, pages, save } from "../../apps/server/src/testing/learning";
+import { assignedCourse, linkedPages, save } from "../../apps/server/src/testing/learning";
 import { samplePicture } from "../../apps/server/src/testing/samples";
 import { expect, test } from "../support/test";
 
@@ -48,8 +48,8 @@ test("Progress shows completion, hours in words as well as bars, and achievement
   company,
   learner,
 }) => {
-  const { lessons } = await assignedCourse(company, [learner], "fire", { lessons: pages("plan") });
-  await assignedCourse(company, [learner], "data", { lessons: pages("rules") });
+  const { lessons } = await assignedCourse(company, [learner], "fire", { lessons: linkedPages("plan") });
+  await assignedCourse(company, [learner], "data", { lessons: linkedPages("rules") });
   await save(learner, lessons.plan, { status: "completed", timeSpentSec: 420 });
 
   await app.signIn(learner, "/progress");

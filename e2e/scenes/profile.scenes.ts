@@ -1,5 +1,5 @@
 import { addDays, dayIn } from "@companion/core/time/zones";
-import { assignedCourse, pages, save } from "../../apps/server/src/testing/learning";
+import { assignedCourse, linkedPages, save } from "../../apps/server/src/testing/learning";
 import { enlargeText } from "../support/largeText";
 import { expect, scene } from "../support/scene";
 
@@ -25,9 +25,9 @@ scene("progress", async ({ app, company, learner, shoot }) => {
   await expect(app.text("0.5")).toBeVisible();
   await shoot("progress-empty");
 
-  const long = pages("plan").map((lesson) => ({ ...lesson, durationSec: 7200 }));
+  const long = linkedPages("plan").map((lesson) => ({ ...lesson, durationSec: 7200 }));
   const { lessons } = await assignedCourse(company, [learner], "fire", { lessons: long });
-  await assignedCourse(company, [learner], "data", { lessons: pages("rules") });
+  await assignedCourse(company, [learner], "data", { lessons: linkedPages("rules") });
   const today = dayIn(Date.now(), learner.user.timezone);
   for (const [weeksAgo, minutes] of [50, 130, 95, 0, 170, 65, 110, 40].entries()) {
     await save(learner, lessons.plan, {

@@ -9,7 +9,7 @@ export const LONG_TITLE =
   "Budgets, forecasts and Kostenstellenverantwortlichkeitsübertragung for first-time managers in every region";
 
 /** Lessons `page-1`, `page-2`…, each completed by its "Mark complete" button. */
-export function pages(count: number): TestLesson[] {
+export function numberedPages(count: number): TestLesson[] {
   return Array.from({ length: count }, (_, n) => ({
     key: `page-${n + 1}`,
     title: `Page ${n + 1}`,
@@ -32,7 +32,7 @@ function content(): TestContent {
     certificates: [{ key: "standard", title: "Certificate of completion" }],
     paths: [{ key: "manager", title: "New manager", courses: ["leading", "budgets"] }],
     courses: {
-      data: { title: "Data protection essentials", estimatedMinutes: 40, lessons: pages(8) },
+      data: { title: "Data protection essentials", estimatedMinutes: 40, lessons: numberedPages(8) },
       fire: {
         title: "Fire safety",
         summary: "What to do in the first two minutes.",
@@ -46,11 +46,21 @@ function content(): TestContent {
         title: "Forklift refresher",
         lessons: [{ key: "test", title: "Test", type: "quiz", maxAttempts: 1 }],
       },
-      feedback: { title: "Giving useful feedback", certificate: "standard", lessons: pages(2), ...cover },
-      leading: { title: "Leading a team", lessons: pages(1) },
-      budgets: { title: LONG_TITLE, lessons: pages(3) },
-      securite: { title: "Sécurité incendie", summary: "Les bons gestes.", selfEnroll: true, lessons: pages(4) },
-      sheets: { title: "Spreadsheets", summary: "Formulas, tables and charts.", selfEnroll: true, lessons: pages(6) },
+      feedback: { title: "Giving useful feedback", certificate: "standard", lessons: numberedPages(2), ...cover },
+      leading: { title: "Leading a team", lessons: numberedPages(1) },
+      budgets: { title: LONG_TITLE, lessons: numberedPages(3) },
+      securite: {
+        title: "Sécurité incendie",
+        summary: "Les bons gestes.",
+        selfEnroll: true,
+        lessons: numberedPages(4),
+      },
+      sheets: {
+        title: "Spreadsheets",
+        summary: "Formulas, tables and charts.",
+        selfEnroll: true,
+        lessons: numberedPages(6),
+      },
     },
   };
 }

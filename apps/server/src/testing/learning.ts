@@ -15,7 +15,7 @@ import { publishCourse, type TestCourseIds } from "./publishContent";
 let clientSeq = 0;
 
 /** Lessons that a single save completes. */
-export function pages(...keys: string[]): TestLesson[] {
+export function linkedPages(...keys: string[]): TestLesson[] {
   return keys.map((key) => ({ key, type: "interactive", url: `https://pages.example/${key}` }));
 }
 

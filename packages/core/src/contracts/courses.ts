@@ -21,7 +21,7 @@ export type EnrollmentSource = (typeof enrollmentSources)[number];
 
 /** Why a learner cannot finish a lesson on their own. */
 export const standings = ["out_of_attempts", "awaiting_grading"] as const;
-export type Standing = (typeof standings)[number];
+export type LessonStanding = (typeof standings)[number];
 
 const courseSummary = z.object({
   id: z.string(),

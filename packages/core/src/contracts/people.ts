@@ -50,7 +50,7 @@ export const importedPassword = z.object({ email: z.string(), passwordHash: z.st
 export type ImportedPassword = z.infer<typeof importedPassword>;
 
 export const accountStandings = ["active", "deactivated", "removed"] as const;
-export type Standing = (typeof accountStandings)[number];
+export type AccountStanding = (typeof accountStandings)[number];
 
 export const standingChange = z.object({
   emails: z.array(email).min(1, "Name at least one person").max(1_000, "Name at most 1,000 people at a time"),

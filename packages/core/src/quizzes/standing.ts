@@ -1,4 +1,4 @@
-import type { Standing } from "../contracts/courses";
+import type { LessonStanding } from "../contracts/courses";
 import type { AttemptSummary, QuizIntro, RightAnswerState } from "../contracts/quizzes";
 import type { QuizSettings } from "./quizSettings";
 
@@ -58,7 +58,7 @@ export function mayHaveSeenAnswers(rules: Rules, attempts: PastAttempt[]): boole
 }
 
 /** What holds up a learner who has not passed, for the course card and reports. */
-export function holdUpOf(standing: QuizStanding, attempts: PastAttempt[]): Standing | null {
+export function holdUpOf(standing: QuizStanding, attempts: PastAttempt[]): LessonStanding | null {
   if (standing.quizPassed) return null;
   if (attempts.some((attempt) => attempt.status === "awaiting_grading")) return "awaiting_grading";
   return standing.attemptsLeft === 0 && standing.openAttemptId === null ? "out_of_attempts" : null;

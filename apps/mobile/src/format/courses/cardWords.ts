@@ -1,4 +1,4 @@
-import type { CatalogCourse, Enrollment, Standing } from "@companion/core/contracts/courses";
+import type { CatalogCourse, Enrollment, LessonStanding } from "@companion/core/contracts/courses";
 import type { ProgressStatus } from "@companion/core/contracts/progress";
 import { dateWords, dueWords, urgencyOf, type Calendar, type Urgency } from "@companion/core/courses/list/due";
 import { dueMoment } from "@companion/core/courses/list/entries";
@@ -6,7 +6,7 @@ import { countOf, formatMinutes } from "../quantities";
 
 export type MarkKind =
   | Urgency
-  | Standing
+  | LessonStanding
   | "locked"
   | "not_started"
   | "completed"
@@ -20,7 +20,7 @@ export interface Mark {
   text: string;
 }
 
-export const standingWords: Record<Standing, string> = {
+export const standingWords: Record<LessonStanding, string> = {
   out_of_attempts: "Out of attempts",
   awaiting_grading: "Awaiting grading",
 };

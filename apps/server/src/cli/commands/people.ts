@@ -1,11 +1,11 @@
-import type { ImportReport, Standing, StandingReport } from "@companion/core/contracts/people";
+import type { AccountStanding, ImportReport, StandingReport } from "@companion/core/contracts/people";
 import { describeFinding } from "../../formats/findings";
 import { connect } from "../adminClient";
 import { type AddCommand, collect, commandGroup, tenantCommand, type TenantOptions } from "../command";
 import { encodingOption, type EncodingOptions } from "../encodingOption";
 import { counted, printProgress, printResult } from "../output";
 
-const standingCommands: { name: string; standing: Standing; summary: string; done: string }[] = [
+const standingCommands: { name: string; standing: AccountStanding; summary: string; done: string }[] = [
   {
     name: "deactivate",
     standing: "deactivated",

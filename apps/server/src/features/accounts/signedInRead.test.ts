@@ -2,7 +2,7 @@ import { DAY_MS } from "@companion/core/time/zones";
 import { eq } from "drizzle-orm";
 import { expect, test } from "vitest";
 import { signIn, type Person } from "../../testing/company";
-import { assignedCourse, pages } from "../../testing/learning";
+import { assignedCourse, linkedPages } from "../../testing/learning";
 import { routesIn } from "../../testing/openApi";
 import { startTestServer } from "../../testing/testServer";
 import { users } from "./tables";
@@ -12,7 +12,7 @@ const company = await server.company();
 
 async function learnerWhoHasRead() {
   const ana = await company.addPerson();
-  const course = await assignedCourse(company, [ana], "safety", { lessons: pages("a") });
+  const course = await assignedCourse(company, [ana], "safety", { lessons: linkedPages("a") });
   const paths = ["/enrollments", `/courses/${course.id}`];
   for (const path of paths) await ana.get(path);
   return { ana, course, paths };

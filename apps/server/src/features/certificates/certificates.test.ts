@@ -1,7 +1,7 @@
 import { hash } from "node:crypto";
 import { eq } from "drizzle-orm";
 import { expect, test, vi } from "vitest";
-import { assignedCourse, cardIn, finish, pages, save } from "../../testing/learning";
+import { assignedCourse, cardIn, finish, linkedPages, save } from "../../testing/learning";
 import { publishContent } from "../../testing/publishContent";
 import { startTestServer } from "../../testing/testServer";
 import { auditLog } from "../audit/tables";
@@ -15,7 +15,10 @@ async function setUp(name = "Ana Silva") {
   const company = await server.company();
   const ana = await company.addPerson({ name });
   await publishContent(company, { certificates: [{ key: "standard", title: "Certificate of completion" }] });
-  const course = await assignedCourse(company, [ana], "fire", { certificate: "standard", lessons: pages("a", "b") });
+  const course = await assignedCourse(company, [ana], "fire", {
+    certificate: "standard",
+    lessons: linkedPages("a", "b"),
+  });
   const certificates = async () => (await ana.get("/certificates")).items;
   async function earn() {
     await finish(ana, course.lessons.a, course.lessons.b);
@@ -46,7 +49,7 @@ test("completing a course issues a certificate whose PDF is made once, for its o
 
 test("a course with no template issues none", async () => {
   const { company, ana, certificates } = await setUp();
-  await finish(ana, (await assignedCourse(company, [ana], "plain", { lessons: pages("a") })).lessons.a);
+  await finish(ana, (await assignedCourse(company, [ana], "plain", { lessons: linkedPages("a") })).lessons.a);
   expect(await certificates()).toEqual([]);
 });
 

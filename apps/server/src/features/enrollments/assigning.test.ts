@@ -1,7 +1,7 @@
 import { addDays, DAY_MS, dayIn, endOfDay } from "@companion/core/time/zones";
 import { expect, test } from "vitest";
 import { signIn, type Person } from "../../testing/company";
-import { cardIn, cardsOf, finish, pages } from "../../testing/learning";
+import { cardIn, cardsOf, finish, linkedPages } from "../../testing/learning";
 import { openSocket } from "../../testing/liveSocket";
 import { publishCourse } from "../../testing/publishContent";
 import { startTestServer } from "../../testing/testServer";
@@ -12,7 +12,7 @@ const endOf = (day: string) => endOfDay(day, "UTC").toISOString();
 
 async function setUp() {
   const company = await server.company();
-  const course = await publishCourse(company, "fire", { selfEnroll: true, lessons: pages("a", "b") });
+  const course = await publishCourse(company, "fire", { selfEnroll: true, lessons: linkedPages("a", "b") });
   const ana = await company.addPerson({ groups: ["Warehouse"] });
   const warehouse = { courses: ["fire"], groups: ["Warehouse"] };
   const assign = (request: object = {}) => company.admin.post("/assign", { ...warehouse, ...request });

@@ -1,7 +1,7 @@
 import { limits } from "@companion/core/limits";
 import { sql } from "drizzle-orm";
 import { expect, test } from "vitest";
-import { assignedCourse, cardIn, cardsOf, finish, pages, saveOf } from "../../testing/learning";
+import { assignedCourse, cardIn, cardsOf, finish, linkedPages, saveOf } from "../../testing/learning";
 import { publishCourse } from "../../testing/publishContent";
 import { samplePicture } from "../../testing/samples";
 import { startTestServer } from "../../testing/testServer";
@@ -13,9 +13,9 @@ const open = await publishCourse(company, "open", {
   estimatedMinutes: 45,
   cover: "cover.png",
   files: { "cover.png": samplePicture() },
-  lessons: pages("a", "b"),
+  lessons: linkedPages("a", "b"),
 });
-const closed = await publishCourse(company, "closed", { lessons: pages("a") });
+const closed = await publishCourse(company, "closed", { lessons: linkedPages("a") });
 
 test("the catalog lists what is open to all, and enrolling any number of times makes one enrollment at 0%", async () => {
   const ana = await company.addPerson();
@@ -52,7 +52,7 @@ test("the list keeps its ETag, cover included, until something on a card changes
 
 test("a card shows its course as last published, whatever characters that holds", async () => {
   const ana = await company.addPerson();
-  const lessons = pages("a");
+  const lessons = linkedPages("a");
   const published = await assignedCourse(company, [ana], "renamed", { title: "Before", lessons });
   expect((await cardIn(ana, published))?.course).toMatchObject({ title: "Before", selfEnroll: false });
 
@@ -84,7 +84,7 @@ test("leaving takes a course out of the list, and enrolling again brings the pro
 
 test("an assigned course cannot be left, and nobody stars or leaves another's", async () => {
   const [ana, ben] = [await company.addPerson(), await company.addPerson()];
-  const { id } = (await cardIn(ana, await assignedCourse(company, [ana], "closed", { lessons: pages("a") })))!;
+  const { id } = (await cardIn(ana, await assignedCourse(company, [ana], "closed", { lessons: linkedPages("a") })))!;
   expect(await ana.send("DELETE", `/enrollments/${id}`)).toMatchObject({ status: 403, body: { code: "assigned" } });
   expect((await ben.send("DELETE", `/enrollments/${id}`)).status).toBe(404);
   expect((await ben.send("PUT", `/enrollments/${id}/star`, { starred: true })).status).toBe(404);
@@ -93,7 +93,7 @@ test("an assigned course cannot be left, and nobody stars or leaves another's", 
 test("the list is whole at a learner's limit, and one more enrollment is refused", async () => {
   const company = await server.company();
   const ana = await company.addPerson();
-  const { id: courseId } = await publishCourse(company, "one-more", { selfEnroll: true, lessons: pages("a") });
+  const { id: courseId } = await publishCourse(company, "one-more", { selfEnroll: true, lessons: linkedPages("a") });
   await server.platform.db.execute(sql`
     with made as (
       insert into courses (tenant_id, key, title, outline_id)

@@ -1,7 +1,7 @@
 import { sql } from "drizzle-orm";
 import { expect, test } from "vitest";
 import { rowsOf } from "../../platform/database/database";
-import { cardsOf, lessonsIn, pages } from "../../testing/learning";
+import { cardsOf, lessonsIn, linkedPages } from "../../testing/learning";
 import { onPostgres } from "../../testing/postgres";
 import { publishContent } from "../../testing/publishContent";
 import { startTestServer } from "../../testing/testServer";
@@ -14,7 +14,7 @@ test.skipIf(onPostgres)("the list and a course are not planned anew for a learne
   const [ana, ben] = [await company.addPerson(), await company.addPerson()];
   const keys = Array.from({ length: 30 }, (_, index) => `course-${index}`);
   const { courses } = await publishContent(company, {
-    courses: Object.fromEntries(keys.map((key) => [key, { lessons: pages("a") }])),
+    courses: Object.fromEntries(keys.map((key) => [key, { lessons: linkedPages("a") }])),
     paths: keys.map((key, index) => ({ key, courses: keys.slice(index, index + 5) })),
   });
   await company.admin.post("/assign", { paths: keys, emails: [ben.email] });

@@ -1,6 +1,6 @@
 import { learningPath } from "@companion/core/contracts/paths";
 import { expect, test } from "vitest";
-import { cardIn, cardsOf, finish, lessonsIn, pages, save, saveOf } from "../../testing/learning";
+import { cardIn, cardsOf, finish, lessonsIn, linkedPages, save, saveOf } from "../../testing/learning";
 import { publishContent } from "../../testing/publishContent";
 import { startTestServer } from "../../testing/testServer";
 
@@ -10,7 +10,7 @@ const server = await startTestServer();
 async function setUp(...routes: string[]) {
   const company = await server.company();
   const ana = await company.addPerson({ groups: ["New"] });
-  const content = Object.fromEntries([..."wxyz"].map((key) => [key, { selfEnroll: true, lessons: pages("a") }]));
+  const content = Object.fromEntries([..."wxyz"].map((key) => [key, { selfEnroll: true, lessons: linkedPages("a") }]));
   const paths = routes.map((key) => ({ key, courses: [...key] }));
   const { courses } = await publishContent(company, { courses: content, paths });
   const ask = (action: string, what: object) => company.admin.post(`/${action}`, { emails: [ana.email], ...what });

@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import type { ImportedPerson, ImportReport, PeopleImport, Standing } from "@companion/core/contracts/people";
+import type { AccountStanding, ImportedPerson, ImportReport, PeopleImport } from "@companion/core/contracts/people";
 import { sql } from "drizzle-orm";
 import { describeFindings } from "../../formats/findings";
 import { chunks } from "../../platform/chunks";
@@ -23,7 +23,7 @@ interface Account extends Details {
   id: string;
   email: string;
   tenantId: string;
-  standing: Standing;
+  standing: AccountStanding;
 }
 
 /** Adds and updates the people in the list. Those who are not in it are left alone. */

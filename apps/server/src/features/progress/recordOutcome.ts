@@ -1,4 +1,4 @@
-import type { Standing } from "@companion/core/contracts/courses";
+import type { LessonStanding } from "@companion/core/contracts/courses";
 import type { Tx } from "../../platform/database/database";
 import type { LessonRecord } from "../access/lessonRecords";
 import { readStudy, type Study } from "../access/readStudy";
@@ -15,7 +15,7 @@ export interface LessonOutcome {
   /** Completes the lesson as of this moment. Nothing undoes a completion. */
   completedAt?: string | null;
   bestPercent?: number | null;
-  standing?: Standing | null;
+  standing?: LessonStanding | null;
 }
 
 function withOutcome(record: LessonRecord, outcome: LessonOutcome): LessonRecord {

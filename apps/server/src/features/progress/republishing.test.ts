@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { assignedCourse, cardIn, finish, lessonsIn, pages, save, saveOf } from "../../testing/learning";
+import { assignedCourse, cardIn, finish, lessonsIn, linkedPages, save, saveOf } from "../../testing/learning";
 import { publishContent, publishCourse } from "../../testing/publishContent";
 import { startTestServer } from "../../testing/testServer";
 
@@ -9,7 +9,7 @@ async function courseOf(keys: string) {
   const company = await server.company();
   const ana = await company.addPerson();
   await publishContent(company, { certificates: [{ key: "standard" }] });
-  const content = (lessonKeys: string) => ({ certificate: "standard", lessons: pages(...lessonKeys) });
+  const content = (lessonKeys: string) => ({ certificate: "standard", lessons: linkedPages(...lessonKeys) });
   const course = await assignedCourse(company, [ana], "fire", content(keys));
   const republish = (lessonKeys: string) => publishCourse(company, "fire", content(lessonKeys));
   return { company, ana, course, ids: course.lessons, republish };
@@ -57,7 +57,7 @@ test("an empty module does not hold a course below 100%", async () => {
   const { company, ana } = await courseOf("a");
   const modules = [
     { title: "Coming soon", lessons: [] },
-    { title: "Basics", lessons: pages("a") },
+    { title: "Basics", lessons: linkedPages("a") },
   ];
   const course = await assignedCourse(company, [ana], "sparse", { modules });
   await finish(ana, course.lessons.a);
@@ -66,7 +66,7 @@ test("an empty module does not hold a course below 100%", async () => {
 
 test("29 lessons of 50 are 58%", async () => {
   const { company, ana } = await courseOf("a");
-  const lessons = pages(...Array.from({ length: 50 }, (_, index) => `lesson-${index}`));
+  const lessons = linkedPages(...Array.from({ length: 50 }, (_, index) => `lesson-${index}`));
   const course = await assignedCourse(company, [ana], "long", { lessons });
   await finish(ana, ...Object.values(course.lessons).slice(0, 29));
   expect((await cardIn(ana, course))?.percent).toBe(58);

@@ -1,7 +1,7 @@
 import { addDays, dayIn } from "@companion/core/time/zones";
 import { eq } from "drizzle-orm";
 import { expect, test } from "vitest";
-import { assignedCourse, cardIn, finish, lessonsIn, pages, save, saveOf } from "../../testing/learning";
+import { assignedCourse, cardIn, finish, lessonsIn, linkedPages, save, saveOf } from "../../testing/learning";
 import { openSocket } from "../../testing/liveSocket";
 import { samplePdf, sampleVideo } from "../../testing/samples";
 import { startTestServer } from "../../testing/testServer";
@@ -128,7 +128,7 @@ test("time is summed over devices and capped for each of the learner's own days"
 
 test("saves that race lose nothing", async () => {
   const ana = await company.addPerson();
-  const course = await assignedCourse(company, [ana], "many", { lessons: pages(..."abcdefghijkl") });
+  const course = await assignedCourse(company, [ana], "many", { lessons: linkedPages(..."abcdefghijkl") });
   await Promise.all(Object.values(course.lessons).map((lessonId) => finish(ana, lessonId)));
   expect(await cardIn(ana, course)).toMatchObject({ status: "completed", percent: 100, completedLessons: 12 });
 });

@@ -16,7 +16,7 @@ import { files } from "../files/tables";
 const server = await startTestServer();
 const { db, storage } = server.platform;
 
-const pages = (...keys: string[]): TestLesson[] => keys.map((key) => ({ key, type: "interactive" }));
+const packagedPages = (...keys: string[]): TestLesson[] => keys.map((key) => ({ key, type: "interactive" }));
 const openCourse = (company: Company, lessons: TestLesson[]) =>
   publishCourse(company, "c", { selfEnroll: true, lessons });
 const finish = (learner: Person, lessonId?: string) =>
@@ -53,7 +53,7 @@ const everything: TestContent = {
         { key: "work", type: "assignment", dueAt: "2099-03-31 17:00 Europe/London" },
       ],
     },
-    more: { lessons: pages("a") },
+    more: { lessons: packagedPages("a") },
   },
   paths: [{ key: "start", courses: ["safety", "more"] }],
   sessions: [
@@ -145,13 +145,13 @@ describe("question banks that other people wrote", () => {
 describe("publishing again", () => {
   test("keeps progress through renaming, reordering and a new file, and leaves other courses alone", async () => {
     const company = await server.company();
-    const first = await openCourse(company, pages("a", "b"));
+    const first = await openCourse(company, packagedPages("a", "b"));
     const learner = await company.addPerson();
     await learner.post("/enrollments", { courseId: first.id });
     await finish(learner, first.lessons.a);
 
-    await publishCourse(company, "other", { lessons: pages("a") });
-    const second = await openCourse(company, [...pages("b"), { key: "a", title: "Renamed", type: "pdf" }]);
+    await publishCourse(company, "other", { lessons: packagedPages("a") });
+    const second = await openCourse(company, [...packagedPages("b"), { key: "a", title: "Renamed", type: "pdf" }]);
     expect(second).toMatchObject({ id: first.id, lessons: first.lessons, lessonsAdded: 0, lessonsUpdated: 1 });
     expect(await lessonsOf(learner, first.id)).toMatchObject([
       { title: "b" },
@@ -162,26 +162,32 @@ describe("publishing again", () => {
 
   test("archives a lesson that is gone, and brings it back with its progress", async () => {
     const company = await server.company();
-    const course = await openCourse(company, pages("a", "b", "c"));
+    const course = await openCourse(company, packagedPages("a", "b", "c"));
     const learner = await company.addPerson();
     await learner.post("/enrollments", { courseId: course.id });
     await finish(learner, course.lessons.a);
 
-    expect(await openCourse(company, pages("b", "c"))).toMatchObject({ lessonsArchived: 1, enrollmentsCompleted: 0 });
+    expect(await openCourse(company, packagedPages("b", "c"))).toMatchObject({
+      lessonsArchived: 1,
+      enrollmentsCompleted: 0,
+    });
     expect(await cardOf(learner)).toMatchObject({ percent: 0 });
-    expect(await openCourse(company, pages("a", "b", "c"))).toMatchObject({ lessons: course.lessons, lessonsAdded: 1 });
+    expect(await openCourse(company, packagedPages("a", "b", "c"))).toMatchObject({
+      lessons: course.lessons,
+      lessonsAdded: 1,
+    });
     expect(await cardOf(learner)).toMatchObject({ percent: 33 });
   });
 
   test("says how many enrollments it completes, and they stay completed when a lesson is added", async () => {
     const company = await server.company();
-    const course = await openCourse(company, pages("a", "b"));
+    const course = await openCourse(company, packagedPages("a", "b"));
     const [ana, ben] = [await company.addPerson(), await company.addPerson()];
     for (const learner of [ana, ben]) await learner.post("/enrollments", { courseId: course.id });
     await finish(ana, course.lessons.a);
 
-    expect(await openCourse(company, pages("a"))).toMatchObject({ enrollmentsCompleted: 1 });
-    await openCourse(company, pages("a", "Extra"));
+    expect(await openCourse(company, packagedPages("a"))).toMatchObject({ enrollmentsCompleted: 1 });
+    await openCourse(company, packagedPages("a", "Extra"));
     expect(await cardOf(ana)).toMatchObject({ status: "completed", percent: 100, hasNewContent: true });
     expect((await ben.get("/notifications")).items).toMatchObject([
       { kind: "new_content", body: "There is a new lesson: Extra", deepLink: `/courses/${course.id}` },
@@ -190,7 +196,7 @@ describe("publishing again", () => {
 
   test("refuses to let a page's progress pass for a quiz's", async () => {
     const company = await server.company();
-    await openCourse(company, pages("a"));
+    await openCourse(company, packagedPages("a"));
     await expect(openCourse(company, [{ key: "a", type: "quiz" }])).rejects.toThrow(/course.yaml:\d+: .*a new key/);
   });
 });
@@ -210,12 +216,12 @@ describe("a refused publish", () => {
 
   test("takes back its uploads when only the server finds the fault, and no file that was published", async () => {
     const company = await server.company();
-    await openCourse(company, pages("a"));
+    await openCourse(company, packagedPages("a"));
     const before = await traces(company);
     const zip = await zipOf({ "index.html": "<p>A page, long enough to be damaged.</p>".repeat(50) });
     zip.fill(0xff, 50, 70);
     const lessons: TestLesson[] = [
-      ...pages("a"),
+      ...packagedPages("a"),
       { key: "s", type: "scorm12" },
       { key: "z", type: "interactive", file: zip },
     ];
@@ -225,7 +231,7 @@ describe("a refused publish", () => {
 
   test("that was cut off has its files removed a day later", async () => {
     const company = await server.company();
-    await openCourse(company, pages("a"));
+    await openCourse(company, packagedPages("a"));
     const before = await traces(company);
     const bytes = Buffer.from("half of a publish");
     const upload = (sha256: string) =>

@@ -2,7 +2,7 @@ import { dayIn } from "@companion/core/time/zones";
 import Papa from "papaparse";
 import { expect, test } from "vitest";
 import type { Person } from "../../testing/company";
-import { cardIn, finish, lessonsIn, pages } from "../../testing/learning";
+import { cardIn, finish, lessonsIn, linkedPages } from "../../testing/learning";
 import { publishCourse } from "../../testing/publishContent";
 import { startTestServer } from "../../testing/testServer";
 
@@ -15,7 +15,7 @@ test("the report gives each person's status, dates and quiz record, as CSV that 
     { type: "essay", prompt: "Describe your way out." },
   ];
   const quiz = { key: "check", type: "quiz", maxAttempts: 2, passPercent: 50, questions } as const;
-  const course = await publishCourse(company, "fire", { title: "Fire, safety", lessons: [...pages("a"), quiz] });
+  const course = await publishCourse(company, "fire", { title: "Fire, safety", lessons: [...linkedPages("a"), quiz] });
   const add = (key: string, name = key) =>
     company.addPerson({ email: `${key}@${company.key}.example`, name, groups: ["Staff"], timezone: "America/Denver" });
   const [done, failed, gone, left] = [
@@ -63,7 +63,7 @@ test("the report gives each person's status, dates and quiz record, as CSV that 
 
 test("a report longer than a page holds each member of the group once", async () => {
   const company = await server.company();
-  await publishCourse(company, "fire", { lessons: pages("a") });
+  await publishCourse(company, "fire", { lessons: linkedPages("a") });
   const people = Array.from({ length: 500 }, (_, index) => ({
     email: `p${index}@${company.key}.example`,
     name: "Ana",

@@ -8,7 +8,7 @@ import type * as Busy from "../../../../../server/src/testing/busyLearner";
 import type * as Publishing from "../../../../../server/src/testing/publishContent";
 import type * as Sessions from "../../../../../server/src/testing/sampleSession";
 
-const { pages } = host.serverHelper<typeof Busy>("busyLearner");
+const { numberedPages } = host.serverHelper<typeof Busy>("busyLearner");
 const { publishContent } = host.serverHelper<typeof Publishing>("publishContent");
 const { sampleSession } = host.serverHelper<typeof Sessions>("sampleSession");
 
@@ -18,10 +18,10 @@ beforeAll(async () => {
   const company = await newCompany();
   ana = await company.addPerson();
   const due = ["a", "b", "c", "d", "e", "f"];
-  const courses = [...due, "later"].map((key) => [key, { title: `Course ${key}`, lessons: pages(1) }]);
+  const courses = [...due, "later"].map((key) => [key, { title: `Course ${key}`, lessons: numberedPages(1) }]);
   const electives = ["Sécurité incendie", "Spreadsheets"].map((title, n) => [
     `elective-${n}`,
-    { title, selfEnroll: true, lessons: pages(1) },
+    { title, selfEnroll: true, lessons: numberedPages(1) },
   ]);
   await publishContent(company, {
     courses: Object.fromEntries([...courses, ...electives]),

@@ -19,14 +19,14 @@ jest.mock("react", () => {
   return { ...react, lazy: () => react.lazy(async () => jest.requireActual("@/components/progress/HourBars")) };
 });
 
-const { assignedCourse, pages, save } = host.serverHelper<typeof Learning>("learning");
+const { assignedCourse, linkedPages, save } = host.serverHelper<typeof Learning>("learning");
 const BAR_WIDTH = 24;
 const hidden = { includeHiddenElements: true };
 
 test("Progress counts lessons of unfinished courses, and draws a bar for each week in proportion", async () => {
   const company = await newCompany();
   const ana = await company.addPerson();
-  const long = pages("plan", "drill").map((lesson) => ({ ...lesson, durationSec: 7200 }));
+  const long = linkedPages("plan", "drill").map((lesson) => ({ ...lesson, durationSec: 7200 }));
   const { lessons } = await assignedCourse(company, [ana], "fire", { lessons: long });
   const today = dayIn(Date.now(), ana.user.timezone);
   await save(ana, lessons.plan, { day: addDays(today, -7), timeSpentSec: 7200 });
