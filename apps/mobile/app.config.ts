@@ -1,19 +1,33 @@
 import "tsx/cjs";
 import { APP_SCHEME } from "@companion/core/contracts/accounts";
 import type { ExpoConfig } from "expo/config";
+import { AndroidConfig, withAndroidStyles, type ConfigPlugin } from "expo/config-plugins";
 import { palettes } from "./src/theme/palettes";
 
 const isDevelopmentBuild = process.env.APP_VARIANT === "development";
 const appId = process.env.APP_ID ?? "com.example.learningcompanion";
 const calendarUse = "Add the sessions you enroll in to your calendar.";
 
-export default {
+/** Android draws the caret and selected text in its theme's accent, which would be teal. */
+const withPrimaryAccent: ConfigPlugin = (config) =>
+  withAndroidStyles(config, (styles) => ({
+    ...styles,
+    modResults: AndroidConfig.Styles.assignStylesValue(styles.modResults, {
+      add: true,
+      parent: AndroidConfig.Styles.getAppThemeGroup(),
+      name: "colorAccent",
+      value: "@color/colorPrimary",
+    }),
+  }));
+
+const app: ExpoConfig = {
   name: "Learning Companion",
   slug: "learning-companion",
   version: "0.1.0",
   scheme: APP_SCHEME,
   icon: "./assets/icon.png",
   userInterfaceStyle: "automatic",
+  primaryColor: palettes.light["primary-fill"],
   experiments: { reactCompiler: true, baseUrl: process.env.WEB_BASE_URL },
   web: { output: "single", lang: "en", favicon: "./assets/favicon.png" },
   ios: {
@@ -78,4 +92,6 @@ export default {
       },
     ],
   ],
-} satisfies ExpoConfig;
+};
+
+export default withPrimaryAccent(app);

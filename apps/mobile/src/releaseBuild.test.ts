@@ -42,6 +42,12 @@ test("Android has no backup and no cleartext, opens our links, and sends Back to
   expect(links).toEqual([{ $: { "android:scheme": "learningcompanion" } }]);
 });
 
+test("Android's caret and selection take the app's blue", () => {
+  const theme = android.styles.resources.style.find(({ $ }) => $.name === "AppTheme");
+  expect(theme.item).toContainEqual({ $: { name: "colorAccent" }, _: "@color/colorPrimary" });
+  expect(android.colors.resources.color).toContainEqual({ $: { name: "colorPrimary" }, _: "#2f69ff" });
+});
+
 test("iOS explains the photos and the calendar, has no cleartext, and opens our links", () => {
   expect(
     Object.keys(ios.infoPlist)
