@@ -1,8 +1,9 @@
 import { okReply } from "@companion/core/contracts/common";
 import { sql } from "drizzle-orm";
+import type { FastifyError } from "fastify";
 import { features } from "./features";
 import { requireAdminKey } from "./features/accounts/requireAdminKey";
-import { identifyCaller } from "./features/accounts/signedInRead";
+import { checkBeforeRefusing, identifyCaller } from "./features/accounts/signedInRead";
 import type { App, Feature } from "./platform/feature";
 import { createHttpApp } from "./platform/http/createHttpApp";
 import { serveWebApp } from "./platform/http/webApp";
@@ -37,6 +38,7 @@ export async function buildApp(platform: Platform, adminKey: string): Promise<Ap
       void reply.header("cache-control", "private, no-cache");
     });
     scope.addHook("onRequest", app.rateLimit());
+    scope.setErrorHandler<FastifyError>((error, request) => checkBeforeRefusing(error, request, platform));
     addRoutes(scope, "routes", "token");
   });
 

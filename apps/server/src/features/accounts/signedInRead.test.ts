@@ -2,7 +2,7 @@ import { DAY_MS } from "@companion/core/time/zones";
 import { eq } from "drizzle-orm";
 import { expect, test } from "vitest";
 import { signIn, type Person } from "../../testing/company";
-import { assignedCourse, linkedPages } from "../../testing/learning";
+import { assignedCourse, lessonsIn, linkedPages, saveOf } from "../../testing/learning";
 import { routesIn } from "../../testing/openApi";
 import { startTestServer } from "../../testing/testServer";
 import { users } from "./tables";
@@ -10,12 +10,26 @@ import { users } from "./tables";
 const server = await startTestServer();
 const company = await server.company();
 
+/** With a well-formed call to each route that checks the sign-in in its own read. */
 async function learnerWhoHasRead() {
   const ana = await company.addPerson();
-  const course = await assignedCourse(company, [ana], "safety", { lessons: linkedPages("a") });
-  const paths = ["/enrollments", `/courses/${course.id}`];
-  for (const path of paths) await ana.get(path);
-  return { ana, course, paths };
+  const course = await assignedCourse(company, [ana], "safety", {
+    lessons: [...linkedPages("a"), { key: "b", type: "quiz" }],
+  });
+  const { quizId } = (await lessonsIn(ana, course))[1];
+  const attempt = await ana.post(`/quizzes/${quizId}/attempts`);
+  const calls: [string, string, object?][] = [
+    ["GET", "/enrollments"],
+    ["GET", `/courses/${course.id}`],
+    ["PUT", "/progress", saveOf(course.lessons.a, { status: "completed" })],
+    ["GET", `/quizzes/${quizId}`],
+    ["POST", `/quizzes/${quizId}/attempts`],
+    ["GET", `/attempts/${attempt.id}`],
+    ["PUT", `/attempts/${attempt.id}/answers`, { deviceId: "phone", revision: 1, answers: [] }],
+    ["POST", `/attempts/${attempt.id}/submit`],
+    ["GET", `/attempts/${attempt.id}/practice`],
+  ];
+  return { ana, course, calls };
 }
 
 const endings: Record<string, (ana: Person) => unknown> = {
@@ -25,11 +39,17 @@ const endings: Record<string, (ana: Person) => unknown> = {
   "thirty days unused": () => server.travel(31 * DAY_MS),
 };
 
-test.each(Object.keys(endings))("the list and a course are refused straight after %s", async (ending) => {
-  for (const index of [0, 1]) {
-    const { ana, paths } = await learnerWhoHasRead();
-    await endings[ending](ana);
-    expect(await ana.send("GET", paths[index])).toMatchObject({ status: 401, body: { code: "session_expired" } });
+test.each(Object.keys(endings))("the busiest routes are refused straight after %s", async (ending) => {
+  const { ana, calls } = await learnerWhoHasRead();
+  const phones = [];
+  while (phones.length < calls.length) phones.push(await signIn(server, ana.email));
+  for (const phone of phones) await phone.get("/enrollments");
+  for (const phone of phones) await endings[ending](phone);
+  for (const [index, call] of calls.entries()) {
+    expect([call, await phones[index].send(...call)]).toMatchObject([
+      call,
+      { status: 401, body: { code: "session_expired" } },
+    ]);
   }
 });
 

@@ -1,7 +1,7 @@
 // Checking a sign-in is a round trip to the database, which is a fifth of the time of the busiest routes. Those check it
 // in the statement that reads their reply instead, so a sign-out or a deactivation still holds at once on every server.
 import { sql, type SQL } from "drizzle-orm";
-import type { FastifyRequest } from "fastify";
+import type { FastifyError, FastifyRequest } from "fastify";
 import { LRUCache } from "lru-cache";
 import { preparedSql } from "../../platform/database/preparedSql";
 import type { Caller } from "../../platform/feature";
@@ -33,6 +33,17 @@ export async function identifyCaller(request: FastifyRequest, platform: Platform
   const tokenHash = hashToken(bearerToken(request));
   const seen = request.routeOptions.config.usesSignedInRead && lastSeen.get(tokenHash);
   return seen && platform.now().getTime() < seen.until ? seen.caller : checkAndRemember(tokenHash, platform);
+}
+
+/** An error handler. A request refused before its `signedInRead` must still be told if its sign-in has ended. */
+export async function checkBeforeRefusing(
+  error: FastifyError,
+  request: FastifyRequest,
+  platform: Platform,
+): Promise<never> {
+  const isUnchecked = request.routeOptions.config.usesSignedInRead && request.caller && error.statusCode;
+  if (isUnchecked) await checkAndRemember(request.caller.tokenHash, platform);
+  throw error;
 }
 
 /** A prepared read, with the caller as `userId` and `tenantId`, that throws 401 unless they are still signed in. */

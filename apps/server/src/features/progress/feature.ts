@@ -4,8 +4,10 @@ import { saveProgress } from "./saveProgress";
 
 export const progressFeature: Feature = {
   routes(app, platform) {
-    app.put("/progress", { schema: { body: progressSave, response: { 200: lessonProgress } } }, ({ caller, body }) =>
-      saveProgress(caller, body, platform),
+    app.put(
+      "/progress",
+      { schema: { body: progressSave, response: { 200: lessonProgress } }, config: { usesSignedInRead: true } },
+      ({ caller, body }) => saveProgress(caller, body, platform),
     );
   },
 };

@@ -1,8 +1,16 @@
 import { randomUUID } from "node:crypto";
 import { untouchedLesson } from "@companion/core/progress/place";
+import type { DeviceTime } from "@companion/core/progress/timeSpent";
+import type { Day } from "@companion/core/time/zones";
 import type { LessonRecord } from "../access/lessonRecords";
-import type { LessonDay, Study } from "../access/readStudy";
+import type { Study } from "../access/readStudy";
 import { courseFigures, type CourseFigures } from "./courseFigures";
+
+export interface LessonDay {
+  day: Day;
+  seconds: number;
+  devices: DeviceTime[];
+}
 
 export interface LessonChange {
   record: LessonRecord;

@@ -2,8 +2,8 @@ import type { LessonStanding } from "@companion/core/contracts/courses";
 import type { Tx } from "../../platform/database/database";
 import type { LessonRecord } from "../access/lessonRecords";
 import { readStudy, type Study } from "../access/readStudy";
-import { planWrite, recordOf } from "./lessonWrite";
-import { storeWriteInTransaction } from "./storeWrite";
+import { planWrite, recordOf, type LessonWrite } from "./lessonWrite";
+import { storeWrite } from "./storeWrite";
 
 /** What a quiz, an assignment or a SCORM package has to say about its lesson. Fields left out stay as they are. */
 export interface LessonOutcome {
@@ -31,6 +31,11 @@ function withOutcome(record: LessonRecord, outcome: LessonOutcome): LessonRecord
   };
 }
 
+export function planOutcome(study: Study, outcome: LessonOutcome): LessonWrite {
+  const record = withOutcome(recordOf(study, outcome.lessonId.toLowerCase(), outcome.now), outcome);
+  return planWrite(study, { record, openedAt: outcome.opened ? outcome.now : undefined });
+}
+
 /**
  * Stores the outcome and the course's figures, and issues what completing the course earns. It checks no access, and
  * accepts a withdrawn enrollment or an archived lesson. Passing the `study` of an access check saves a statement.
@@ -38,7 +43,5 @@ function withOutcome(record: LessonRecord, outcome: LessonOutcome): LessonRecord
 export async function recordOutcome(tx: Tx, outcome: LessonOutcome, known?: Study): Promise<void> {
   const study = known ?? (await readStudy(tx, outcome));
   if (!study) return;
-  const record = withOutcome(recordOf(study, outcome.lessonId.toLowerCase(), outcome.now), outcome);
-  const write = planWrite(study, { record, openedAt: outcome.opened ? outcome.now : undefined });
-  if (!(await storeWriteInTransaction(tx, write))) await recordOutcome(tx, outcome);
+  if (!(await storeWrite(tx, planOutcome(study, outcome)))) await recordOutcome(tx, outcome);
 }

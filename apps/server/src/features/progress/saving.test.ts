@@ -126,6 +126,15 @@ test("time is summed over devices and capped for each of the learner's own days"
   expect(Object.fromEntries(days.map(({ day, seconds }) => [day, seconds]))).toEqual({ [today]: 400, [earlier]: 30 });
 });
 
+test("time goes to the day of the zone that the learner has just moved to", async () => {
+  const { ana, ids } = await learnerOfEveryType("Pacific/Kiritimati");
+  // These two zones are 25 hours apart, so they never share a date.
+  await ana.patch("/me", { timezone: "Pacific/Pago_Pago" });
+  await save(ana, ids.video, { timeSpentSec: 10 });
+  const days = await server.platform.db.select().from(lessonDays).where(eq(lessonDays.userId, ana.id));
+  expect(days).toMatchObject([{ day: dayIn(Date.now(), "Pacific/Pago_Pago"), seconds: 10 }]);
+});
+
 test("saves that race lose nothing", async () => {
   const ana = await company.addPerson();
   const course = await assignedCourse(company, [ana], "many", { lessons: linkedPages(..."abcdefghijkl") });

@@ -20,24 +20,29 @@ import { showQuiz } from "./showQuiz";
 import { startAttempt } from "./startAttempt";
 import { submitAttempt } from "./submitAttempt";
 
+/** Each route begins by reading the caller's record. */
+const config = { usesSignedInRead: true } as const;
+
 export const routes: Routes = (app, platform) => {
-  app.get("/quizzes/:id", { schema: { params: idParams, response: { 200: quizIntro } } }, ({ caller, params }) =>
-    showQuiz(caller, params.id, platform),
+  app.get(
+    "/quizzes/:id",
+    { schema: { params: idParams, response: { 200: quizIntro } }, config },
+    ({ caller, params }) => showQuiz(caller, params.id, platform),
   );
 
   app.post(
     "/quizzes/:id/attempts",
-    { schema: { params: idParams, response: { 200: openAttempt } }, serializerCompiler: asBuilt },
+    { schema: { params: idParams, response: { 200: openAttempt } }, config, serializerCompiler: asBuilt },
     ({ caller, params }) => startAttempt(caller, params.id, platform),
   );
 
-  app.get("/attempts/:id", { schema: { params: idParams, response: { 200: attempt } } }, ({ caller, params }) =>
+  app.get("/attempts/:id", { schema: { params: idParams, response: { 200: attempt } }, config }, ({ caller, params }) =>
     showAttempt(caller, params.id, platform),
   );
 
   app.put(
     "/attempts/:id/answers",
-    { schema: { params: idParams, body: saveAnswersRequest, response: { 200: answersSaved } } },
+    { schema: { params: idParams, body: saveAnswersRequest, response: { 200: answersSaved } }, config },
     ({ caller, params, body }) => saveAnswers(caller, params.id, body, platform),
   );
 
@@ -45,6 +50,7 @@ export const routes: Routes = (app, platform) => {
     "/attempts/:id/submit",
     {
       schema: { params: idParams, body: submitRequest.nullish(), response: { 200: attemptResult } },
+      config,
       serializerCompiler: asBuilt,
     },
     ({ caller, params, body }) => submitAttempt(caller, params.id, body?.answers ?? [], platform),
@@ -52,13 +58,13 @@ export const routes: Routes = (app, platform) => {
 
   app.get(
     "/attempts/:id/practice",
-    { schema: { params: idParams, response: { 200: practice } } },
+    { schema: { params: idParams, response: { 200: practice } }, config },
     ({ caller, params }) => showPractice(caller, params.id, platform),
   );
 
   app.post(
     "/attempts/:id/practice",
-    { schema: { params: idParams, body: answer, response: { 200: markedQuestion } } },
+    { schema: { params: idParams, body: answer, response: { 200: markedQuestion } }, config },
     ({ caller, params, body }) => markPractice(caller, params.id, body, platform),
   );
 };

@@ -1,25 +1,24 @@
 import type { AnswersSaved, SaveAnswersRequest } from "@companion/core/contracts/quizzes";
 import { mergeSave } from "@companion/core/quizzes/answerSheet";
 import { GRACE_MS, isPastDeadline } from "@companion/core/quizzes/deadline";
-import { eq, sql } from "drizzle-orm";
-import { prepared } from "../../platform/database/database";
-import { placeholders } from "../../platform/database/placeholders";
+import { sql } from "drizzle-orm";
+import { preparedSql } from "../../platform/database/preparedSql";
 import { ApiError } from "../../platform/errors";
 import type { Caller } from "../../platform/feature";
 import type { Platform } from "../../platform/platform";
+import { isAsRead } from "./attemptLocks";
 import { noteLateAnswers } from "./closeAttempt";
-import { openSitting } from "./openSitting";
+import { openSitting } from "./openQuiz";
+import type { Focus } from "./quizRecord";
 import { refuseFaultyEntries } from "./sitting";
 import { quizAttempts } from "./tables";
 
-const updateSheet = prepared((db) =>
-  db
-    .update(quizAttempts)
-    .set(placeholders(quizAttempts, ["sheet"]))
-    .where(eq(quizAttempts.id, sql.placeholder("id")))
-    .prepare("update_answer_sheet"),
+const updateSheet = preparedSql<Pick<Focus, "id" | "stamp" | "sheet">, unknown>(
+  "update_answer_sheet",
+  sql`update ${quizAttempts} set sheet = ${sql.placeholder("sheet")} where ${isAsRead} returning id`,
 );
 
+/** Starts over if another save or a submit gets in between its read and its write. */
 export async function saveAnswers(
   caller: Caller,
   attemptId: string,
@@ -27,22 +26,18 @@ export async function saveAnswers(
   platform: Platform,
 ): Promise<AnswersSaved> {
   const now = platform.now();
-  const attempt = await platform.transaction(async (tx) => {
-    const sitting = await openSitting(caller, attemptId, now, tx);
+  for (;;) {
+    const sitting = await openSitting(caller, attemptId, now, platform);
     refuseFaultyEntries(sitting, save.answers, save.flagged);
-    const { id, status, timedOut, deadlineAt } = sitting.attempt;
+    const { id, stamp, status, timedOut, deadlineAt } = sitting.attempt;
     const sheet = mergeSave(sitting.attempt.sheet, save);
-    if (status === "in_progress") {
-      await updateSheet(tx).execute({ id, sheet });
-    } else if (timedOut && isPastDeadline(deadlineAt, now, GRACE_MS)) {
+    if (status !== "in_progress") {
       // Before then only a submit closes an attempt, and a save that its own submit overtook has lost nothing.
-      await noteLateAnswers(tx, sitting, sheet.answers);
+      if (timedOut && isPastDeadline(deadlineAt, now, GRACE_MS))
+        await noteLateAnswers(platform.db, sitting, sheet.answers);
+      throw new ApiError(409, "attempt_closed", "This attempt is over, so its answers can no longer change.");
     }
-    return sitting.attempt;
-  });
-  // Refused only now, so that the score of an attempt that has just expired is kept.
-  if (attempt.status !== "in_progress") {
-    throw new ApiError(409, "attempt_closed", "This attempt is over, so its answers can no longer change.");
+    const stored = await updateSheet(platform.db, { id, stamp, sheet });
+    if (stored.length > 0) return { deadlineAt, serverTime: platform.now().toISOString() };
   }
-  return { deadlineAt: attempt.deadlineAt, serverTime: platform.now().toISOString() };
 }

@@ -3,42 +3,31 @@ import type { OpenAttempt } from "@companion/core/contracts/quizzes";
 import { EMPTY_SHEET } from "@companion/core/quizzes/answerSheet";
 import { secondsAfter } from "@companion/core/quizzes/deadline";
 import { dealPaper } from "@companion/core/quizzes/paper";
-import { prepared } from "../../platform/database/database";
-import { placeholders } from "../../platform/database/placeholders";
+import { sql } from "drizzle-orm";
 import { ApiError } from "../../platform/errors";
 import type { Caller } from "../../platform/feature";
 import type { Platform } from "../../platform/platform";
-import { recordOutcome } from "../progress/recordOutcome";
+import { lessonStatement } from "../progress/lessonStatement";
+import { planOutcome } from "../progress/recordOutcome";
+import { commitWrite } from "../progress/storeWrite";
 import { openView } from "./attemptViews";
-import { openQuiz } from "./openQuiz";
-import { standingIn, timeLimitIn, type QuizRecord } from "./quizRecord";
-import { sittingOf, type Sitting } from "./sitting";
+import { openQuiz, openStudyIn } from "./openQuiz";
+import { standingIn, timeLimitIn, type Focus, type QuizRecord } from "./quizRecord";
+import { sittingOf } from "./sitting";
 import { quizAttempts } from "./tables";
 
-const insertAttempt = prepared((db) =>
-  db
-    .insert(quizAttempts)
-    .values({
-      ...placeholders(quizAttempts, [
-        "id",
-        "quizId",
-        "userId",
-        "number",
-        "versionId",
-        "paper",
-        "counts",
-        "startedAt",
-        "deadlineAt",
-      ]),
-      sheet: EMPTY_SHEET,
-      status: "in_progress",
-    })
-    .onConflictDoNothing()
-    .returning({ id: quizAttempts.id })
-    .prepare("insert_attempt"),
-);
+const param = sql.placeholder;
 
-function nextAttempt(caller: Caller, record: QuizRecord, now: Date): Sitting["attempt"] {
+const addingAttempt = lessonStatement<Omit<Focus, "paper"> & { paper: string }>("start_attempt", {
+  change: sql`
+    insert into ${quizAttempts} (id, quiz_id, user_id, number, version_id, paper, sheet, status, counts, started_at,
+      deadline_at)
+    select ${param("id")}, ${param("quizId")}, user_id, ${param("number")}, ${param("versionId")}, ${param("paper")},
+      ${param("sheet")}, ${param("status")}, ${param("counts")}, ${param("startedAt")}, ${param("deadlineAt")}
+    from enrollment`,
+});
+
+function nextAttempt(caller: Caller, record: QuizRecord, now: Date): Focus {
   const { attemptsUsed, attemptsLeft, retakeCounts } = standingIn(record);
   if (attemptsLeft === 0) throw new ApiError(409, "no_attempts_left", "No attempts left");
   const startedAt = now.toISOString();
@@ -65,7 +54,7 @@ function nextAttempt(caller: Caller, record: QuizRecord, now: Date): Sitting["at
   };
 }
 
-/** Resumes the open attempt, or starts one. An attempt's number is unique, so of racing starts only one inserts. */
+/** Resumes the open attempt, or starts one. Of racing starts only one is stored, and the others then find it. */
 export async function startAttempt(caller: Caller, quizId: string, platform: Platform): Promise<OpenAttempt> {
   const record = await openQuiz(caller, quizId, platform);
   const now = platform.now();
@@ -73,11 +62,7 @@ export async function startAttempt(caller: Caller, quizId: string, platform: Pla
 
   const attempt = nextAttempt(caller, record, now);
   const opened = { userId: caller.id, lessonId: record.quiz.lessonId, now, opened: true };
-  // Sent together, which saves a round trip. A start that loses a race has opened the lesson all the same.
-  const [inserted] = await platform.transaction((tx) =>
-    Promise.all([insertAttempt(tx).execute(attempt), recordOutcome(tx, opened, record.study)]),
-  );
-  return inserted.length > 0
-    ? openView(await sittingOf(platform.db, record, attempt), now)
-    : startAttempt(caller, quizId, platform);
+  const statement = addingAttempt({ ...attempt, paper: JSON.stringify(attempt.paper) });
+  const stored = await commitWrite(planOutcome(openStudyIn(record), opened), platform, statement);
+  return stored ? openView(await sittingOf(platform.db, record, attempt), now) : startAttempt(caller, quizId, platform);
 }

@@ -1,27 +1,28 @@
-import type { Score } from "@companion/core/quizzes/scoring";
 import { holdUpOf } from "@companion/core/quizzes/standing";
-import { eq, sql } from "drizzle-orm";
-import { placeholders } from "../../platform/database/placeholders";
-import { prepared, type Tx } from "../../platform/database/database";
-import { recordOutcome } from "../progress/recordOutcome";
-import { standingIn, type QuizRecord } from "./quizRecord";
-import { amended, type ScoredSitting, type Sitting } from "./sitting";
+import { sql } from "drizzle-orm";
+import type { Tx } from "../../platform/database/database";
+import { idParam, preparedSql } from "../../platform/database/preparedSql";
+import { recordOutcome, type LessonOutcome } from "../progress/recordOutcome";
+import { standingIn, type Focus, type QuizRecord } from "./quizRecord";
+import type { ScoredSitting } from "./sitting";
 import { quizAttempts } from "./tables";
 
-const updateAttempt = prepared((db) =>
-  db
-    .update(quizAttempts)
-    .set(
-      placeholders(quizAttempts, ["sheet", "submittedAt", "timedOut", "status", "score", "total", "percent", "passed"]),
-    )
-    .where(eq(quizAttempts.id, sql.placeholder("id")))
-    .prepare("store_attempt_score"),
-);
+const param = sql.placeholder;
 
-/** Passes the learner's standing on to their course. A pass completes the lesson as of its submission. */
-export async function reportStanding(tx: Tx, userId: string, record: QuizRecord, now: Date): Promise<void> {
+/** The one statement that gives an attempt its score, whether by submit, expiry, grading or regrade. */
+export const setScore = sql`
+  update ${quizAttempts}
+  set sheet = ${param("sheet")}, submitted_at = ${param("submittedAt")}, timed_out = ${param("timedOut")},
+    status = ${param("status")}, score = ${param("score")}, total = ${param("total")}, percent = ${param("percent")},
+    passed = ${param("passed")}
+  where id = ${idParam("id")}`;
+
+const updateAttempt = preparedSql<Focus, never>("store_attempt_score", setScore);
+
+/** The learner's standing, as their course sees it. A pass completes the lesson as of its submission. */
+export function outcomeIn(record: QuizRecord, userId: string, now: Date): LessonOutcome {
   const standing = standingIn(record);
-  const outcome = {
+  return {
     userId,
     lessonId: record.quiz.lessonId,
     now,
@@ -29,17 +30,14 @@ export async function reportStanding(tx: Tx, userId: string, record: QuizRecord,
     standing: holdUpOf(standing, record.attempts),
     completedAt: record.attempts.find((attempt) => attempt.passed)?.submittedAt,
   };
-  await recordOutcome(tx, outcome, record.study);
 }
 
-/** The one place where an attempt gets its score, whether by submit, expiry, grading or regrade. */
-export async function storeScore(tx: Tx, unscored: Sitting, score: Score, now: Date): Promise<ScoredSitting> {
-  const { status, percent, passed, soFar, total } = score;
-  const sitting = amended(unscored, { status, percent, passed, score: soFar.valueOf(), total: total.valueOf() });
+export async function reportStanding(tx: Tx, userId: string, record: QuizRecord, now: Date): Promise<void> {
+  await recordOutcome(tx, outcomeIn(record, userId, now), record.study);
+}
+
+/** For a sitting that this transaction has locked. */
+export async function storeScore(tx: Tx, { attempt, record }: ScoredSitting, now: Date): Promise<void> {
   // Sent together, which saves a round trip.
-  await Promise.all([
-    updateAttempt(tx).execute(sitting.attempt),
-    reportStanding(tx, sitting.attempt.userId, sitting.record, now),
-  ]);
-  return { ...sitting, score };
+  await Promise.all([updateAttempt(tx, attempt), reportStanding(tx, attempt.userId, record, now)]);
 }

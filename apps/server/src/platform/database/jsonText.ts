@@ -13,9 +13,11 @@ export const literal = (value: string): Pieces => [`${value}::text`];
 /** An id, or a member of an enum. */
 export const word = (value: string): Pieces => [`'"'`, value, `'"'`];
 
-/** In the form of `Date.toISOString`. */
-export const instant = (value: string): Pieces =>
-  word(`to_char(${value} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`);
+/** A moment as text, in the form of `Date.toISOString`. */
+export const isoText = (value: string): string =>
+  `to_char(${value} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+
+export const instant = (value: string): Pieces => word(isoText(value));
 
 export const orNull = (pieces: Pieces): Pieces => [`coalesce(${pieces.join(" || ")}, 'null')`];
 

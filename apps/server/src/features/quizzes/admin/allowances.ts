@@ -15,7 +15,8 @@ import type { Platform } from "../../../platform/platform";
 import { adminChange } from "../../audit/adminChange";
 import { notify } from "../../notifications/notify";
 import { closeIfExpired } from "../closeAttempt";
-import { readRecord, standingIn, timeLimitIn, type QuizRecord } from "../quizRecord";
+import { standingIn, timeLimitIn, type QuizRecord } from "../quizRecord";
+import { readRecord } from "../readRecord";
 import { lockSitting } from "../sitting";
 import { reportStanding } from "../storeScore";
 import { quizAllowances, quizAttempts } from "../tables";
@@ -32,7 +33,7 @@ async function lockLearner(
 ): Promise<{ userId: string; record: QuizRecord }> {
   const quiz = await findQuiz(tx, tenantId, request);
   const userId = await findLearnerId(tx, tenantId, request.email);
-  const record = await readRecord(tx, userId, quiz.id);
+  const record = await readRecord(tx, userId, { quizId: quiz.id });
   const latest = record.attempts.at(-1);
   if (!latest) return { userId, record };
   return { userId, record: (await closeIfExpired(tx, await lockSitting(tx, userId, latest.id), now)).record };

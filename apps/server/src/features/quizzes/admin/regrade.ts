@@ -7,7 +7,7 @@ import type { Platform } from "../../../platform/platform";
 import { users } from "../../accounts/tables";
 import { adminChange } from "../../audit/adminChange";
 import { standingIn, type AttemptRow } from "../quizRecord";
-import { lockSitting } from "../sitting";
+import { lockSitting, withScore } from "../sitting";
 import { storeScore } from "../storeScore";
 import { quizAttempts } from "../tables";
 import { tellLearner } from "../tellLearner";
@@ -45,7 +45,8 @@ async function rescore(
     if (!differs(attempt, score)) continue;
     const { id, userId, number } = attempt;
     const sitting = await lockSitting(tx, userId, id);
-    const scored = await storeScore(tx, sitting, score, now);
+    const scored = withScore(sitting, score);
+    await storeScore(tx, scored, now);
     await tellLearner(tx, scored, "Regraded");
 
     // Someone with several attempts is met several times, and only the first shows how they stood before.
