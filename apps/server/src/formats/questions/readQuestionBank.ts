@@ -2,9 +2,9 @@ import { type AuthoredQuestion, questionFaults } from "@companion/core/quizzes/a
 import { hasHeader } from "../tables/csv";
 import { isWorkbook, readTable } from "../tables/readTable";
 import { declaredCodePage, readText } from "../text";
+import { readAiken } from "./aiken/readAiken";
 import { readGift } from "./gift/readGift";
 import { readMoodleXml } from "./moodleXml/readMoodleXml";
-import { readAiken } from "./readAiken";
 import { type BankEntry, quoted, Reading, Skipped } from "./reading";
 import { questionColumns } from "./table/questionColumns";
 import { readQuestionRows } from "./table/readQuestionRows";
@@ -45,7 +45,9 @@ function readerFor(text: string, fileName: string): (text: string) => Iterable<B
   if (/\.xml$/i.test(fileName) || /^\s*<(\?xml|quiz[\s>])/.test(text)) return readMoodleXml;
   const count = (sign: RegExp): number => text.match(sign)?.length ?? 0;
   const aiken = count(/^[ \t]*ANSWER[ \t]*:/gim) || count(/^[ \t]*A[.)]/gm) / 2;
-  return aiken > count(/\{\s*(?:[=~#}]|(?:T|F|TRUE|FALSE)[\s#}])/g) ? readAiken : readGift;
+  // An empty pair of braces is an essay in GIFT, but beside a key such as "ANSWER: B" it is code.
+  const essays = /^[ \t]*ANSWER[ \t]*:[ \t]*[A-Z][ \t]*$/im.test(text) ? 0 : count(/\{\s*\}/g);
+  return aiken > essays + count(/\{\s*(?:[=~#]|(?:T|F|TRUE|FALSE)[\s#}])/g) ? readAiken : readGift;
 }
 
 function collect(entries: Iterable<BankEntry>, fileNotes: Remark[]): QuestionBank {
