@@ -10,6 +10,12 @@ export interface Readable {
 
 const SCRIPTS = { sup: ["^", "⁰¹²³⁴⁵⁶⁷⁸⁹⁺⁻"], sub: ["_", "₀₁₂₃₄₅₆₇₈₉₊₋"] } as const;
 const DIGITS = "0123456789+-";
+const LIST_STYLES: Record<string, string> = {
+  "lower-alpha": "a",
+  "upper-alpha": "A",
+  "lower-roman": "i",
+  "upper-roman": "I",
+};
 const MEDIA = ["audio", "video", "iframe", "object", "embed", "svg", "math", "script"];
 
 const found = (builder: object): Readable => (builder as { metadata: Readable }).metadata;
@@ -41,6 +47,17 @@ const formatters: Record<string, FormatCallback> = {
     if (element.parent?.children.find((sibling) => sibling.type === "tag") !== element) builder.addInline(" | ");
     walk(element.children, builder);
   },
+  // Editors wrap each cell's text in a paragraph, which would put every cell on a line of its own.
+  cellParagraph(element, walk, builder) {
+    walk(element.children, builder);
+    builder.addInline(" ");
+  },
+  // Options may name the items by letter, and editors ask for letters by a style.
+  steps(element, walk, builder, options) {
+    const type = LIST_STYLES[/(lower|upper)-(alpha|roman)/.exec(attribute(element, "style"))?.[0] ?? ""];
+    const attribs = { type, ...element.attribs };
+    builder.options.formatters?.orderedList?.({ ...element, attribs }, walk, builder, options);
+  },
 };
 
 const formatted = (format: string, names: string[], options = {}): { selector: string; format: string }[] =>
@@ -48,7 +65,7 @@ const formatted = (format: string, names: string[], options = {}): { selector: s
 
 const convert = compile({
   wordwrap: false,
-  whitespaceCharacters: " \t\r\n\f\u200b\u00a0",
+  whitespaceCharacters: " \t\r\n\f\u200b",
   baseElements: { selectors: [] },
   limits: { maxInputLength: Infinity },
   formatters,
@@ -58,17 +75,30 @@ const convert = compile({
     ...formatted("media", MEDIA),
     ...formatted("script", ["sup", "sub"]),
     ...formatted("cell", ["td", "th"]),
+    ...formatted("cellParagraph", ["td > p", "th > p"]),
+    ...formatted("steps", ["ol"]),
     ...formatted("skip", ["style", "head", "xml"]),
     ...formatted("block", ["hr", "blockquote", "h1", "h2", "h3", "h4", "h5", "h6"]),
-    ...formatted("block", ["tr", "dt", "dd"], { leadingLineBreaks: 1, trailingLineBreaks: 1 }),
+    ...formatted("block", ["tr", "dt", "dd", "caption", "figcaption", "span.multilang"], {
+      leadingLineBreaks: 1,
+      trailingLineBreaks: 1,
+    }),
     ...formatted("unorderedList", ["ul"], { itemPrefix: "• " }),
   ],
 });
 
+/** Editors indent code with no-break spaces. Anywhere else, a run of them is one space. */
+function withPlainSpaces(line: string): string {
+  return line.trimEnd().replace(/[ \u00a0]+/g, (run, at: number) => {
+    if (!run.includes("\u00a0")) return run;
+    return at > 0 ? " " : " ".repeat(run.length > 1 ? run.length : 0);
+  });
+}
+
 export function htmlText(html: string): Readable {
   const readable: Readable = { text: "", pictures: [], lost: [] };
   const text = (convert as (html: string, metadata: Readable) => string)(html, readable);
-  const lines = text.split("\n").map((line) => line.trimEnd());
+  const lines = text.split("\n").map(withPlainSpaces);
   const tidy = lines.join("\n").replace(/\n{3,}/g, "\n\n");
   return { ...readable, text: tidy.trim() };
 }

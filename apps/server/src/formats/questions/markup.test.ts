@@ -11,6 +11,12 @@ test.each([
   ["<p>Run:</p><pre>if x:\n    go()</pre>", "Run:\n\nif x:\n    go()"],
   ["<p>Is a<b, and List<String> a type?</p><!-- draft -->", "Is a<b, and List<String> a type?"],
   ["<p>The &lt;b&gt; tag</p>", "The <b> tag"],
+  ["<p>if x:<br>&nbsp; &nbsp; go()<br>&nbsp;stop( &nbsp;)</p><p>&nbsp;</p>", "if x:\n    go()\nstop( )"],
+  ["<table><caption>Sizes</caption><tr><td><p>A</p></td><td><p>B</p></td></tr></table>", "Sizes\nA | B"],
+  ["Needs:<ul><li>Heat<li>Fuel</ul>", "Needs:\n• Heat\n• Fuel"],
+  ['Steps:<ol style="list-style-type: lower-alpha"><li>Go</li></ol>', "Steps:\n a. Go"],
+  ['<p><img alt="a > b" src="sign.png">Why?</p>', "Why?"],
+  ['<span class="multilang" lang="en">Go</span><span class="multilang" lang="fr">Va</span>', "Go\nVa"],
 ])("the HTML %j reads %j", (source, text) => {
   expect(readable({ source, format: "html" }).text).toBe(text);
 });
@@ -28,8 +34,18 @@ test.each([
   expect(readable({ source, format: "auto" }).text).toBe(source);
 });
 
-test("typed line breaks stay beside inline HTML", () => {
-  expect(readable({ source: "One <b>two</b>\nThree", format: "auto" }).text).toBe("One two\nThree");
+test.each([
+  ["One <b>two</b>\nThree", "One two\nThree"],
+  ["One\nTwo<br>\nThree\n<ul>\n<li>Four</li>\n</ul>", "One\nTwo\nThree\n• Four"],
+])("the typed line breaks of %j stay beside its HTML", (source, text) => {
+  expect(readable({ source, format: "auto" }).text).toBe(text);
+});
+
+test.each([
+  ["Is **`<b>x</b>`** or `&amp;` 2*3*4?", "Is <b>x</b> or &amp; 2*3*4?"],
+  ["What shows?\n```html\n<p>\n  <b>**x**</b>\n</p>\n```\nSay.", "What shows?\n\n<p>\n  <b>**x**</b>\n</p>\n\nSay."],
+])("code in the Markdown %j stays as typed", (source, text) => {
+  expect(readable({ source, format: "markdown" }).text).toBe(text);
 });
 
 test("options that differ only in their markup are what the question asks about", async () => {
