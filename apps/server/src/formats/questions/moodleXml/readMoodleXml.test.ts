@@ -105,3 +105,31 @@ test("other XML, and XML nested without end, is refused", async () => {
   await expect(read("<manifest></manifest>")).rejects.toThrow("not Moodle XML");
   await expect(read(`<quiz>${"<a>".repeat(300)}`)).rejects.toThrow("limit of 200");
 });
+
+test.each([
+  [answer(100, "Falso") + answer(0, "Verdadero"), false, 0],
+  [answer(100, "F"), false, 0],
+  [answer(100, "Igaz") + answer(0, "Hamis"), true, 1],
+])("true or false goes by the word, and by the place only with a note: %s", async (answers, correct, notes) => {
+  const bank = await read(quiz(question("truefalse", answers)));
+  expect(bank.questions).toMatchObject([{ correct }]);
+  expect(bank.notes).toHaveLength(notes);
+});
+
+test.each([text("questiontext", "<![CDATA[<b>Say</b>]]> <i>why</i>"), "<questiontext><b>Say</b> why</questiontext>"])(
+  "no word of %s is lost",
+  async (prompt) => {
+    expect((await read(quiz(question("essay", "", prompt)))).questions).toMatchObject([{ prompt: "Say why" }]);
+  },
+);
+
+test.each([
+  ["</quiz> is missing", quiz(question("essay", "")).replace("</quiz>", "")],
+  ["<!-- is never closed", quiz(question("essay", ""), "<!-- old", question("essay", ""))],
+  ["]]>", quiz(...["Q", "<![CDATA[R", "<![CDATA[S]]>"].map((q) => question("essay", "", text("questiontext", q))))],
+])("questions are not lost in silence: %s", async (cause, xml) => {
+  expect(await read(xml)).toMatchObject({
+    questions: [{ prompt: "Q" }],
+    skipped: [{ reason: expect.stringContaining(cause) }],
+  });
+});

@@ -8,6 +8,12 @@ import { xmlAnswers } from "./xmlAnswers";
 import { xmlContent } from "./xmlContent";
 import { child, childrenNamed, valueOf, type XmlElement, xmlQuestions } from "./xmlQuestions";
 
+const UNCLOSED = {
+  quiz: "The </quiz> is missing, so questions may be too. The file is cut short, or a <!-- is never closed",
+  question: "Its </question> is missing. The file may be cut short",
+  text: "A ]]> or </text> is missing, so one of its texts runs into the next",
+};
+
 export function* readMoodleXml(xml: string): Generator<BankEntry> {
   if (!/<(quiz|question)[\s>/]/.test(xml)) throw new UnreadableFile("This is not Moodle XML: it has no <quiz>.", 1);
   for (const { line, element, unclosed } of xmlQuestions(xml)) {
@@ -17,8 +23,7 @@ export function* readMoodleXml(xml: string): Generator<BankEntry> {
       line,
       label: name ?? valueOf(child(element, "questiontext")),
       read(reading) {
-        if (unclosed === "question") throw new Skipped("Its </question> is missing. The file may be cut short");
-        if (unclosed) throw new Skipped("A </text> is missing, so one of its texts runs into the next");
+        if (unclosed) throw new Skipped(UNCLOSED[unclosed]);
         return { name, ...question(element, reading) };
       },
     };

@@ -1,6 +1,7 @@
 import { textAlone } from "../content";
 import type { TextFormat } from "../markup";
-import { type Reading, Skipped, unsupported } from "../reading";
+import { quoted, type Reading, Skipped, unsupported } from "../reading";
+import { truthOf } from "../truthOf";
 import {
   type Answers,
   choiceAnswers,
@@ -23,7 +24,7 @@ export function xmlAnswers(question: XmlElement, format: TextFormat, reading: Re
   const isOff = (name: string): boolean => ["false", "0"].includes(setting(name));
   const answers = childrenNamed(question, "answer").map((answer): WeightedAnswer => ({
     content: xmlContent(answer, format),
-    weight: Number(answer.attributes.fraction?.replace(",", ".")) || 0,
+    weight: Number.parseFloat(answer.attributes.fraction?.replace(",", ".") ?? "") || 0,
     feedback: text(answer, "feedback"),
   }));
   const outcomeFeedback = OUTCOME_FEEDBACK.map((name) => text(question, name).replace(STOCK_FEEDBACK, ""));
@@ -47,7 +48,7 @@ export function xmlAnswers(question: XmlElement, format: TextFormat, reading: Re
       return choiceAnswers(answers, false, reading);
     }
     case "truefalse":
-      return trueFalse(answers);
+      return trueFalse(answers, reading);
     case "shortanswer":
       if (["1", "true"].includes(setting("usecase"))) reading.note("Letter case does not count here");
       return shortAnswers(answers, reading);
@@ -76,11 +77,16 @@ function withOutcome(answer: WeightedAnswer, [ifRight, ifPartly, ifWrong]: strin
   return { ...answer, feedback: [...new Set([answer.feedback, byOutcome])].filter(Boolean).join("\n") };
 }
 
-function trueFalse(answers: WeightedAnswer[]): Answers {
+function trueFalse(answers: WeightedAnswer[], reading: Reading): Answers {
   const [right, another] = answers.filter(({ weight }) => weight > 0);
   if (!right || another) throw new Skipped("Exactly one of true and false must be marked right");
-  const word = /\b(true|false)\b/i.exec(right.content.source)?.[1]?.toLowerCase();
-  // Old exports name the two in the site's language, with true first.
-  const correct = word ? word === "true" : right === answers[0];
+  const word = textAlone(right.content, reading);
+  let correct = truthOf(/\b(true|false)\b/i.exec(word)?.[0] ?? word);
+  if (correct === undefined) {
+    if (answers.length !== 2) throw new Skipped(`Its answer, ${quoted(word)}, is neither true nor false`);
+    // Old exports name the two in the site's language, with true first.
+    correct = right === answers[0];
+    reading.note(`${quoted(word)} is read as ${correct}, by its place`);
+  }
   return trueFalseAnswers(correct, right.feedback, answers.find((answer) => answer !== right)?.feedback ?? "");
 }

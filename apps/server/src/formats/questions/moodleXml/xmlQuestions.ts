@@ -12,12 +12,14 @@ export interface XmlElement {
 export interface XmlQuestion {
   line: number;
   element: XmlElement;
-  /** The element whose end tag is missing, if any. */
-  unclosed?: "question" | "text";
+  /** The element whose end tag is missing, if any. For "quiz", this stands for whatever questions were lost. */
+  unclosed?: "quiz" | "question" | "text";
 }
 
 const DEEPEST = 200;
 const CHUNK = 1 << 16;
+const MOODLE_PARTS = new Set(["text", "file", "feedback", "answer"]);
+const CDATA_MARK = /<!\[CDATA\[|\]\]>/g;
 
 /** Each <question> as a small tree, a few at a time, so that a large bank is never one large tree. */
 export function* xmlQuestions(xml: string): Generator<XmlQuestion> {
@@ -44,12 +46,15 @@ export function* xmlQuestions(xml: string): Generator<XmlQuestion> {
         const closed = open.pop();
         if (!closed) return;
         const { element, line, contentStart } = closed;
-        // HTML written straight into <text>, without CDATA, is that text.
-        if (name === "text" && element.children.length > 0) {
-          element.text = xml.slice(contentStart, parser.startIndex);
+        if (name === "text" && (implied ? element.children.length > 0 : ranOn(element))) unclosed = name;
+        if (holdsBareHtml(element)) element.text = xml.slice(contentStart, parser.startIndex).replace(CDATA_MARK, "");
+        if (name === "question") {
           if (implied) unclosed = name;
+          ready.push({ line, element, unclosed });
         }
-        if (name === "question") ready.push({ line, element, unclosed: implied ? name : unclosed });
+        if (name === "quiz" && implied && unclosed !== "question" && !xml.endsWith("/>", contentStart)) {
+          ready.push({ line, element, unclosed: name });
+        }
       },
     },
     { xmlMode: true },
@@ -60,6 +65,16 @@ export function* xmlQuestions(xml: string): Generator<XmlQuestion> {
   }
   parser.end();
   yield* ready;
+}
+
+/** HTML that is written without CDATA is still its element's text. */
+function holdsBareHtml({ name, children }: XmlElement): boolean {
+  return children.length > 0 && (name === "text" || !children.some((each) => MOODLE_PARTS.has(each.name)));
+}
+
+/** A CDATA that is never closed takes in all up to the end of the next one. */
+function ranOn({ text }: XmlElement): boolean {
+  return text.includes("</text>") && text.includes("<![CDATA[");
 }
 
 export const childrenNamed = (parent: XmlElement, name: string): XmlElement[] =>

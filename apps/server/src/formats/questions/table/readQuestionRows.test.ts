@@ -65,3 +65,12 @@ test("a workbook with a title reads like the CSV", async () => {
   expect(fromWorkbook).toEqual(await read("single,Q,10,20,,B,1.5"));
   expect(fromWorkbook.questions).toHaveLength(1);
 });
+
+test("a key that a spreadsheet has translated is still true or false", async () => {
+  const csv = "type;question;correct\ntrue_false;A?;WAHR\n;B?;FAUX\n;Say true in French;Vrai\n";
+  expect((await readQuestionBank(Buffer.from(csv), "bank.csv")).questions).toMatchObject([
+    { type: "true_false", correct: true },
+    { type: "true_false", correct: false },
+    { type: "short_answer", correct: ["Vrai"] },
+  ]);
+});

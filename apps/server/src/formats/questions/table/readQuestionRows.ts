@@ -1,6 +1,7 @@
 import type { TableRow } from "../../tables/readTable";
 import { type BankEntry, quoted, type Reading, Skipped, unsupported } from "../reading";
 import { readPoints } from "../readPoints";
+import { isTruthWord, truthOf } from "../truthOf";
 import { type Answers, byText, matchingAnswers } from "../weightedAnswers";
 import { LETTERS, OPTION_LABELS } from "./questionColumns";
 import { type Option, rightOptions } from "./rightOptions";
@@ -17,8 +18,6 @@ const TYPE_NAMES = [
   ["short_answer", /^short(answer)?$/],
   ["essay", /^essay$/],
 ] as const;
-const TRUE = /^(true|t|yes|y|1)$/i;
-const FALSE = /^(false|f|no|n|0)$/i;
 
 const listed = (cell = ""): string[] =>
   cell
@@ -98,15 +97,18 @@ function typeOf(cell: string | undefined, options: Option[], key: string): (type
   }
   if (options.length > 0) return !key && options.every(({ text }) => text.includes("->")) ? "matching" : "choice";
   if (!key) throw new Skipped('It has no options and no right answer. For an essay, write "essay" under type');
-  return /^(true|false)$/i.test(key) ? "true_false" : "short_answer";
+  // A spreadsheet translates TRUE, and keeps the capitals. "Vrai" could be a word to type.
+  const isTruth = /^(true|false)$/i.test(key) || (isTruthWord(key) && key === key.toUpperCase());
+  return isTruth ? "true_false" : "short_answer";
 }
 
 function trueFalse(key: string, options: Option[]): Answers {
-  const isWord = /^(true|false|t|f)$/i.test(key);
+  const isWord = isTruthWord(key) || /^[tf]$/i.test(key);
   const word = options.length > 0 && !isWord ? (rightOptions(key, options)[0]?.text ?? "") : key;
-  if (!TRUE.test(word) && !FALSE.test(word)) throw new Skipped(`Its answer, ${quoted(key)}, is neither true nor false`);
-  const optionFeedback = byText(options.map(({ text, feedback }) => [TRUE.test(text) ? "True" : "False", feedback]));
-  return { type: "true_false", correct: TRUE.test(word), optionFeedback };
+  const correct = truthOf(word);
+  if (correct === undefined) throw new Skipped(`Its answer, ${quoted(key)}, is neither true nor false`);
+  const optionFeedback = byText(options.map(({ text, feedback }) => [truthOf(text) ? "True" : "False", feedback]));
+  return { type: "true_false", correct, optionFeedback };
 }
 
 function pair(text: string): { left: string; right: string } {
