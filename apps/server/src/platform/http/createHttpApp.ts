@@ -1,9 +1,9 @@
 import { limits } from "@companion/core/limits";
-import helmet from "@fastify/helmet";
 import rateLimit from "@fastify/rate-limit";
 import swagger from "@fastify/swagger";
 import fastify, { LogController, type FastifyBaseLogger } from "fastify";
 import { jsonSchemaTransform, serializerCompiler, type ZodTypeProvider } from "fastify-type-provider-zod";
+import helmet from "helmet";
 import { ApiError, notFound } from "../errors";
 import type { App } from "../feature";
 import type { Platform } from "../platform";
@@ -43,7 +43,8 @@ export async function createHttpApp({ settings, log }: Platform): Promise<App> {
     done();
   });
 
-  await app.register(helmet, {
+  // Made once, where Helmet's Fastify plugin would make it for every request.
+  const setSecurityHeaders = helmet({
     contentSecurityPolicy: {
       useDefaults: false,
       directives: { defaultSrc: "'none'", styleSrc: "'unsafe-inline'", imgSrc: "data:", frameAncestors: "'none'" },
@@ -55,6 +56,7 @@ export async function createHttpApp({ settings, log }: Platform): Promise<App> {
     xDnsPrefetchControl: false,
     strictTransportSecurity: settings.publicUrl.startsWith("https:") && { includeSubDomains: false },
   });
+  app.addHook("onRequest", (request, reply, done) => setSecurityHeaders(request.raw, reply.raw, () => done()));
   await app.register(rateLimit, {
     global: false,
     max: settings.rateLimit,
