@@ -25,7 +25,7 @@ export function enrolledLessonIn(study: Study | undefined, lessonId: string): En
   const lockedReason =
     pathLock(study.enrollment.status, study.waitingFor).lockedReason ??
     prerequisiteLock(lesson.status, lessonIn(study, lesson.prerequisiteLessonId));
-  return { ...lesson, courseId: study.enrollment.courseId, lockedReason, study };
+  return Object.assign({ ...lesson }, { courseId: study.enrollment.courseId, lockedReason, study });
 }
 
 export function requireOpen(lesson: EnrolledLesson): EnrolledLesson {

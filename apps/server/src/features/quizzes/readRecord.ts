@@ -23,38 +23,49 @@ interface RecordRow extends Pick<QuizRecord, "quiz" | "extraAttempts" | "extraTi
 const userId = idParam("userId");
 const attemptId = idParam("attemptId");
 const moment = (column: string): SQL => sql.raw(isoText(column));
-const inFocus = sql`coalesce(id = ${attemptId}, status = 'in_progress')`;
-
-const quizOfAttempt = sql`(select quiz_id from ${quizAttempts} where id = ${attemptId} and user_id = ${userId})`;
 
 // Only the attempt in focus brings its paper and sheet, which are large. `xmin` is the transaction that last wrote it.
-const attempts = sql`(
+const attemptsWith = (inFocus: SQL): SQL => sql`(
   select coalesce(json_agg(attempt), '[]') from (
     select id, quiz_id "quizId", user_id "userId", number, version_id "versionId", status, counts,
-      ${moment("started_at")} "startedAt", ${moment("deadline_at")} "deadlineAt", ${moment("submitted_at")} "submittedAt",
-      timed_out "timedOut", late_answers "lateAnswers", score, total, percent, passed,
-      case when ${inFocus} then paper end as paper, case when ${inFocus} then sheet end as sheet, xmin as stamp
+      ${moment("started_at")} "startedAt", ${moment("deadline_at")} "deadlineAt",
+      ${moment("submitted_at")} "submittedAt", timed_out "timedOut", late_answers "lateAnswers",
+      score, total, percent, passed, xmin as stamp,
+      case when ${inFocus} then paper end as paper, case when ${inFocus} then sheet end as sheet
     from ${quizAttempts} where quiz_id = quiz.id and user_id = ${userId} order by number
   ) attempt)`;
 
-const recordSql = sql`
+const recordSql = (quizId: SQL, inFocus: SQL): SQL => sql`
   select json_build_object('id', quiz.id, 'versionId', quiz.version_id, 'lessonId', lesson.id, 'courseId', course.id,
       'tenantId', course.tenant_id, 'title', lesson.title, 'courseTitle', course.title) as quiz,
     coalesce(extra_attempts, 0) "extraAttempts", coalesce(extra_time_sec, 0) "extraTimeSec",
-    ${attempts} as attempts, ${studyInCourse} as study
+    ${attemptsWith(inFocus)} as attempts, ${studyInCourse} as study
   from ${quizzes} quiz
   join ${lessons} lesson on lesson.id = quiz.lesson_id
   join ${courses} course on course.id = lesson.course_id
   left join ${quizAllowances} allowance on allowance.quiz_id = quiz.id and allowance.user_id = ${userId}
-  where quiz.id = coalesce(${idParam("quizId")}, ${quizOfAttempt})`;
+  where quiz.id = ${quizId}`;
 
-const ofLearner = preparedSql<object, RecordRow>("quiz_record", recordSql);
-const ofCaller = signedInRead<object, RecordRow>("own_quiz_record", recordSql);
-const NEITHER = { quizId: null, attemptId: null };
+interface Reads {
+  /** What a 404 says is missing. */
+  what: string;
+  ofLearner: (db: Db, values: RecordKey & { userId: string }) => Promise<RecordRow[]>;
+  ofCaller: (caller: Caller, key: RecordKey, platform: Platform) => Promise<RecordRow[]>;
+}
 
-async function recordFrom(db: Db, key: RecordKey, read: () => Promise<RecordRow[]>): Promise<QuizRecord> {
-  const [row] = await read();
-  if (!row) throw notFound("attemptId" in key ? "attempt" : "quiz");
+function readsBy(what: string, statement: SQL): Reads {
+  const name = `record_by_${what}`;
+  return { what, ofLearner: preparedSql(name, statement), ofCaller: signedInRead(`own_${name}`, statement) };
+}
+
+const quizOfAttempt = sql`(select quiz_id from ${quizAttempts} where id = ${attemptId} and user_id = ${userId})`;
+const byAttempt = readsBy("attempt", recordSql(quizOfAttempt, sql`id = ${attemptId}`));
+const byQuiz = readsBy("quiz", recordSql(idParam("quizId"), sql`status = 'in_progress'`));
+
+async function recordFrom(db: Db, key: RecordKey, read: (reads: Reads) => Promise<RecordRow[]>): Promise<QuizRecord> {
+  const reads = "attemptId" in key ? byAttempt : byQuiz;
+  const [row] = await read(reads);
+  if (!row) throw notFound(reads.what);
   const study = row.study ? await withLessons(db, row.study) : undefined;
   if (row.study && !study) return recordFrom(db, key, read);
 
@@ -64,10 +75,10 @@ async function recordFrom(db: Db, key: RecordKey, read: () => Promise<RecordRow[
 
 /** In one statement, and with no check of access. */
 export function readRecord(db: Db, userId: string, key: RecordKey): Promise<QuizRecord> {
-  return recordFrom(db, key, () => ofLearner(db, { ...NEITHER, ...key, userId }));
+  return recordFrom(db, key, ({ ofLearner }) => ofLearner(db, { ...key, userId }));
 }
 
 /** The same for the caller, whose sign-in it checks. */
 export function readOwnRecord(caller: Caller, key: RecordKey, platform: Platform): Promise<QuizRecord> {
-  return recordFrom(platform.db, key, () => ofCaller(caller, { ...NEITHER, ...key }, platform));
+  return recordFrom(platform.db, key, ({ ofCaller }) => ofCaller(caller, key, platform));
 }
