@@ -22,6 +22,13 @@ test("Return moves on through a form, and sending goes to the field at fault", a
   await expect(app.field("Topic")).toBeFocused();
 });
 
+test("a half-written post outlives a reload", async ({ app, learner }) => {
+  await app.signIn(learner, "/posts/new");
+  await app.field("Message").pressSequentially("The east door is");
+  await app.page.reload();
+  await expect(app.field("Message")).toHaveValue("The east door is");
+});
+
 test("a save that ends after its screen was left closes no other screen", async ({ app, learner }) => {
   await app.signIn(learner, "/profile");
   await app.tap(/^Time zone/);

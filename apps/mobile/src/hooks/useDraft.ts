@@ -5,6 +5,7 @@ import { z } from "zod";
 import { asRequestError } from "./requestErrors";
 import { useAppNavigation } from "./useAppNavigation";
 import { useConfirm } from "./useConfirm";
+import { useTypedText } from "./useTypedText";
 
 export interface DraftField {
   value: string;
@@ -24,6 +25,13 @@ export interface Draft<Fields> {
   send(): void;
 }
 
+interface DraftOptions<Fields> {
+  schema: z.ZodType<Fields>;
+  initial: NoInfer<Fields>;
+  /** The name under which the device keeps the text through a restart or a new sign-in. Null keeps none. */
+  keptAs: string | null;
+}
+
 const discarding = {
   title: "Discard what you wrote?",
   confirmLabel: "Discard",
@@ -36,26 +44,25 @@ const discarding = {
  * refusal, and never left behind without a question. `deliver` resolves to the way out of the screen.
  */
 export function useDraft<Fields extends Record<string, string>>(
-  schema: z.ZodType<Fields>,
-  initial: NoInfer<Fields>,
+  { schema, initial, keptAs }: DraftOptions<Fields>,
   deliver: (text: Fields) => Promise<() => void>,
 ): Draft<Fields> {
   const navigation = useAppNavigation();
   const confirm = useConfirm();
-  const [typed, setTyped] = useState<Partial<Fields>>({});
+  const { values, isChanged, type, forget } = useTypedText(keptAs, initial);
   const [wasTried, setTried] = useState(false);
   const [isSending, setSending] = useState(false);
   const [failure, setFailure] = useState<string | null>(null);
   const [inputs] = useState(() => new Map<PropertyKey | undefined, TextInput | null>());
   const isDelivered = useRef(false);
 
-  const values = { ...initial, ...typed };
   const checked = schema.safeParse(values);
   const faults = wasTried && checked.error ? z.flattenError(checked.error).fieldErrors : undefined;
-  const isChanged = Object.keys(typed).some((name) => values[name] !== initial[name]);
 
   usePreventRemove(isChanged, async ({ data }) => {
-    if (isDelivered.current || (await confirm(discarding))) navigation.dispatch(data.action);
+    if (!isDelivered.current && !(await confirm(discarding))) return;
+    forget();
+    navigation.dispatch(data.action);
   });
 
   function send(): void {
@@ -70,6 +77,7 @@ export function useDraft<Fields extends Record<string, string>>(
     deliver(checked.data).then(
       (leave) => {
         isDelivered.current = true;
+        forget();
         // Going back closes whichever screen is on top, which after a slow reply may be another.
         if (navigation.isFocused()) leave();
         else setSending(false);
@@ -83,9 +91,9 @@ export function useDraft<Fields extends Record<string, string>>(
 
   return {
     field: (name) => ({
-      value: values[name],
+      value: values[name] ?? "",
       error: faults?.[name]?.[0],
-      onChangeText: (text) => setTyped((earlier) => ({ ...earlier, [name]: text })),
+      onChangeText: (text) => type(name, text),
       ref: (input) => void inputs.set(name, input),
     }),
     returnTo: (name) => ({

@@ -12,6 +12,7 @@ import type { Keep } from "./keep";
 import { outboxSlice } from "./outbox/slice";
 import { preferencesSlice } from "./preferences";
 import { savedCertificatesSlice } from "./savedCertificates";
+import { unsentTextSlice } from "./unsentText";
 
 // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- RootState is inferred from it
 export function createRootReducer(keepForUser: Keep, keepForDevice: Keep) {
@@ -24,6 +25,7 @@ export function createRootReducer(keepForUser: Keep, keepForDevice: Keep) {
     downloads: keepForUser("downloads", downloadsSlice.reducer, { only: ["lessons", "courses"] }),
     savedCertificates: keepForUser("savedCertificates", savedCertificatesSlice.reducer, { large: true }),
     assignmentDeadlines: keepForUser("assignmentDeadlines", assignmentDeadlinesSlice.reducer),
+    unsentText: keepForUser("unsentText", unsentTextSlice.reducer),
     ...courseSlices(keepForUser),
     ...quizSlices(keepForUser),
     ...lessonSlices(keepForUser),

@@ -14,7 +14,8 @@ export function usePostDraft(edited: Post | undefined, topic: string | undefined
   const dispatch = useAppDispatch();
   const [id] = useState(newId);
   const [edit] = communityApi.useEditWritingMutation();
-  return useDraft(postText, edited ?? { topic: topic ?? "General", title: "", body: "" }, async (text) => {
+  const initial = edited ?? { topic: topic ?? "General", title: "", body: "" };
+  return useDraft({ schema: postText, initial, keptAs: `post/${edited?.id ?? "new"}` }, async (text) => {
     if (edited) {
       await edit({ kind: "post", id: edited.id, text }).unwrap();
       return navigation.goBack;
@@ -38,7 +39,8 @@ export function useCommentDraft(
   const [id] = useState(newId);
   const [edit] = communityApi.useEditWritingMutation();
   const body = comments.find((comment) => comment.id === editedId)?.body ?? "";
-  return useDraft(commentText, { body }, async (text) => {
+  const keptAs = editedId ? `comment/${editedId}` : `reply/${parentId ?? post.id}`;
+  return useDraft({ schema: commentText, initial: { body }, keptAs }, async (text) => {
     if (editedId) {
       await edit({ kind: "comment", id: editedId, text }).unwrap();
       return navigation.goBack;

@@ -24,7 +24,8 @@ export function useAnnouncementDraft(courseId = ""): Draft<z.infer<typeof announ
   const navigation = useAppNavigation();
   const [id] = useState(newId);
   const [announce] = notificationsApi.useAnnounceMutation();
-  return useDraft(announcementForm, { courseId, title: "", body: "" }, async (text) => {
+  const initial = { courseId, title: "", body: "" };
+  return useDraft({ schema: announcementForm, initial, keptAs: `announcement/${courseId}` }, async (text) => {
     const sent = await announce({ ...text, id }).unwrap();
     toast.success(`Sent to everyone on ${sent.courseTitle}`);
     return () => navigation.replace("Announcement", { announcementId: id });

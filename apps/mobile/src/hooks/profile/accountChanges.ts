@@ -28,13 +28,15 @@ function useSaving(): (change: { unwrap(): Promise<User> }) => Promise<() => voi
 export function useNameDraft(): Draft<z.infer<typeof nameChange>> {
   const [change] = useChangeProfileMutation();
   const save = useSaving();
-  return useDraft(nameChange, { displayName: useUser().displayName }, (name) => save(change(name)));
+  const initial = { displayName: useUser().displayName };
+  return useDraft({ schema: nameChange, initial, keptAs: null }, (name) => save(change(name)));
 }
 
 export function usePasswordDraft(): Draft<Required<PasswordChange>> {
   const [change] = useChangePasswordMutation();
   const save = useSaving();
-  return useDraft(passwordChange.required(), { currentPassword: "", newPassword: "" }, (typed) => save(change(typed)));
+  const initial = { currentPassword: "", newPassword: "" };
+  return useDraft({ schema: passwordChange.required(), initial, keptAs: null }, (typed) => save(change(typed)));
 }
 
 /** The list comes from the server, since Hermes has none. */

@@ -1,5 +1,5 @@
 import { screen } from "@testing-library/react-native";
-import { setOnline, startAppAs, tap, typeInto } from "@/testing/app";
+import { restartApp, setOnline, startAppAs, tap, typeInto } from "@/testing/app";
 import { assignQuiz, questions } from "@/testing/quizzes";
 
 async function essaysToGrade(...texts: string[]) {
@@ -20,7 +20,7 @@ test("Save and next works through the queue, and a failed save loses nothing", a
   await typeInto("Score out of 4", "4");
   setOnline(false);
   await tap("Save and next");
-  await screen.findByText(/not saved yet/);
+  await screen.findByText(/Can’t reach the server/);
   setOnline(true);
   await tap("Save and next");
 
@@ -45,10 +45,12 @@ test("the second of two graders is told so, and may then correct the grade", asy
   expect((await result()).scoreFinal).toBe(3);
 });
 
-test("leaving with a grade half typed asks first", async () => {
-  await essaysToGrade("East stairs.");
+test("a grade half typed outlives a restart, and leaving it asks first", async () => {
+  const { firstId } = await essaysToGrade("East stairs.");
   await typeInto("Feedback", "Name both exits.");
+  await restartApp(`/grading/${firstId}`);
+  await screen.findByLabelText("Feedback");
   await tap("Back");
-  await tap("Keep grading");
+  await tap("Keep writing");
   expect(screen.getByLabelText("Feedback")).toHaveDisplayValue("Name both exits.");
 });
