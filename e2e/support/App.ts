@@ -64,10 +64,16 @@ export class App {
     await this.page.getByRole("tab", { name }).click();
   }
 
-  /** Airplane mode. The page itself cannot be reloaded in it: for a cold start, use `cutOffServer`. */
+  /** The page itself cannot be reloaded in airplane mode: for a cold start, use `cutOffServer`. */
+  async setAirplaneMode(isOn: boolean) {
+    await this.page.context().setOffline(isOn);
+    await this.page.waitForFunction((offline) => navigator.onLine !== offline, isOn);
+  }
+
+  /** Airplane mode, for a test that cuts off a request on its way or sends one regardless. */
   async goOffline() {
     this.expectErrors(NO_ANSWER);
-    await this.page.context().setOffline(true);
+    await this.setAirplaneMode(true);
   }
 
   /** Every request fails but those for the app's own files, which a phone has installed. */
@@ -83,9 +89,8 @@ export class App {
   /** Undoes both, and the app sees the network come back. */
   async goOnline() {
     await this.goOffline();
-    await this.page.waitForFunction(() => !navigator.onLine);
     this.isCutOff = false;
-    await this.page.context().setOffline(false);
+    await this.setAirplaneMode(false);
   }
 
   async restartServer() {

@@ -71,6 +71,16 @@ test("waking skips the wait, and never opens a second line or writes to an unope
   expect(latest().send).not.toHaveBeenCalled();
 });
 
+test("asleep it makes no tries, and waking counts as the end of a break", () => {
+  hear(greeting);
+  socket.sleep();
+  expect(latest().close).toHaveBeenCalled();
+  expect(jest.getTimerCount()).toBe(0);
+  socket.wake();
+  hear(greeting);
+  expect(options.onConnected.mock.calls).toEqual([[false], [true]]);
+});
+
 test("a revoked token ends the session, with no more tries", () => {
   latest().onclose?.({ code: SIGNED_OUT_CODE });
   expect(options.onSignedOut).toHaveBeenCalledTimes(1);

@@ -28,6 +28,12 @@ export class LiveSocket {
     else if (this.isGreeted) this.askForHeartbeat();
   }
 
+  /** Stops trying until the next `wake`, which then counts as coming back from a break. */
+  sleep(): void {
+    this.close();
+    this.failures = 1;
+  }
+
   close(): void {
     clearTimeout(this.timer);
     if (!this.socket) return;

@@ -3,8 +3,8 @@ import { watchConnection } from "@/device/connection";
 import { api } from "@/services/api";
 import type { AppThunk, RootState } from "./types";
 
-export const { onOnline: wentOnline, onFocus: cameToForeground } = api.internalActions;
-const { onOffline: wentOffline, onFocusLost: wentToBackground } = api.internalActions;
+export const { onOnline: wentOnline, onOffline: wentOffline, onFocus: cameToForeground } = api.internalActions;
+const { onFocusLost: wentToBackground } = api.internalActions;
 
 export const selectIsOnline = (state: RootState): boolean => state.api.config.online;
 
@@ -23,4 +23,12 @@ export const followDevice =
       stopWatching();
       foreground.remove();
     });
+  };
+
+/** A device can be wrong about having no network, as behind some VPNs. An answer from the server overrules it. */
+export const doubtOffline =
+  (): AppThunk<Promise<void>> =>
+  async (dispatch, getState, { client }) => {
+    if (selectIsOnline(getState())) return;
+    if (await client.head("/health").catch(() => null)) dispatch(wentOnline());
   };

@@ -4,7 +4,7 @@ import { persistStore, type Persistor } from "redux-persist";
 import { createClient } from "@/api/client";
 import { api } from "@/services/api";
 import { keepOutlines } from "./courses/outlineFiles";
-import { followDevice } from "./deviceSignals";
+import { followDevice, selectIsOnline } from "./deviceSignals";
 import { keepUnder, type Keep } from "./keep";
 import { OutboxSender } from "./outbox/OutboxSender";
 import { recordsOf } from "./records";
@@ -38,7 +38,11 @@ export async function openStore(options: StoreOptions): Promise<OpenStore> {
   const context: StoreContext = {
     ...signInActions,
     token,
-    client: createClient(token, options.expireSession),
+    client: createClient({
+      token,
+      onTokenRefused: options.expireSession,
+      isOnline: () => selectIsOnline(store.getState()),
+    }),
     records: recordsOf(owner),
     closed: life.signal,
     beforeClose: new Set(),

@@ -1,11 +1,12 @@
 import type { ReactElement } from "react";
 import { asRequestError } from "@/hooks/requestErrors";
+import { useRetry } from "@/hooks/useRetry";
 import { EmptyPage } from "./EmptyPage";
 
 /** Takes the place of content that could not be loaded, and says why. */
 export function LoadFailure({ error, onRetry }: { error: unknown; onRetry(): unknown }): ReactElement {
   const { status, code, message } = asRequestError(error);
-  const action = { label: "Retry", onPress: onRetry };
+  const action = { label: "Retry", onPress: useRetry(onRetry) };
 
   if (status === 0) {
     return (

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { asRequestError } from "@/hooks/requestErrors";
+import { useRetry } from "@/hooks/useRetry";
 import { Notice } from "./Notice";
 
 interface RetryBannerProps {
@@ -10,6 +11,7 @@ interface RetryBannerProps {
 }
 
 export function RetryBanner({ error, onRetry, className }: RetryBannerProps): ReactElement | null {
+  const retry = useRetry(onRetry);
   if (!error) return null;
   const { status, message } = asRequestError(error);
   return (
@@ -17,7 +19,7 @@ export function RetryBanner({ error, onRetry, className }: RetryBannerProps): Re
       tone="warning"
       icon={status === 0 ? "cloud-offline" : undefined}
       message={status === 0 ? "Can’t reach the server." : message}
-      action={{ label: "Retry", onPress: onRetry }}
+      action={{ label: "Retry", onPress: retry }}
       className={className}
     />
   );

@@ -3,7 +3,7 @@ import type { Notification, NotificationKind, NotificationPage } from "@companio
 import { addListener, isAnyOf, removeListener } from "@reduxjs/toolkit";
 import { LiveSocket } from "@/api/socket";
 import { api } from "@/services/api";
-import { cameToForeground, wentOnline } from "../deviceSignals";
+import { cameToForeground, selectIsOnline, wentOffline, wentOnline } from "../deviceSignals";
 import { backoffMs } from "../outbox/OutboxSender";
 import type { AppThunk } from "../types";
 import { caughtUp, unreadCounted } from "./inbox";
@@ -77,7 +77,8 @@ export const followServer =
       onEvent,
       onSignedOut: expireSession,
     });
-    const waking = { matcher: isAnyOf(wentOnline, cameToForeground), effect: () => socket.wake() };
+    const followNetwork = (): void => (selectIsOnline(getState()) ? socket.wake() : socket.sleep());
+    const waking = { matcher: isAnyOf(wentOnline, wentOffline, cameToForeground), effect: followNetwork };
     dispatch(addListener(waking));
     const stop = (): void => {
       dispatch(removeListener(waking));
@@ -86,6 +87,6 @@ export const followServer =
     closed.addEventListener("abort", stop);
     // Also before the socket, so that the bell is right on a network that blocks it.
     void catchUp();
-    socket.wake();
+    followNetwork();
     return stop;
   };
