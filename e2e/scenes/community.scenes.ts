@@ -20,7 +20,7 @@ scene("community", async ({ app, company, learner, shoot }) => {
     await company.addPerson({ name: "Ben Okafor" }),
     await company.addPerson({ name: "ليلى حداد" }),
   ];
-  await layla.post("/posts", {
+  const greeting = await layla.post("/posts", {
     topic: "Introductions",
     title: "مرحبا بالجميع",
     body: "بدأت العمل في المستودع اليوم 👋",
@@ -57,6 +57,10 @@ scene("community", async ({ app, company, learner, shoot }) => {
   await app.tap("Close");
   await expect(app.button("Keep writing")).toBeVisible();
   await shoot("discard");
+  await app.tap("Discard");
+  await app.open(`/posts/${greeting.id}`);
+  await expect(app.text("No comments yet")).toBeVisible();
+  await shoot("post-empty");
   await app.open("/notifications");
   await expect(app.button(/New signs/)).toBeVisible();
   await shoot("notifications");

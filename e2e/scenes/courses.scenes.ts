@@ -50,6 +50,9 @@ scene("with courses", async ({ app, company, learner, shoot }) => {
   await app.open("/catalog");
   await expect(app.text("Spreadsheets")).toBeVisible();
   await shoot("catalog");
+  await app.page.getByRole("searchbox").fill("welding");
+  await expect(app.text("Spreadsheets")).toBeHidden();
+  await shoot("catalog-no-match");
   await app.open("/paths");
   await expect(app.text("New manager")).toBeVisible();
   await shoot("paths");

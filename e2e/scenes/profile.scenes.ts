@@ -18,6 +18,9 @@ scene("profile", async ({ app, company, shoot }) => {
   await app.open("/profile/time-zone");
   await expect(app.button("Abidjan, Africa")).toBeVisible();
   await shoot("time-zone");
+  await app.page.getByRole("searchbox").fill("Atlantis");
+  await expect(app.button("Abidjan, Africa")).toBeHidden();
+  await shoot("time-zone-no-match");
 });
 
 scene("progress", async ({ app, company, learner, shoot }) => {

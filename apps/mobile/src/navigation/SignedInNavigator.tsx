@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useState, type ReactElement } from "react";
+import { DetailHeader } from "@/components/common/DetailHeader";
 import { ErrorBoundary } from "@/components/common/ErrorBoundary";
 import { useFreshProfile } from "@/hooks/useFreshProfile";
 import { useUser } from "@/hooks/useUser";
@@ -26,7 +27,9 @@ export function SignedInNavigator({ startingLink }: { startingLink: string | nul
     >
       <Stack.Navigator
         screenOptions={{ headerShown: false }}
-        screenLayout={({ children }) => <ErrorBoundary>{children}</ErrorBoundary>}
+        screenLayout={({ children, options: { title } }) => (
+          <ErrorBoundary header={title && <DetailHeader title={title} />}>{children}</ErrorBoundary>
+        )}
       >
         <Stack.Screen name="Tabs" component={Tabs} />
         {stackScreens.map(({ name, component, title, instructorsOnly, options }) => (

@@ -2,8 +2,14 @@ import { Component, type ReactNode } from "react";
 import { EmptyPage } from "./EmptyPage";
 import { Screen } from "./Screen";
 
+interface ErrorBoundaryProps {
+  children: ReactNode;
+  /** Drawn over the message, for a screen whose way out has failed with it. */
+  header?: ReactNode;
+}
+
 /** Keeps a fault in one screen from closing the app. */
-export class ErrorBoundary extends Component<{ children: ReactNode }, { hasFailed: boolean }> {
+export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasFailed: boolean }> {
   override state = { hasFailed: false };
 
   static getDerivedStateFromError(): { hasFailed: boolean } {
@@ -14,6 +20,7 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, { hasFaile
     if (!this.state.hasFailed) return this.props.children;
     return (
       <Screen>
+        {this.props.header}
         <EmptyPage
           icon="alert-circle"
           tone="danger"
