@@ -38,6 +38,7 @@ test("sizes take the largest unit that fits", () => {
   ]);
 });
 
-test("initials skip punctuation and keep whole characters", () => {
+test("initials skip punctuation and “a”, and keep whole characters", () => {
+  expect(["Leading a team", "Plan B", "王 小明"].map(initialsOf)).toEqual(["LT", "PB", "王小"]);
   expect(["Fire safety at work", "— “élan”", "𠮷田 太郎", ""].map(initialsOf)).toEqual(["FS", "É", "𠮷太", ""]);
 });

@@ -19,9 +19,9 @@ import { SubmissionFiles } from "./SubmissionFiles";
 
 function Obstacle({ isOnline, failure }: { isOnline: boolean; failure: RequestError | null }): ReactElement | null {
   if (!isOnline || failure?.status === 0) {
-    return <Notice tone="warning" icon="cloud-offline" message="Connection needed" className="mx-4 my-3" />;
+    return <Notice tone="warning" icon="cloud-offline" message="Connection needed" className="w-full" />;
   }
-  return failure && <Notice tone="danger" message={failure.message} className="mx-4 my-3" />;
+  return failure && <Notice tone="danger" message={failure.message} className="w-full" />;
 }
 
 interface AssignmentBodyProps {
@@ -42,6 +42,7 @@ export function AssignmentBody({ assignment, onRefresh }: AssignmentBodyProps): 
   const isOpen = !isHandedIn(submission?.status);
   const isOverdue = isOpen && isPastDue(assignment, now);
   const isFull = files.length + attaching.pending.length >= maxFiles;
+  const canWithdraw = !withdrawRefusal(assignment, submission?.status, now);
   const disabled = !isOnline || busyWith !== null || attaching.isUploading;
 
   return (
@@ -66,28 +67,28 @@ export function AssignmentBody({ assignment, onRefresh }: AssignmentBodyProps): 
           </Text>
         )}
       </ScrollBody>
-      <Obstacle isOnline={isOnline} failure={failure} />
-      {isOpen && (
+      {(isOpen || canWithdraw || failure) && (
         <ActionBar>
-          <Button
-            label="Submit"
-            className="flex-1"
-            busy={busyWith === "submit"}
-            disabled={disabled || files.length === 0}
-            onPress={() => submit(attaching.pending.map(({ file }) => file.name))}
-          />
-        </ActionBar>
-      )}
-      {!withdrawRefusal(assignment, submission?.status, now) && (
-        <ActionBar>
-          <Button
-            label="Withdraw submission"
-            variant="outlined"
-            className="flex-1"
-            busy={busyWith === "withdraw"}
-            disabled={!isOnline}
-            onPress={withdraw}
-          />
+          <Obstacle isOnline={isOnline} failure={failure} />
+          {isOpen && (
+            <Button
+              label="Submit"
+              className="grow"
+              busy={busyWith === "submit"}
+              disabled={disabled || files.length === 0}
+              onPress={() => submit(attaching.pending.map(({ file }) => file.name))}
+            />
+          )}
+          {canWithdraw && (
+            <Button
+              label="Withdraw submission"
+              variant="outlined"
+              className="grow"
+              busy={busyWith === "withdraw"}
+              disabled={!isOnline}
+              onPress={withdraw}
+            />
+          )}
         </ActionBar>
       )}
     </>

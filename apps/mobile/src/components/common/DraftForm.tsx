@@ -15,9 +15,9 @@ export function DraftForm({ draft, sendLabel, children }: DraftFormProps): React
   return (
     <>
       <ScrollBody className="gap-4 px-4 pb-6">{children}</ScrollBody>
-      {draft.failure ? <Notice tone="danger" message={draft.failure} className="mx-4 my-3" /> : null}
       <ActionBar>
-        <Button label={sendLabel} busy={draft.isSending} onPress={draft.send} className="flex-1" />
+        {draft.failure ? <Notice tone="danger" message={draft.failure} className="w-full" /> : null}
+        <Button label={sendLabel} busy={draft.isSending} onPress={draft.send} className="grow" />
       </ActionBar>
     </>
   );

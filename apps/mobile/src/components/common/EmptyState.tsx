@@ -25,7 +25,7 @@ export function EmptyState({ icon, title, message, tone, action }: EmptyStatePro
       <Text tone="muted" className="max-w-sm text-center">
         {message}
       </Text>
-      {action && <Button size="medium" className="mt-4" {...action} />}
+      {action && <Button size="medium" className="mt-4 min-w-40" {...action} />}
     </View>
   );
 }

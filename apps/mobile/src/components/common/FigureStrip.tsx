@@ -14,7 +14,7 @@ export function FigureStrip({ figures }: { figures: readonly Figure[] }): ReactE
         <View
           key={label}
           accessible
-          className={`flex-1 justify-between px-1 ${index > 0 ? "border-l border-border" : ""}`}
+          className={`min-w-[28%] shrink grow justify-between px-1 ${index > 0 ? "border-l border-border" : ""}`}
         >
           <Text variant="title" maxFontSizeMultiplier={1.4} className="text-center">
             {value}

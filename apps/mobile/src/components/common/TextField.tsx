@@ -18,8 +18,8 @@ export function TextField(props: TextFieldProps): ReactElement {
   const [isFocused, setFocused] = useState(false);
   const noteId = useId();
   const note = error || hint;
-  const restingBorder = error ? "border-danger" : "border-input-border";
-  const frame = input.readOnly ? "border-border bg-surface" : `bg-card ${isFocused ? "border-primary" : restingBorder}`;
+  const soundBorder = isFocused ? "border-primary" : "border-input-border";
+  const frame = input.readOnly ? "border-border bg-surface" : `bg-card ${error ? "border-danger" : soundBorder}`;
   const described = note ? { "aria-describedby": noteId, "aria-invalid": Boolean(error), accessibilityHint: note } : {};
 
   return (

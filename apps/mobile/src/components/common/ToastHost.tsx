@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfig, type ToastConfigParams } from "react-native-toast-message";
 import type { ToastKind } from "@/hooks/toast";
+import { shadows } from "@/theme/shadows";
 import { Icon, type IconName } from "./Icon";
 import { Tappable } from "./Tappable";
 import { Text } from "./Text";
@@ -19,7 +20,11 @@ function drawToast({ type, text1, isVisible, onPress }: ToastConfigParams<unknow
   return (
     <View role="status" className="w-full max-w-readable px-4">
       {isVisible && (
-        <Tappable onPress={onPress} className={`min-h-12 flex-row items-center gap-3 rounded-xl px-4 py-3 ${fill}`}>
+        <Tappable
+          onPress={onPress}
+          style={shadows.overlay}
+          className={`min-h-12 flex-row items-center gap-3 rounded-xl px-4 py-3 ${fill}`}
+        >
           <Icon name={icon} tone="on-fill" />
           <Text variant="secondaryStrong" tone="on-fill" className="flex-1">
             {text1}

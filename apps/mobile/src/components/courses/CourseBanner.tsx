@@ -7,7 +7,7 @@ import { serverUrl } from "@/format/serverUrl";
 import { useColors } from "@/theme/useColors";
 
 /** A picture stays bright at the top, and darkens to keep the white text readable. */
-const fade = { height: 56, marginTop: 64 };
+const fade = { height: 120 };
 
 interface CourseBannerProps {
   title: string;

@@ -2,13 +2,17 @@ import type { ReactElement } from "react";
 import { IconButton } from "@/components/common/IconButton";
 import { useDownloadActions, type Download } from "@/hooks/offline/useDownloads";
 
+export interface DownloadLook {
+  /** Round in a screen's header. */
+  variant?: "plain" | "round";
+}
+
 /** The one thing most likely wanted of a download in its state. */
-export function DownloadAction({ download }: { download: Download }): ReactElement {
+export function DownloadAction({ download, variant = "plain" }: DownloadLook & { download: Download }): ReactElement {
   const { retry, cancel, remove } = useDownloadActions();
   const { title, status } = download;
   const cancelling = {
-    icon: "stop",
-    tone: "primary",
+    icon: "close",
     verb: "Cancel downloading",
     onPress: () => cancel(download),
   } as const;
@@ -21,5 +25,5 @@ export function DownloadAction({ download }: { download: Download }): ReactEleme
       done: { icon: "trash-outline", verb: "Delete the download of", onPress: () => void remove(title, [download]) },
     } as const
   )[status];
-  return <IconButton variant="plain" label={`${verb} ${title}`} {...button} />;
+  return <IconButton variant={variant} label={`${verb} ${title}`} {...button} />;
 }

@@ -48,7 +48,7 @@ function OneLesson({ lessonId, courseId }: ScreenProps<"Lesson">["route"]["param
   return (
     <Screen fullWidth>
       <DetailHeader title={query.data?.lesson.title ?? "Lesson"}>
-        {query.data && <LessonDownloadButton {...query.data} />}
+        {query.data && <LessonDownloadButton {...query.data} variant="round" />}
       </DetailHeader>
       <QueryView query={query}>
         {(data) => {
