@@ -203,4 +203,29 @@ scene("grading an assignment", async ({ app, company, learner, shoot }) => {
   await app.tap("Save and next");
   await expect(app.page.getByRole("alert")).toBeVisible();
   await shoot("grade-assignment");
+
+  await app.open("/grading");
+  await app.page.getByRole("radio", { name: "Graded" }).click();
+  await expect(app.text("Nothing graded yet")).toBeVisible();
+  await shoot("graded-empty");
+  const [{ id }] = (await dana.get("/grading")).items;
+  await dana.post(`/grading/${id}/grade`, { score: 17.5, feedback: "A clear route." });
+  await app.open("/grading");
+  await app.page.getByRole("radio", { name: "Graded" }).click();
+  await expect(app.button(/Ana Silva/)).toBeVisible();
+  await shoot("graded");
+});
+
+scene("full marks", async ({ app, company, learner, shoot }) => {
+  const { intro } = await assignQuiz(company, learner, { questions: [single] });
+  await app.signIn(learner, intro);
+  await app.tap("Start");
+  await pick(app, "The fire service");
+  await app.tap("Submit");
+  await expect(heading(app, "Passed")).toBeVisible();
+  await shoot("full-marks");
+  const { attempts } = await learner.get(intro);
+  await app.open(`/attempts/${attempts[0].id}/practice`);
+  await expect(app.text(/^Nothing to practi/)).toBeVisible();
+  await shoot("practice-empty");
 });
