@@ -119,6 +119,7 @@ for (const width of [390, 320]) {
       await shoot("20-grade");
       await app.tap("Save and next");
       await expect(app.text("Nothing to grade")).toBeVisible();
+      await app.tap("Grade saved");
       await shoot("21-queue-empty");
 
       await app.signIn(learner, intro);

@@ -77,6 +77,7 @@ scene("sessions", async ({ app, company, learner, shoot }) => {
   await app.page.keyboard.press("Escape");
   await app.tap("Send");
   await expect(app.text(/^Announcement$/)).toBeVisible();
+  await app.tap(/^Sent to everyone/);
   await shoot("announcement");
 
   await app.page.setViewportSize({ width: 320, height: 640 });

@@ -15,7 +15,6 @@ interface IconProps {
 
 export function Icon({ name, size = 20, tone = "ink", label }: IconProps): ReactElement {
   const meaning = label ? { role: "img" as const, "aria-label": label } : { "aria-hidden": true };
-  // The fixed box keeps the layout still while the font loads.
   const box = { width: size, height: size, lineHeight: size };
   return <Ionicons name={name} size={size} color={useColors()[tone]} style={box} {...meaning} />;
 }
