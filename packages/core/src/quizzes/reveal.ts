@@ -8,10 +8,10 @@ import type { Mark } from "./scoring";
  */
 export function reveal(mark: Mark, rightAnswersShow: boolean): MarkedQuestion {
   const { question, outcome, earned, lines, working = null, grade } = mark;
-  const pictured = <Line extends KeyLine>(line: Line): Line => ({
-    ...line,
-    imageUrl: question.choices.find((choice) => choice.text === line.text)?.imageUrl,
-  });
+  const pictured = <Line extends KeyLine>(line: Line): Line => {
+    const imageUrl = question.choices.find((choice) => choice.text === line.text)?.imageUrl;
+    return imageUrl ? { ...line, imageUrl } : line;
+  };
   return {
     id: question.id,
     type: question.type,

@@ -50,8 +50,6 @@ export async function resultView(db: Db, sitting: ScoredSitting): Promise<Attemp
   const previous = record.attempts.findLast((other) => other.number < attempt.number && other.status === "graded");
   const graded = status === "graded";
   return {
-    ...identityOf(sitting),
-    ...standing,
     status,
     submittedAt: attempt.submittedAt ?? attempt.startedAt,
     scoreAuto: auto.valueOf(),
@@ -69,5 +67,8 @@ export async function resultView(db: Db, sitting: ScoredSitting): Promise<Attemp
     lateAnswers: attempt.lateAnswers,
     practiceCount: rightAnswersShow ? marks.filter(isWorthPractising).length : 0,
     questions: marks.map((mark) => reveal(mark, rightAnswersShow)),
+    // Last, since V8 is slow to add many fields after a spread.
+    ...identityOf(sitting),
+    ...standing,
   };
 }
