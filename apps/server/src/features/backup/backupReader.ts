@@ -1,7 +1,7 @@
 import { Readable } from "node:stream";
 import { text } from "node:stream/consumers";
-import { crc32 } from "node:zlib";
 import { openPromise, type Entry } from "yauzl";
+import { checkedBytes } from "../../formats/checkedBytes";
 import { UsageError } from "../../platform/errors";
 import { fileListSha256, manifest, MANIFEST_ENTRY, type Manifest } from "./archive";
 
@@ -21,21 +21,16 @@ export async function openBackup(file: string, shownAs = file): Promise<BackupRe
   const zip = await openPromise(file, { autoClose: false }).catch(refuse);
   const entries = new Map<string, Entry>();
 
-  async function* checkedBytes(name: string): AsyncGenerator<Buffer> {
+  async function* bytesOf(name: string): AsyncGenerator<Buffer> {
     try {
       const entry = entries.get(name);
       if (!entry) throw new Error("it is missing");
-      let checksum = 0;
-      for await (const chunk of (await zip.openReadStreamPromise(entry)) as AsyncIterable<Buffer>) {
-        checksum = crc32(chunk, checksum);
-        yield chunk;
-      }
-      if (checksum !== entry.crc32) throw new Error("its checksum is wrong");
+      yield* checkedBytes(zip, entry);
     } catch (error) {
       throw new UsageError(`${shownAs} is damaged at ${name}: ${(error as Error).message}`);
     }
   }
-  const read = (name: string): Readable => Readable.from(checkedBytes(name), { objectMode: false });
+  const read = (name: string): Readable => Readable.from(bytesOf(name), { objectMode: false });
 
   try {
     for await (const entry of zip.eachEntry()) entries.set(entry.fileName, entry);

@@ -3,9 +3,10 @@ import { rm, writeFile } from "node:fs/promises";
 import path from "node:path";
 import { SINGLE_PAGE, type PackageContents } from "@companion/core/contracts/files";
 import { eq, sql } from "drizzle-orm";
-import { PackageFault } from "../../formats/packages/PackageFault";
+import pLimit from "p-limit";
 import { describePackage, interactiveContents, type PackageKind } from "../../formats/packages/readPackage";
 import { withZipFiles, type ZipFiles } from "../../formats/packages/zipFiles";
+import { UnreadableFile } from "../../formats/unreadableFile";
 import { ApiError, notFound } from "../../platform/errors";
 import type { Storage } from "../../platform/storage/storage";
 import { findFile, removeUnpacked, storageKeyOf, unpackedKeyOf, type FileRow, type FileStore } from "./storedFiles";
@@ -33,7 +34,7 @@ export async function unpackPackage(store: FileStore, key: string, kind: Package
     // It may be in use as another type of lesson.
     const { packages = {} } = (await findFile(store.db, key)) ?? {};
     if (Object.keys(packages).length === 0) await removeUnpacked(store.storage, key);
-    throw error instanceof PackageFault
+    throw error instanceof UnreadableFile
       ? new ApiError(422, "invalid_package", `${file.name}: ${error.message}`)
       : error;
   }
@@ -61,16 +62,10 @@ async function unpackZip(store: FileStore, { key }: FileRow, kind: PackageKind):
 
 /** After a failure it waits for the writes under way, so that none lands behind the clean-up. */
 async function storeEach(storage: Storage, key: string, zipped: ZipFiles): Promise<void> {
-  const waiting = [...zipped];
   const failures: unknown[] = [];
-  async function work(): Promise<void> {
-    for (let next = waiting.pop(); next && failures.length === 0; next = waiting.pop()) {
-      const [pathInPackage, file] = next;
-      await storage
-        .put(unpackedKeyOf(key, pathInPackage), file.open(), file.size)
-        .catch((error) => failures.push(error));
-    }
-  }
-  await Promise.all(Array.from({ length: WRITES_AT_ONCE }, work));
+  await pLimit(WRITES_AT_ONCE).map(zipped, async ([pathInPackage, file]) => {
+    if (failures.length > 0) return;
+    await storage.put(unpackedKeyOf(key, pathInPackage), file.open(), file.size).catch((error) => failures.push(error));
+  });
   if (failures.length > 0) throw failures[0];
 }

@@ -1,6 +1,5 @@
 import { createReadStream } from "node:fs";
 import { text } from "node:stream/consumers";
-import { PackageFault } from "../packages/PackageFault";
 import { type PackageKind, readPackage } from "../packages/readPackage";
 import { UnreadableFile } from "../unreadableFile";
 import type { Field } from "./Field";
@@ -10,7 +9,8 @@ const FILE_BESIDE = /\s(?:src|href)=["'](?![a-z]+:|\/\/|#)([^"'<>]{1,200}\.\w{2,
 
 /** Checks a zip or a single page before it is uploaded, and notes at `field` what is odd about it. */
 export async function checkPackage(field: Field, path: string, kind: PackageKind): Promise<object> {
-  const notes = kind === "interactive" && !/\.zip$/i.test(path) ? await pageNotes(path) : await zipNotes(path, kind);
+  const isPage = kind === "interactive" && !/\.zip$/i.test(path);
+  const notes = isPage ? await pageNotes(path) : (await readPackage(path, kind)).notes;
   for (const note of notes) field.note(`${field.text()}: ${note}`);
   return {};
 }
@@ -21,12 +21,4 @@ async function pageNotes(path: string): Promise<string[]> {
   return beside
     ? [`The page names ${beside}, which is not published with it. Zip the page together with its files.`]
     : [];
-}
-
-async function zipNotes(path: string, kind: PackageKind): Promise<string[]> {
-  try {
-    return (await readPackage(path, kind)).notes;
-  } catch (error) {
-    throw error instanceof PackageFault ? new UnreadableFile(error.message) : error;
-  }
 }

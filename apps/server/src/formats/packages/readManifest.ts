@@ -1,11 +1,11 @@
 import type { PackageItem, ScormVersion } from "@companion/core/contracts/files";
 import { DomUtils, parseDocument } from "htmlparser2";
 import { declaredCodePage, readText } from "../text";
-import { PackageFault } from "./PackageFault";
+import { UnreadableFile } from "../unreadableFile";
 
 type Element = ReturnType<typeof DomUtils.findAll>[number];
 
-export interface Manifest {
+export interface ScormManifest {
   /** Null when the manifest declares neither version. */
   version: ScormVersion | null;
   title: string;
@@ -15,10 +15,10 @@ export interface Manifest {
 }
 
 /** Reads imsmanifest.xml: the items of its default organization, in order and without their nesting. */
-export function readManifest(bytes: Buffer): Manifest {
+export function readManifest(bytes: Buffer): ScormManifest {
   const document = parseDocument(manifestText(bytes), { xmlMode: true });
   const manifest = DomUtils.findOne((element) => localName(element.name) === "manifest", document.children, false);
-  if (!manifest) throw new PackageFault("imsmanifest.xml is not a manifest: it has no <manifest> element.");
+  if (!manifest) throw new UnreadableFile("imsmanifest.xml is not a manifest: it has no <manifest> element.");
 
   const organization = defaultOrganization(manifest);
   const resources = descendants(manifest, "resource");
@@ -27,7 +27,7 @@ export function readManifest(bytes: Buffer): Manifest {
   const items = organization
     ? descendants(organization, "item").flatMap((item) => itemOf(item, resourcesById))
     : resources.filter((resource) => attribute(resource, "href")).map((resource) => launchable(resource, resource));
-  if (items.length === 0) throw new PackageFault("imsmanifest.xml lists nothing to launch.");
+  if (items.length === 0) throw new UnreadableFile("imsmanifest.xml lists nothing to launch.");
 
   return {
     version: versionOf(manifest),
@@ -41,7 +41,7 @@ function manifestText(bytes: Buffer): string {
   try {
     return readText(bytes, declaredCodePage(bytes)).text;
   } catch {
-    throw new PackageFault("imsmanifest.xml is not UTF-8 text, and does not say what it is. Save it as UTF-8.");
+    throw new UnreadableFile("imsmanifest.xml is not UTF-8 text, and does not say what it is. Save it as UTF-8.");
   }
 }
 
@@ -68,7 +68,7 @@ function itemOf(item: Element, resourcesById: ReadonlyMap<string, Element>): Pac
   const resource = resourcesById.get(reference);
   if (resource && attribute(resource, "href")) return [launchable(item, resource)];
   const cause = resource ? "has no href" : "is not in the manifest";
-  throw new PackageFault(`"${titleOf(item)}" has no launch file: its resource "${reference}" ${cause}.`);
+  throw new UnreadableFile(`"${titleOf(item)}" has no launch file: its resource "${reference}" ${cause}.`);
 }
 
 function launchable(item: Element, resource: Element): PackageItem {

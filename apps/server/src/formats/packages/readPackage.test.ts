@@ -7,7 +7,7 @@ import { afterAll, describe, expect, test } from "vitest";
 import { damagedBytes } from "../../testing/damagedBytes";
 import { ZipFile } from "yazl";
 import { sampleScorm, zipOf } from "../../testing/samples";
-import { PackageFault } from "./PackageFault";
+import { UnreadableFile } from "../unreadableFile";
 import { readPackage, type PackageKind } from "./readPackage";
 
 const folder = mkdtempSync(join(tmpdir(), "packages-"));
@@ -131,7 +131,7 @@ describe("damage gives a package or a named fault, never a crash", () => {
   async function settles(zip: Buffer | Promise<Buffer>) {
     await read(zip).then(
       ({ contents }) => expect(contents.items).not.toEqual([]),
-      (error) => expect(error).toBeInstanceOf(PackageFault),
+      (error) => expect(error).toBeInstanceOf(UnreadableFile),
     );
   }
 

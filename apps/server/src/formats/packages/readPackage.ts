@@ -2,7 +2,7 @@ import type { PackageContents, PackageItem, ScormVersion } from "@companion/core
 import { posix } from "node:path";
 import { unescape } from "node:querystring";
 import { buffer } from "node:stream/consumers";
-import { PackageFault } from "./PackageFault";
+import { UnreadableFile } from "../unreadableFile";
 import { readManifest } from "./readManifest";
 import { withZipFiles, type ZipFiles } from "./zipFiles";
 
@@ -17,7 +17,7 @@ const MANIFEST_MB = 20;
 const MISSING_FILES_NAMED = 5;
 const WEB_ADDRESS = /^https?:\/\//i;
 
-/** Says what a zip holds without unpacking it, or throws a `PackageFault`. */
+/** Says what a zip holds without unpacking it, or throws an `UnreadableFile`. */
 export function readPackage(zipPath: string, kind: PackageKind): Promise<PackageReading> {
   return withZipFiles(zipPath, (files) => describePackage(files, kind));
 }
@@ -25,7 +25,7 @@ export function readPackage(zipPath: string, kind: PackageKind): Promise<Package
 export async function describePackage(files: ZipFiles, kind: PackageKind): Promise<PackageReading> {
   if (kind !== "interactive") return describeScorm(files, kind === "scorm12" ? "1.2" : "2004");
   const start = topmost(files, /(^|\/)index\.html?$/i) ?? topmost(files, /\.html?$/i);
-  if (!start) throw new PackageFault("The zip has no index.html to start from.");
+  if (!start) throw new UnreadableFile("The zip has no index.html to start from.");
   return { contents: interactiveContents(start), notes: [] };
 }
 
@@ -40,12 +40,12 @@ async function describeScorm(files: ZipFiles, version: ScormVersion): Promise<Pa
   const file = files.get(manifestPath ?? "");
   if (!manifestPath || !file) throw missingManifest(files);
   if (file.size > MANIFEST_MB * 2 ** 20)
-    throw new PackageFault(`imsmanifest.xml is over the limit of ${MANIFEST_MB} MB.`);
+    throw new UnreadableFile(`imsmanifest.xml is over the limit of ${MANIFEST_MB} MB.`);
 
   const manifest = readManifest(await buffer(file.open()));
   if (manifest.version && manifest.version !== version) {
     const type = `scorm${manifest.version.replace(".", "")}`;
-    throw new PackageFault(
+    throw new UnreadableFile(
       `The package is SCORM ${manifest.version}, not ${version}. Give the lesson the type ${type}.`,
     );
   }
@@ -65,7 +65,7 @@ function topmost(files: ZipFiles, pattern: RegExp): string | undefined {
   const depth = (path: string): number => path.split("/").length;
   const [first, second] = [...files.keys()].filter((path) => pattern.test(path)).sort((a, b) => depth(a) - depth(b));
   if (first && second && depth(first) === depth(second)) {
-    throw new PackageFault(`The zip could start from ${first} or from ${second}. Keep one of them at its top.`);
+    throw new UnreadableFile(`The zip could start from ${first} or from ${second}. Keep one of them at its top.`);
   }
   return first;
 }
@@ -86,11 +86,11 @@ function locator(files: ZipFiles, folder: string): Locate {
 function launchAddress({ href, title, type }: PackageItem, locate: Locate): string {
   if (WEB_ADDRESS.test(href)) {
     if (type === "asset" && /^https:/i.test(href)) return href;
-    throw new PackageFault(`"${title}" launches ${href}, which is outside the package. Export it with its files.`);
+    throw new UnreadableFile(`"${title}" launches ${href}, which is outside the package. Export it with its files.`);
   }
   const file = href.replace(/[?#].*/s, "");
   const path = locate(file);
-  if (!path) throw new PackageFault(`The launch file of "${title}", ${file}, is not in the zip.`);
+  if (!path) throw new UnreadableFile(`The launch file of "${title}", ${file}, is not in the zip.`);
   return encodePath(path) + href.slice(file.length);
 }
 
@@ -98,12 +98,12 @@ function encodePath(path: string): string {
   return path.split("/").map(encodeURIComponent).join("/");
 }
 
-function missingManifest(files: ZipFiles): PackageFault {
+function missingManifest(files: ZipFiles): UnreadableFile {
   const inner = [...files.keys()].find((path) => /\.zip$/i.test(path));
   const advice = inner
     ? `It holds another zip, ${inner}: publish that one.`
     : "Export it for SCORM 1.2 or 2004, or give the lesson the type interactive.";
-  return new PackageFault(`The zip has no imsmanifest.xml, so it is not a SCORM package. ${advice}`);
+  return new UnreadableFile(`The zip has no imsmanifest.xml, so it is not a SCORM package. ${advice}`);
 }
 
 function missingFilesNote(missing: string[]): string {

@@ -2,9 +2,9 @@ import { limits } from "@companion/core/limits";
 import { isUtf8 } from "node:buffer";
 import { constants } from "node:fs";
 import { Readable } from "node:stream";
-import { crc32 } from "node:zlib";
 import yauzl from "yauzl";
-import { PackageFault } from "./PackageFault";
+import { checkedBytes } from "../checkedBytes";
+import { UnreadableFile } from "../unreadableFile";
 
 /** Files by their path in the zip. Each opens as a stream that fails if it is not the size that it claimed. */
 export type ZipFiles = ReadonlyMap<string, ZippedFile>;
@@ -28,9 +28,9 @@ export async function withZipFiles<Result>(path: string, use: (files: ZipFiles) 
 }
 
 /** Turns what yauzl and zlib throw at a broken zip into a fault, and lets the file system's errors through. */
-function unreadable(error: Error): never {
-  if (error instanceof PackageFault || "syscall" in error) throw error;
-  throw new PackageFault(`The file is damaged or is not a zip (${error.message}).`);
+function unreadable(error: Error, place = ""): never {
+  if (error instanceof UnreadableFile || "syscall" in error) throw error;
+  throw new UnreadableFile(`The file is damaged or is not a zip (${place}${error.message}).`);
 }
 
 async function listFiles(zip: yauzl.ZipFile): Promise<ZipFiles> {
@@ -44,7 +44,9 @@ async function listFiles(zip: yauzl.ZipFile): Promise<ZipFiles> {
     if (++fileCount > limits.filesInPackage) throw tooManyFiles();
     unpackedBytes += entry.uncompressedSize;
     if (unpackedBytes > limits.unpackedPackageBytes) {
-      throw new PackageFault(`The zip unpacks to more than the limit of ${limits.unpackedPackageBytes / 2 ** 30} GB.`);
+      throw new UnreadableFile(
+        `The zip unpacks to more than the limit of ${limits.unpackedPackageBytes / 2 ** 30} GB.`,
+      );
     }
     if (FINDER_LITTER.test(path)) continue;
     files.set(path, {
@@ -57,15 +59,9 @@ async function listFiles(zip: yauzl.ZipFile): Promise<ZipFiles> {
 
 async function* inflate(zip: yauzl.ZipFile, entry: yauzl.Entry): AsyncIterable<Buffer> {
   try {
-    let checksum = 0;
-    for await (const chunk of await zip.openReadStreamPromise(entry)) {
-      checksum = crc32(chunk, checksum);
-      yield chunk;
-    }
-    // yauzl does not check this, and a phone's unzipper does.
-    if (checksum !== entry.crc32) throw new Error(`${entry.fileNameRaw} fails its checksum`);
+    yield* checkedBytes(zip, entry);
   } catch (error) {
-    unreadable(error as Error);
+    unreadable(error as Error, `${entry.fileNameRaw}: `);
   }
 }
 
@@ -73,14 +69,16 @@ function checkedPath(entry: yauzl.Entry): string {
   // macOS and Linux tools write UTF-8 names without saying so.
   const flags = entry.generalPurposeBitFlag | (isUtf8(entry.fileNameRaw) ? UTF8_FLAG : 0);
   const path = yauzl.getFileNameLowLevel(flags, entry.fileNameRaw, entry.extraFields, false);
-  if (yauzl.validateFileName(path)) throw new PackageFault(`The zip holds a path that leaves its folder: ${path}`);
+  if (yauzl.validateFileName(path)) throw new UnreadableFile(`The zip holds a path that leaves its folder: ${path}`);
   if (((entry.externalFileAttributes >>> 16) & constants.S_IFMT) === constants.S_IFLNK) {
-    throw new PackageFault(`The zip holds a link, ${path}. Zip the file that it points to instead.`);
+    throw new UnreadableFile(`The zip holds a link, ${path}. Zip the file that it points to instead.`);
   }
-  if (entry.isEncrypted()) throw new PackageFault("The zip is protected by a password. Zip it again without one.");
+  if (entry.isEncrypted()) throw new UnreadableFile("The zip is protected by a password. Zip it again without one.");
   return path.replace(/^(\.\/)+/, "");
 }
 
-function tooManyFiles(): PackageFault {
-  return new PackageFault(`The zip holds more than the limit of ${limits.filesInPackage.toLocaleString("en")} files.`);
+function tooManyFiles(): UnreadableFile {
+  return new UnreadableFile(
+    `The zip holds more than the limit of ${limits.filesInPackage.toLocaleString("en")} files.`,
+  );
 }
