@@ -1,3 +1,9 @@
+/** What a reader has to say of one line. It does not know the file's name. */
+export interface Remark {
+  line: number;
+  reason: string;
+}
+
 export interface Finding {
   file: string;
   line: number | null;

@@ -1,6 +1,8 @@
 import { isUtf8 } from "node:buffer";
 import iconv from "iconv-lite";
 import { chardet } from "jschardet";
+import type { Remark } from "./findings";
+import { lineCounter } from "./lineCounter";
 import { NOT_WESTERN } from "./notWestern";
 import { UnreadableFile } from "./unreadableFile";
 
@@ -13,7 +15,7 @@ export interface FileText {
   /** Without a byte order mark, and with `\n` at every line's end. */
   text: string;
   /** Which letters were taken for Western European, in a file that does not say. */
-  codePageNote?: { line: number; reason: string };
+  codePageNote?: Remark;
 }
 
 /** Unicode is known by its bytes. Any other file is in `codePage`, or else has to read well as Western European. */
@@ -43,20 +45,10 @@ export function declaredCodePage(bytes: Uint8Array): string | undefined {
   return name && iconv.encodingExists(name) ? name : undefined;
 }
 
-function noteOnLetters(text: string): FileText["codePageNote"] {
+function noteOnLetters(text: string): Remark | undefined {
   const first = text.search(/\P{ASCII}/u);
   if (first === -1) return undefined;
   const letters = [...new Set(text.replace(/[\p{ASCII}\s]+/gu, ""))].slice(0, LETTERS_SHOWN).join(" ");
   const reading = `The file is not UTF-8, and was read as Western European (windows-1252), which gives ${letters}`;
   return { line: lineCounter(text)(first), reason: `${reading}. Are those wrong? ${WAY_OUT}` };
-}
-
-/** Turns offsets into line numbers in one pass over the text, provided that the offsets never go back. */
-export function lineCounter(text: string): (offset: number) => number {
-  let line = 1;
-  let nextBreak = text.indexOf("\n");
-  return (offset) => {
-    for (; nextBreak !== -1 && nextBreak < offset; nextBreak = text.indexOf("\n", nextBreak + 1)) line += 1;
-    return line;
-  };
 }

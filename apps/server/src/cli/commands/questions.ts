@@ -1,6 +1,7 @@
 import { limits } from "@companion/core/limits";
-import type { QuestionBank, Remark } from "../../formats/questions/readQuestionBank";
-import { UnreadableFile } from "../../formats/unreadableFile";
+import { describeFinding, type Remark } from "../../formats/findings";
+import type { QuestionBank } from "../../formats/questions/readQuestionBank";
+import { faultOf } from "../../formats/unreadableFile";
 import { UsageError } from "../../platform/errors";
 import { commandGroup, localCommand, type AddCommand, type OutputOptions } from "../command";
 import { encodingOption, type EncodingOptions } from "../encodingOption";
@@ -26,8 +27,7 @@ async function read(file: string, { encoding }: EncodingOptions): Promise<Questi
   try {
     return await readQuestionBank(await readNamedFile(file, limits.questionBankBytes), file, encoding);
   } catch (error) {
-    if (!(error instanceof UnreadableFile)) throw error;
-    throw new UsageError(`${file}${error.line ? `:${error.line}` : ""}: ${error.message}`);
+    throw new UsageError(describeFinding(faultOf(error, file)));
   }
 }
 

@@ -1,11 +1,12 @@
 import { createHash } from "node:crypto";
 import { createReadStream } from "node:fs";
 import { realpath, stat } from "node:fs/promises";
-import { basename, dirname, isAbsolute, relative, resolve, sep } from "node:path";
+import { basename, dirname, isAbsolute, parse, relative, resolve, sep } from "node:path";
 import type { PublishedFile } from "@companion/core/contracts/publishing";
 import { limits } from "@companion/core/limits";
 import { sizeInWords } from "../sizeInWords";
 import { UnreadableFile } from "../unreadableFile";
+import { type PictureUse, resizePicture } from "./media";
 
 export interface FoundFile {
   path: string;
@@ -59,7 +60,10 @@ export class ContentFiles {
     return published;
   }
 
-  addPicture(bytes: Buffer, name: string): PublishedFile {
+  /** `picture` is a path, or the bytes of one that a bank embeds. */
+  async addPicture(picture: string | Uint8Array, fileName: string, use: PictureUse): Promise<PublishedFile> {
+    const bytes = await resizePicture(picture, use);
+    const name = `${parse(fileName).name.slice(0, 200)}.webp`;
     const published = { sha256: createHash("sha256").update(bytes).digest("hex"), name, size: bytes.length };
     this.byHash.set(published.sha256, { ...published, purpose: "picture", bytes });
     return published;

@@ -1,7 +1,7 @@
 import { isMap, isNode, isScalar, isSeq, type LineCounter, type Node } from "yaml";
 import type { z } from "zod";
-import { UnreadableFile } from "../unreadableFile";
-import type { Findings } from "../findings";
+import { faultOf } from "../unreadableFile";
+import { describeFinding, type Findings } from "../findings";
 import { describeIssue, explainIssue } from "./schemaIssues";
 
 interface Source {
@@ -64,8 +64,7 @@ export class Field {
     try {
       return await read();
     } catch (error) {
-      if (!(error instanceof UnreadableFile)) throw error;
-      this.fault(`${String(this.value)}${error.line ? `:${error.line}` : ""}: ${error.message}`);
+      this.fault(describeFinding(faultOf(error, String(this.value))));
       return null;
     }
   }

@@ -6,7 +6,8 @@ import { ContentFiles, type FoundFile, type LocalFile } from "./ContentFiles";
 import type { Field } from "./Field";
 import { type Findings, inFileOrder } from "../findings";
 import { readCourse } from "./readCourse";
-import { openYaml, type Reading } from "./reading";
+import type { FolderReading } from "./folderReading";
+import { openYaml } from "./readYaml";
 import { type KeyedList, readList, readSession } from "./readLists";
 import { referenceFaults } from "./references";
 import { key as courseKey, pathFields, templateFields } from "./schemas";
@@ -76,7 +77,10 @@ export async function readContentFolder(folder: string, options: ReadOptions): P
   };
 }
 
-async function readCourses(reading: Reading, root: string): Promise<KeyedList<PublishedCourse> & { keys: string[] }> {
+async function readCourses(
+  reading: FolderReading,
+  root: string,
+): Promise<KeyedList<PublishedCourse> & { keys: string[] }> {
   const courses = { sound: [] as PublishedCourse[], fields: new Map<string, Field>(), keys: [] as string[] };
   for (const name of await namesIn(join(root, "courses"))) {
     const folder = `courses/${name}`;

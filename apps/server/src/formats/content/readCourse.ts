@@ -1,13 +1,13 @@
-import type { PublishedCourse } from "@companion/core/contracts/publishing";
+import type { PublishedCourse, PublishedFile } from "@companion/core/contracts/publishing";
 import { limits } from "@companion/core/limits";
 import { courseFaults, type LessonOutline } from "./courseFaults";
 import { timeZoneOf } from "./dateFields";
 import type { Field } from "./Field";
-import { type Reading, readPicture } from "./reading";
+import type { FolderReading } from "./folderReading";
 import { readLesson } from "./readLesson";
 import { courseFields, moduleFields } from "./schemas";
 
-export async function readCourse(reading: Reading, key: string, field: Field): Promise<PublishedCourse | null> {
+export async function readCourse(reading: FolderReading, key: string, field: Field): Promise<PublishedCourse | null> {
   const fields = field.parse(courseFields);
   const moduleEntries = field.at("modules").items();
   const lessonEntries = moduleEntries.flatMap((module) => module.at("lessons").items());
@@ -28,10 +28,17 @@ export async function readCourse(reading: Reading, key: string, field: Field): P
     modules.push({ title, lessons: lessons.filter((lesson) => lesson !== null) });
   }
 
-  const cover = field.at("cover").text() ? await readPicture(reading, field.at("cover"), "cover") : null;
+  const cover = field.at("cover").text() ? await readCover(reading, field.at("cover")) : null;
   if (!fields) return null;
   const { timezone, ...details } = fields;
   return { ...details, key, cover, modules };
+}
+
+function readCover({ files }: FolderReading, field: Field): Promise<PublishedFile | null> {
+  return field.attempt(async () => {
+    const { path } = await files.find(field.text() ?? "", field.file);
+    return files.addPicture(path, path, "cover");
+  });
 }
 
 function outlineOf(lesson: Field): LessonOutline {

@@ -5,7 +5,7 @@ import { countPages } from "./countPages";
 import { deadlineOf } from "./dateFields";
 import type { Field } from "./Field";
 import { readVideo } from "./media";
-import type { Reading } from "./reading";
+import type { FolderReading } from "./folderReading";
 import { readQuestions } from "./readQuestions";
 import { lessonFields } from "./schemas";
 
@@ -14,7 +14,11 @@ interface CourseFacts {
   timeZone: string | undefined;
 }
 
-export async function readLesson(reading: Reading, course: CourseFacts, field: Field): Promise<PublishedLesson | null> {
+export async function readLesson(
+  reading: FolderReading,
+  course: CourseFacts,
+  field: Field,
+): Promise<PublishedLesson | null> {
   const lesson = field.parse(lessonFields);
   const isQuiz = field.at("type").text() === "quiz";
   const questions = isQuiz ? await readQuestions(reading, field, course.lessonKeys) : null;

@@ -2,7 +2,8 @@
 import type { PublishedSession } from "@companion/core/contracts/publishing";
 import { momentOf, timeZoneOf } from "./dateFields";
 import type { Field } from "./Field";
-import { openYaml, type Reading } from "./reading";
+import type { FolderReading } from "./folderReading";
+import { openYaml } from "./readYaml";
 import { entries, sessionFields } from "./schemas";
 
 export interface KeyedList<Entry> {
@@ -13,7 +14,7 @@ export interface KeyedList<Entry> {
 }
 
 export async function readList<Entry>(
-  reading: Reading,
+  reading: FolderReading,
   file: string | undefined,
   readEntry: (field: Field) => Entry | null,
 ): Promise<KeyedList<Entry>> {

@@ -1,15 +1,14 @@
 import { readFile } from "node:fs/promises";
-import { parse } from "node:path";
 import type { PublishedFile, PublishedQuiz } from "@companion/core/contracts/publishing";
 import { limits } from "@companion/core/limits";
 import { type AuthoredQuestion, authoredQuestion, questionFaults } from "@companion/core/quizzes/authoredQuestion";
 import { picturesOf, renamePictures } from "@companion/core/quizzes/pictures";
 import { quizFaults, quizSettings } from "@companion/core/quizzes/quizSettings";
+import { quoted } from "../questions/reading";
 import { readQuestionBank } from "../questions/readQuestionBank";
 import { UnreadableFile } from "../unreadableFile";
 import type { Field } from "./Field";
-import { resizePicture } from "./media";
-import type { Reading } from "./reading";
+import type { FolderReading } from "./folderReading";
 
 type Questions = Omit<PublishedQuiz, "settings">;
 
@@ -24,7 +23,7 @@ interface Written {
 
 /** The questions of a quiz lesson, inline or in a bank, with each picture's name replaced by its hash. */
 export async function readQuestions(
-  reading: Reading,
+  reading: FolderReading,
   lesson: Field,
   lessonKeys: ReadonlySet<string>,
 ): Promise<Questions | null> {
@@ -59,8 +58,7 @@ export async function readQuestions(
 }
 
 function nameOf({ name, prompt }: AuthoredQuestion): string {
-  const words = (name || prompt).replace(/\s+/g, " ");
-  return `Question "${words.length > 60 ? `${words.slice(0, 59)}…` : words}"`;
+  return `Question ${quoted(name || prompt)}`;
 }
 
 function readInline(field: Field): Written[] {
@@ -72,7 +70,10 @@ function readInline(field: Field): Written[] {
   ];
 }
 
-function readBank({ files, findings, skipUnsupported, encoding }: Reading, field: Field): Promise<Written[] | null> {
+function readBank(
+  { files, findings, skipUnsupported, encoding }: FolderReading,
+  field: Field,
+): Promise<Written[] | null> {
   return field.attempt(async () => {
     const { path, shownAs: file } = await files.find(field.text() ?? "", field.file, limits.questionBankBytes);
     const bank = await readQuestionBank(await readFile(path), file, encoding);
@@ -91,13 +92,13 @@ function readBank({ files, findings, skipUnsupported, encoding }: Reading, field
 }
 
 async function readImage(
-  { files }: Reading,
+  { files }: FolderReading,
   { file, embedded, fault }: Written,
   name: string,
 ): Promise<PublishedFile | null> {
   try {
     const picture = embedded?.get(name) ?? (await files.find(name, file)).path;
-    return files.addPicture(await resizePicture(picture, "question"), `${parse(name).name.slice(0, 200)}.webp`);
+    return await files.addPicture(picture, name, "question");
   } catch (error) {
     if (!(error instanceof UnreadableFile)) throw error;
     fault("image", `${name}: ${error.message}`);

@@ -1,8 +1,12 @@
+import { readFile } from "node:fs/promises";
+import { limits } from "@companion/core/limits";
 import { type Document, isScalar, LineCounter, parseDocument, visit, type YAMLError } from "yaml";
+import type { Findings } from "../findings";
 import { readText } from "../text";
+import { faultOf } from "../unreadableFile";
 import { checkNodes, MOST_ALIASES } from "./checkNodes";
 import { Field } from "./Field";
-import type { Findings } from "../findings";
+import type { FolderReading } from "./folderReading";
 
 /** In these, `null` is a word like any other. Elsewhere it leaves the field out. */
 const TEXT_FIELDS = new Set([
@@ -28,8 +32,18 @@ const syntaxAdvice: Partial<Record<YAMLError["code"], string>> = {
   TAG_RESOLVE_FAILED: "Put text that starts with ! in quotes.",
 };
 
+export async function openYaml({ files, findings, encoding }: FolderReading, file: string): Promise<Field | null> {
+  try {
+    const { path } = await files.find(file, ".", limits.contentFileBytes);
+    return readYaml(await readFile(path), file, findings, encoding);
+  } catch (error) {
+    findings.faults.push(faultOf(error, file));
+    return null;
+  }
+}
+
 /** The file's top value, or null once its syntax faults are reported. Every scalar stays the text that was typed. */
-export function readYaml(bytes: Uint8Array, file: string, findings: Findings, codePage?: string): Field | null {
+function readYaml(bytes: Uint8Array, file: string, findings: Findings, codePage?: string): Field | null {
   const lines = new LineCounter();
   const options = {
     schema: "failsafe",

@@ -1,4 +1,5 @@
 import { type AuthoredQuestion, questionFaults } from "@companion/core/quizzes/authoredQuestion";
+import type { Remark } from "../findings";
 import { hasHeader } from "../tables/csv";
 import { isWorkbook, readTable } from "../tables/readTable";
 import { declaredCodePage, readText } from "../text";
@@ -8,11 +9,6 @@ import { readMoodleXml } from "./moodleXml/readMoodleXml";
 import { type BankEntry, quoted, Reading, Skipped } from "./reading";
 import { questionColumns } from "./table/questionColumns";
 import { readQuestionRows } from "./table/readQuestionRows";
-
-export interface Remark {
-  line: number;
-  reason: string;
-}
 
 export interface QuestionBank {
   /** Each can be answered rightly. */

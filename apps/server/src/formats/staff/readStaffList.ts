@@ -5,7 +5,7 @@ import type { z } from "zod";
 import { DateError, readTimeZone } from "../dates";
 import type { Findings } from "../findings";
 import { readTable, type TableRow } from "../tables/readTable";
-import { UnreadableFile } from "../unreadableFile";
+import { faultOf, UnreadableFile } from "../unreadableFile";
 
 /** A field that is undefined is one that the list says nothing about, so the person keeps what they have. */
 export interface StaffMember {
@@ -59,8 +59,7 @@ export async function readStaffList(bytes: Uint8Array, file: string, codePage?: 
     list.notes = table.notes.map((note) => ({ file, ...note }));
     list.people = readPeople(table.rows, (line, reason) => list.faults.push({ file, line, reason }));
   } catch (error) {
-    if (!(error instanceof UnreadableFile)) throw error;
-    list.faults.push({ file, line: error.line ?? null, reason: error.message });
+    list.faults.push(faultOf(error, file));
   }
   return list;
 }

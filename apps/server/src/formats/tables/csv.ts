@@ -1,5 +1,5 @@
 import Papa from "papaparse";
-import { lineCounter } from "../text";
+import { lineCounter } from "../lineCounter";
 import { columnsOf, findHeader, type RawRow, type TableLayout, TITLE_ROWS } from "./header";
 
 const SEPARATORS = [",", ";", "\t", "|"];
@@ -7,7 +7,7 @@ const HEADER_WITHIN = 100_000;
 const STRAY_QUOTE = 'A quote (") is not closed. Inside a quoted cell, write each quote twice ("").';
 
 /** The filled rows, split at the separator under which the header shows the most columns. None without a header. */
-export function csvRows<Column extends string>(text: string, layout: TableLayout<Column>): RawRow[] {
+export function rowsOfCsv<Column extends string>(text: string, layout: TableLayout<Column>): RawRow[] {
   const separator = separatorOf(text, layout);
   return separator ? split(text, separator, TITLE_ROWS + 2 + layout.maxRows) : [];
 }

@@ -1,6 +1,7 @@
+import type { Remark } from "../findings";
 import { readText } from "../text";
 import { UnreadableFile } from "../unreadableFile";
-import { csvRows } from "./csv";
+import { rowsOfCsv } from "./csv";
 import { columnsOf, findHeader, type RawRow, type TableLayout } from "./header";
 import { workbookSheets } from "./workbook";
 
@@ -16,7 +17,7 @@ export interface Table<Column extends string> {
   headerLine: number;
   rows: TableRow<Column>[];
   /** To tell the user: columns and sheets that were not read, and letters that may have been misread. */
-  notes: { line: number; reason: string }[];
+  notes: Remark[];
 }
 
 export const isWorkbook = (bytes: Uint8Array): boolean => bytes[0] === 0x50 && bytes[1] === 0x4b && bytes[2] === 0x03;
@@ -28,7 +29,7 @@ export async function readTable<Column extends string>(
   codePage?: string,
 ): Promise<Table<Column>> {
   const csv = isWorkbook(bytes) ? undefined : readText(bytes, codePage);
-  const sheets = csv ? [{ name: "", rows: csvRows(csv.text, layout) }] : await workbookSheets(bytes);
+  const sheets = csv ? [{ name: "", rows: rowsOfCsv(csv.text, layout) }] : await workbookSheets(bytes);
   const [first, ...others] = sheets.filter((sheet) => findHeader(sheet.rows, layout) !== -1);
   const [header, ...body] = first?.rows.slice(findHeader(first.rows, layout)) ?? [];
   if (!header) throw new UnreadableFile(`No header row names the columns ${layout.required.join(" and ")}.`, 1);

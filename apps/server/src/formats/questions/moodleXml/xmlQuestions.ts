@@ -1,5 +1,5 @@
 import { Parser } from "htmlparser2";
-import { lineCounter } from "../../text";
+import { lineCounter } from "../../lineCounter";
 import { UnreadableFile } from "../../unreadableFile";
 
 export interface XmlElement {
