@@ -2,11 +2,12 @@ import type { PublishedCourse, PublishedLesson, PublishOutcome } from "@companio
 import type { CourseReport } from "@companion/core/contracts/publishReport";
 import { and, eq, notInArray } from "drizzle-orm";
 import { onlyRow } from "../../platform/database/database";
+import { differs } from "../../platform/database/differs";
 import { courseInstructors, courses } from "../courses/tables";
 import { notifyCourse } from "../notifications/notifyCourse";
 import { recomputeEnrollments } from "../progress/recomputeEnrollments";
-import { idOf } from "./findPublished";
-import { differs, type Publishing } from "./publishing";
+import { idOf } from "./ids";
+import type { Publishing } from "./publishing";
 import { publishLessons } from "./publishLessons";
 
 export async function publishCourse(publishing: Publishing, course: PublishedCourse): Promise<CourseReport> {

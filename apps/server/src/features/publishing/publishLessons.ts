@@ -4,11 +4,12 @@ import { renamePictures } from "@companion/core/quizzes/pictures";
 import { scoParts } from "@companion/core/scorm/parts";
 import { eq, inArray } from "drizzle-orm";
 import { chunks } from "../../platform/chunks";
+import { differs } from "../../platform/database/differs";
 import { publishAssignment } from "../assignments/publishAssignment";
 import { lessons, modules } from "../courses/tables";
 import { publishQuiz } from "../quizzes/publishQuiz";
-import { idOf, type Ids } from "./findPublished";
-import { differs, type Publishing } from "./publishing";
+import { idOf, type Ids } from "./ids";
+import type { Publishing } from "./publishing";
 
 type Modules = PublishedCourse["modules"];
 type LessonRow = typeof lessons.$inferSelect;

@@ -1,4 +1,4 @@
-import { okReply } from "@companion/core/contracts/common";
+import { ok, okReply } from "@companion/core/contracts/common";
 import {
   alreadyPublished,
   contentFile,
@@ -15,7 +15,6 @@ import { discardFiles, missingFiles, stageFile } from "./stagedFiles";
 
 const CONTENT = "/tenants/:tenant/content";
 const bodyLimit = limits.backOfficeRequestBytes;
-const ok = { ok: true } as const;
 
 export const adminRoutes: Routes = (app, platform) => {
   // Left unread, for the upload to stream.
@@ -44,18 +43,13 @@ export const adminRoutes: Routes = (app, platform) => {
         response: { 200: okReply },
       },
     },
-    async ({ admin, params: { purpose, sha256 }, query, raw }) => {
-      await stageFile(admin, { purpose, sha256, name: query.name, body: raw }, platform);
-      return ok;
-    },
+    ({ admin, params: { purpose, sha256 }, query, raw }) =>
+      stageFile(admin, { purpose, sha256, name: query.name, body: raw }, platform).then(ok),
   );
 
   app.post(
     `${CONTENT}/discard-files`,
     { bodyLimit, schema: { body: contentFileList, response: { 200: okReply } } },
-    async ({ admin, body }) => {
-      await discardFiles(admin, body.items, platform);
-      return ok;
-    },
+    ({ admin, body }) => discardFiles(admin, body.items, platform).then(ok),
   );
 };

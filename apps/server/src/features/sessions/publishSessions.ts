@@ -1,8 +1,8 @@
-import { isDeepStrictEqual } from "node:util";
 import type { PublishedSession, PublishOutcome } from "@companion/core/contracts/publishing";
 import { hasEnded } from "@companion/core/sessions/schedule";
 import { and, eq, inArray, ne } from "drizzle-orm";
 import type { Tx } from "../../platform/database/database";
+import { differs } from "../../platform/database/differs";
 import { notify } from "../notifications/notify";
 import { fillSeats, type SessionRow } from "./fillSeats";
 import { sessionEnrollments, sessions } from "./tables";
@@ -38,7 +38,7 @@ async function tellOfMove(tx: Tx, session: SessionRow): Promise<void> {
 
 async function update(tx: Tx, before: SessionRow, fields: Fields, now: Date): Promise<PublishOutcome> {
   const after = { ...before, ...fields };
-  if (isDeepStrictEqual(before, after)) return "unchanged";
+  if (!differs(before, fields)) return "unchanged";
   await tx.update(sessions).set(fields).where(eq(sessions.id, before.id));
   const hasMoved = timeAndPlace.some((field) => before[field] !== after[field]);
   if (hasMoved && !hasEnded(after, now)) await tellOfMove(tx, after);
