@@ -13,7 +13,7 @@ import { reportAuditCommand } from "./commands/reportAudit";
 import { reportProgressCommand } from "./commands/reportProgress";
 import { restoreCommand } from "./commands/restore";
 import { serveCommand } from "./commands/serve";
-import { tenantCommand } from "./commands/tenant";
+import { tenantAddCommand } from "./commands/tenant";
 import { unassignCommand } from "./commands/unassign";
 
 export const commands: readonly AddCommand[] = [
@@ -31,6 +31,6 @@ export const commands: readonly AddCommand[] = [
   reportProgressCommand,
   restoreCommand,
   serveCommand,
-  tenantCommand,
+  tenantAddCommand,
   unassignCommand,
 ];

@@ -1,8 +1,8 @@
 import { pipeline } from "node:stream/promises";
 import type { List } from "@companion/core/contracts/common";
 import { csvRows, spreadsheetCsv, type Cell } from "../platform/csv";
-import { connect } from "./adminClient";
 import type { TenantOptions } from "./command";
+import { connect } from "./connect";
 import { printProgress } from "./output";
 
 /** Each column's heading, and how a row fills it. */

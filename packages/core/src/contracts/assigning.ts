@@ -1,8 +1,6 @@
-// What `companion assign`, `unassign` and `report progress` send and receive.
+// What `companion assign` and `unassign` send and receive.
 import { z } from "zod";
-import { instant, instantInput } from "./common";
-import { enrollmentSources, enrollmentStatuses, standings } from "./courses";
-import { accountStandings } from "./people";
+import { instantInput } from "./common";
 
 const names = z.array(z.string().trim().min(1).max(300)).default([]);
 
@@ -39,33 +37,3 @@ export const unassigned = z.object({
   kept: z.number(),
 });
 export type Unassigned = z.infer<typeof unassigned>;
-
-export const progressReportQuery = z.object({
-  cursor: z.string().max(300).optional(),
-  course: z.string().max(300).optional(),
-  group: z.string().max(300).optional(),
-  email: z.string().trim().max(300).optional(),
-});
-export type ProgressReportQuery = z.infer<typeof progressReportQuery>;
-
-export const progressReportRow = z.object({
-  email: z.string(),
-  name: z.string(),
-  account: z.enum(accountStandings),
-  timezone: z.string(),
-  course: z.string(),
-  courseTitle: z.string(),
-  status: z.enum(enrollmentStatuses),
-  standing: z.enum(standings).nullable(),
-  percent: z.number(),
-  source: z.enum(enrollmentSources),
-  enrolledAt: instant,
-  dueAt: instant.nullable(),
-  overdue: z.boolean(),
-  completedAt: instant.nullable(),
-  /** The best percent in the course's quiz. With several quizzes, the mean of the best in each that was scored. */
-  bestScore: z.number().nullable(),
-  attempts: z.number(),
-  certificateCode: z.string().nullable(),
-});
-export type ProgressReportRow = z.infer<typeof progressReportRow>;

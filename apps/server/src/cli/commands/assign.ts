@@ -3,9 +3,9 @@ import { DAY_MS } from "@companion/core/time/zones";
 import { Option } from "commander";
 import { DateError, readDayOrMoment, readDays } from "../../formats/dates";
 import { UsageError } from "../../platform/errors";
-import { connect } from "../adminClient";
 import { assigneesOf, withAssigneeOptions, type AssigneeOptions } from "../assignees";
 import { tenantCommand, type AddCommand } from "../command";
+import { connect } from "../connect";
 import { printProgress, printResult } from "../output";
 
 type AssignOptions = AssigneeOptions & { due?: string; dueIn?: string };

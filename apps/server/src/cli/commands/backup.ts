@@ -4,8 +4,8 @@ import { rename, rm, stat, writeFile } from "node:fs/promises";
 import { dirname } from "node:path";
 import { sizeInWords } from "../../formats/sizeInWords";
 import { UsageError } from "../../platform/errors";
-import { connect } from "../adminClient";
 import { serverCommand, type AddCommand, type ServerOptions } from "../command";
+import { connect } from "../connect";
 import { printResult, whileWaiting } from "../output";
 
 /** A backup that is cut short must never pass for a whole one, nor replace the last. */

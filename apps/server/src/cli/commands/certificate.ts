@@ -1,6 +1,6 @@
 import type { RevokedCertificate } from "@companion/core/contracts/certificates";
-import { connect } from "../adminClient";
 import { commandGroup, tenantCommand, type AddCommand, type TenantOptions } from "../command";
+import { connect } from "../connect";
 import { printResult } from "../output";
 
 export const certificateCommand: AddCommand = (program) => {

@@ -1,8 +1,8 @@
 import type { List } from "@companion/core/contracts/common";
 import type { Moderated, Moderation, ReportedItem } from "@companion/core/contracts/community";
 import { Option } from "commander";
-import { connect } from "../adminClient";
 import { tenantCommand, type AddCommand, type TenantOptions } from "../command";
+import { connect } from "../connect";
 import { printResult } from "../output";
 
 /** Learners wrote this, so it may not start a line of its own or move the cursor. */

@@ -1,7 +1,7 @@
 import type { AccountStanding, ImportReport, StandingReport } from "@companion/core/contracts/people";
 import { describeFinding } from "../../formats/findings";
-import { connect } from "../adminClient";
 import { type AddCommand, collect, commandGroup, tenantCommand, type TenantOptions } from "../command";
+import { connect } from "../connect";
 import { encodingOption, type EncodingOptions } from "../encodingOption";
 import { counted, printProgress, printResult } from "../output";
 

@@ -1,7 +1,7 @@
 import type { CourseReport } from "@companion/core/contracts/publishReport";
 import { describeFinding } from "../../formats/findings";
-import { connect } from "../adminClient";
 import { type AddCommand, tenantCommand, type TenantOptions } from "../command";
+import { connect } from "../connect";
 import { encodingOption, type EncodingOptions } from "../encodingOption";
 import { counted, printProgress, printResult } from "../output";
 import type { PublishedFolder } from "../publishFolder";

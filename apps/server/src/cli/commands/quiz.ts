@@ -6,8 +6,8 @@ import type {
   Verdict,
 } from "@companion/core/contracts/quizAdmin";
 import { InvalidArgumentError, type Command } from "commander";
-import { connect } from "../adminClient";
 import { commandGroup, tenantCommand, type AddCommand, type TenantOptions } from "../command";
+import { connect } from "../connect";
 import { printResult } from "../output";
 
 type QuizOptions = TenantOptions & QuizAddress;

@@ -1,4 +1,4 @@
-import type { ProgressReportRow } from "@companion/core/contracts/assigning";
+import type { ProgressReportRow } from "@companion/core/contracts/progressReport";
 import { dayIn, type Day } from "@companion/core/time/zones";
 import { UsageError } from "../../platform/errors";
 import { commandGroup, tenantCommand, type AddCommand, type TenantOptions } from "../command";

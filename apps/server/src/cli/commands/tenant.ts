@@ -1,9 +1,9 @@
 import type { AddedTenant } from "@companion/core/contracts/tenants";
-import { connect } from "../adminClient";
 import { commandGroup, serverCommand, type AddCommand, type ServerOptions } from "../command";
+import { connect } from "../connect";
 import { printResult } from "../output";
 
-export const tenantCommand: AddCommand = (program) => {
+export const tenantAddCommand: AddCommand = (program) => {
   serverCommand(commandGroup(program, "tenant"), {
     usage: "add <key>",
     summary: "Add a company, or rename one",

@@ -1,7 +1,7 @@
 import type { Unassigned } from "@companion/core/contracts/assigning";
-import { connect } from "../adminClient";
 import { assigneesOf, withAssigneeOptions, type AssigneeOptions } from "../assignees";
 import { tenantCommand, type AddCommand } from "../command";
+import { connect } from "../connect";
 import { printResult } from "../output";
 
 export const unassignCommand: AddCommand = (program) => {

@@ -1,4 +1,4 @@
-import { progressReportQuery, progressReportRow } from "@companion/core/contracts/assigning";
+import { progressReportQuery, progressReportRow } from "@companion/core/contracts/progressReport";
 import { pageOf } from "@companion/core/contracts/common";
 import type { Feature } from "../../platform/feature";
 import { reportProgress } from "./reportProgress";

@@ -1,4 +1,4 @@
-import type { ProgressReportQuery, ProgressReportRow } from "@companion/core/contracts/assigning";
+import type { ProgressReportQuery, ProgressReportRow } from "@companion/core/contracts/progressReport";
 import type { Page } from "@companion/core/contracts/common";
 import { and, eq, gt, inArray, sql } from "drizzle-orm";
 import type { Admin } from "../../platform/feature";
