@@ -47,7 +47,7 @@ test("a row with a spare cell or an open quote carries its fault", async () => {
 });
 
 test.each([
-  ["mail,who\na,b", "No header row names the columns email and name."],
+  ["mail,who\na,b", 'No header row has a column named "email" and a column named "name".'],
   ["email,name,e-mail address\na,b,c", "mean the same"],
   ["email,name\na,1\nb,2\nc,3\nd,4", "limit of 3 rows"],
   ["PK\x03\x04 and then nothing", "not a readable XLSX workbook"],

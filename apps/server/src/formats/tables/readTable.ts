@@ -32,7 +32,10 @@ export async function readTable<Column extends string>(
   const sheets = csv ? [{ name: "", rows: rowsOfCsv(csv.text, layout) }] : await workbookSheets(bytes);
   const [first, ...others] = sheets.filter((sheet) => findHeader(sheet.rows, layout) !== -1);
   const [header, ...body] = first?.rows.slice(findHeader(first.rows, layout)) ?? [];
-  if (!header) throw new UnreadableFile(`No header row names the columns ${layout.required.join(" and ")}.`, 1);
+  if (!header) {
+    const wanted = layout.required.map((column) => `a column named "${column}"`).join(" and ");
+    throw new UnreadableFile(`No header row has ${wanted}.`, 1);
+  }
   if (body.length > layout.maxRows) {
     throw new UnreadableFile(`The file is over the limit of ${layout.maxRows.toLocaleString("en")} rows.`);
   }
