@@ -59,6 +59,11 @@ test("a workbook reads the same, and a column that is not read is named", async 
   expect(list).toEqual({ people: [chloe], faults: [], notes: ['staff.csv:3: The column "Staff no." is not read.'] });
 });
 
+test.each(["#NV", "#N/D", "#BEZUG!", "#¿NOMBRE?", "#DIV/0!"])("%s is a formula's error too", async (error) => {
+  const { faults } = await read(`email;name;groups;password\na@example.com;A;${error}\nb@example.com;B;#1;#SECRETS!`);
+  expect(faults).toEqual([expect.stringContaining(`:2: groups: ${error} is a formula's error`)]);
+});
+
 test("a formula that failed is a fault, and not an empty cell or a group's name", async () => {
   const fault = "staff.csv:2: groups: #N/A is a formula's error. Mend the formula, or empty the cell.";
   const rows = [

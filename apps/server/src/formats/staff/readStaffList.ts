@@ -45,7 +45,8 @@ const columns = {
 };
 type Row = TableRow<keyof typeof columns>;
 
-const SPREADSHEET_ERROR = /^#(N\/A|(REF|VALUE|DIV\/0|NUM|NULL|SPILL|CALC)!|NAME\?)$/;
+/** #N/A, #REF! and the rest. A CSV has them in the language of the spreadsheet: #NV, #¡VALOR!, #NOM? */
+const SPREADSHEET_ERROR = /^#(N\/[ABD]|NV|Н\/Д|[¡¿]?[\p{Lu}/0.]{3,}[!?])$/u;
 
 export async function readStaffList(bytes: Uint8Array, file: string, codePage?: string): Promise<StaffList> {
   const list: StaffList = { people: [], faults: [], notes: [] };
@@ -78,9 +79,10 @@ function readPeople(rows: Row[], fault: (line: number, reason: string) => void):
   return [...people.values()];
 }
 
+/** A password may look like one, and those in English are too short to pass for a password. */
 function failedFormulas({ cells }: Row): string[] {
   return Object.entries(cells)
-    .filter(([, cell]) => SPREADSHEET_ERROR.test(cell))
+    .filter(([column, cell]) => column !== "password" && SPREADSHEET_ERROR.test(cell))
     .map(([column, cell]) => `${column}: ${cell} is a formula's error. Mend the formula, or empty the cell.`);
 }
 
