@@ -2,6 +2,9 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Text } from "./Text";
 
+/** A longer value, such as "1 h 30 min", gets a wider column to stay on one line. */
+const LONG_VALUE = 8;
+
 export interface Figure {
   value: string;
   label: string;
@@ -14,7 +17,7 @@ export function FigureStrip({ figures }: { figures: readonly Figure[] }): ReactE
         <View
           key={label}
           accessible
-          className={`min-w-[28%] shrink grow justify-between px-1 ${index > 0 ? "border-l border-border" : ""}`}
+          className={`justify-between px-1 ${value.length > LONG_VALUE ? "flex-[1.5]" : "flex-1"} ${index > 0 ? "border-l border-border" : ""}`}
         >
           <Text variant="title" maxFontSizeMultiplier={1.4} className="text-center">
             {value}
