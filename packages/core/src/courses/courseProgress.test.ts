@@ -121,3 +121,14 @@ test("a lock names what to finish, and spares what is already done or begun", ()
   expect(pathLock("not_started", courses).lockedReason).toBe("Finish “X”, “Y” and “Z” first");
   expect(pathLock("in_progress", courses)).toEqual({ lockedBy: [], lockedReason: null });
 });
+
+test.each([
+  [{ type: "pdf", pageCount: 10, lastPage: 8 }, [8, null]],
+  [{ type: "pdf", pageCount: 3, lastPage: 8 }, [null, null]],
+  [{ type: "video", durationSec: 200, lastPage: 8, lastPositionSec: 150 }, [null, 150]],
+  [{ type: "video", durationSec: 60, lastPositionSec: 150 }, [null, null]],
+  [{ type: "interactive", durationSec: 600, lastPositionSec: 150 }, [null, null]],
+] as const)("a card names only a stop that the lesson still has: %j", (fields, stop) => {
+  const { nextLesson } = courseProgressOf([lessonWith("a", { ...fields, status: "in_progress" })], 10, opened("a"));
+  expect([nextLesson?.lastPage, nextLesson?.lastPositionSec]).toEqual(stop);
+});

@@ -16,8 +16,18 @@ function statusOf(completed: number, total: number, history: EnrollmentHistory):
   return history.lastLessonId === null ? "not_started" : "in_progress";
 }
 
+/** A lesson may be published again shorter, or as another type, after the learner stopped in it. */
+function stopWithin(stop: number | null, length: number | null): number | null {
+  return stop !== null && length !== null && stop <= length ? stop : null;
+}
+
 function asNextLesson(lesson: StudiedLesson): NextLesson {
-  const { id, title, type, quizId, assignmentId, lastPositionSec, lastPage } = lesson;
+  const { id, title, type, quizId, assignmentId } = lesson;
+  const lastPositionSec = stopWithin(
+    lesson.lastPositionSec,
+    type === "video" ? (lesson.durationSec ?? Infinity) : null,
+  );
+  const lastPage = stopWithin(lesson.lastPage, lesson.pageCount);
   return { id, title, type, quizId, assignmentId, lastPositionSec, lastPage };
 }
 
