@@ -84,3 +84,8 @@ test("UTF-8 with a line pasted in from Windows is refused", () => {
 test("bytes that the named encoding lacks are refused", () => {
   expect(() => readText(iconv.encode(listWith("José,"), "windows-1252"), "euc-kr")).toThrow("as euc-kr this line");
 });
+
+test("a stray NUL is dropped", () => {
+  const rest = listWith("José").repeat(20);
+  expect(readText(Buffer.from(listWith("Bo\0") + rest)).text).toBe(listWith("Bo") + rest);
+});

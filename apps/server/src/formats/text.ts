@@ -28,7 +28,8 @@ export function readText(bytes: Uint8Array, codePage?: string): FileText {
   // Behind a byte order mark it says only "UTF-16", which iconv takes for little-endian.
   const unicode = bytes[0] === 0xfe && bytes[1] === 0xff ? "utf-16be" : encoding;
   const text = iconv.decode(bytes, isUnicode ? unicode : (codePage ?? "cp1252")).replace(/\r\n?/g, "\n");
-  if (isUnicode) return { text };
+  // Some exports leave a NUL after a text, and no database stores one.
+  if (isUnicode) return { text: text.replaceAll("\0", "") };
 
   const misread = (codePage ? [/\uFFFD/] : NOT_WESTERN).map((sign) => sign.exec(text)).find(Boolean);
   if (misread) {
