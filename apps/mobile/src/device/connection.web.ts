@@ -1,3 +1,5 @@
+export const missesChangesInBackground = false;
+
 // NetInfo's web build follows navigator.connection, which stays silent for some losses of the network.
 export function watchConnection(report: (online: boolean) => void): () => void {
   const check = (): void => report(navigator.onLine);

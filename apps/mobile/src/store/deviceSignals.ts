@@ -1,5 +1,5 @@
 import { AppState } from "react-native";
-import { watchConnection } from "@/device/connection";
+import { missesChangesInBackground, watchConnection } from "@/device/connection";
 import { api } from "@/services/api";
 import type { AppThunk, RootState } from "./types";
 
@@ -18,6 +18,7 @@ export const followDevice =
     const foreground = AppState.addEventListener("change", (state) => {
       dispatch(state === "active" ? cameToForeground() : wentToBackground());
       if (state !== "active") void saveNow();
+      else if (missesChangesInBackground) void dispatch(doubtOffline());
     });
     closed.addEventListener("abort", () => {
       stopWatching();
