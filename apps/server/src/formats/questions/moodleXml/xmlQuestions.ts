@@ -7,6 +7,8 @@ export interface XmlElement {
   attributes: Record<string, string>;
   children: XmlElement[];
   text: string;
+  /** All that it holds as written, where that is HTML without CDATA. */
+  bareHtml?: string;
 }
 
 export interface XmlQuestion {
@@ -47,11 +49,12 @@ export function* xmlQuestions(xml: string): Generator<XmlQuestion> {
         if (!closed) return;
         const { element, line, contentStart } = closed;
         if (name === "text" && (implied ? element.children.length > 0 : ranOn(element))) unclosed = name;
-        if (holdsBareHtml(element)) element.text = xml.slice(contentStart, parser.startIndex).replace(CDATA_MARK, "");
+        if (holdsBareHtml(element)) element.bareHtml = xml.slice(contentStart, parser.startIndex);
         if (name === "question") {
           if (implied) unclosed = name;
           ready.push({ line, element, unclosed });
         }
+        // A last question that was cut has said so already, and <quiz/> is whole.
         if (name === "quiz" && implied && unclosed !== "question" && !xml.endsWith("/>", contentStart)) {
           ready.push({ line, element, unclosed: name });
         }
@@ -67,7 +70,6 @@ export function* xmlQuestions(xml: string): Generator<XmlQuestion> {
   yield* ready;
 }
 
-/** HTML that is written without CDATA is still its element's text. */
 function holdsBareHtml({ name, children }: XmlElement): boolean {
   return children.length > 0 && (name === "text" || !children.some((each) => MOODLE_PARTS.has(each.name)));
 }
@@ -84,5 +86,8 @@ export const child = (parent: XmlElement, name: string): XmlElement | undefined 
   parent.children.find((each) => each.name === name);
 
 /** Moodle wraps most values in <text>; converters do not always. */
-export const valueOf = (element?: XmlElement): string =>
-  (element && (child(element, "text") ?? element).text.trim()) ?? "";
+export function valueOf(element?: XmlElement): string {
+  if (!element) return "";
+  const { text, bareHtml } = child(element, "text") ?? element;
+  return (bareHtml?.replace(CDATA_MARK, "") ?? text).trim();
+}
