@@ -24,3 +24,10 @@ input:focus-visible,
 textarea:focus-visible {
   outline: none;
 }
+
+.tappable {
+  cursor: pointer;
+  touch-action: manipulation;
+  -webkit-user-select: none;
+  user-select: none;
+}
