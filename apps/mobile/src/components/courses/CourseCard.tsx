@@ -32,14 +32,12 @@ export const CourseCard = memo(function CourseCard(props: CourseCardProps): Reac
         onPress={() => actions.open(course.id)}
         className="absolute inset-0 rounded-2xl active:bg-surface"
       />
-      <View aria-hidden pointerEvents="none" className="flex-row gap-3">
-        <CourseCover course={course} />
-        <View className="flex-1 flex-row flex-wrap content-center gap-1.5">
-          <Text variant="cardTitle" tone={lockedReason ? "muted" : "ink"} numberOfLines={3} className="w-full pr-8">
-            {course.title}
-          </Text>
-          <Marks marks={marks} />
-        </View>
+      <View aria-hidden pointerEvents="none" className="min-h-14 flex-row flex-wrap content-center gap-1.5 pl-[68px]">
+        <CourseCover course={course} className="absolute left-0 top-0" />
+        <Text variant="cardTitle" tone={lockedReason ? "muted" : "ink"} numberOfLines={3} className="w-full pr-8">
+          {course.title}
+        </Text>
+        <Marks marks={marks} />
       </View>
       <View pointerEvents="box-none" className="flex-row flex-wrap items-center justify-end gap-x-3 gap-y-1">
         <CourseMeter enrollment={enrollment} aria-hidden pointerEvents="none" className="grow basis-32">

@@ -18,7 +18,9 @@ const drawAhead = { resting: 20, scrolling: 250 };
 const SPARE_ROWS = 2;
 
 /** The controls are the first row. Under a header, FlashList would draw that header's height of cards out of view. */
-type Row = "controls" | Enrollment;
+type Row = MyCourses | Enrollment;
+
+const isControls = (row: Row): row is MyCourses => "choices" in row;
 
 interface CourseListProps {
   entries: readonly Entry[];
@@ -37,7 +39,7 @@ export function CourseList({ entries, onRefresh }: CourseListProps): ReactElemen
   const Course = choices.layout === "rows" ? CourseRow : CourseCard;
 
   function draw({ item: row }: { item: Row }): ReactElement {
-    if (row === "controls") return <CourseListControls list={list} />;
+    if (isControls(row)) return <CourseListControls list={row} />;
     return (
       <Course enrollment={row} calendar={calendar} isOffline={offlineCourseIds.has(row.courseId)} actions={actions} />
     );
@@ -46,9 +48,9 @@ export function CourseList({ entries, onRefresh }: CourseListProps): ReactElemen
   return (
     <List<Row>
       ref={scroller}
-      data={["controls", ...shown]}
-      keyExtractor={(row) => (row === "controls" ? row : row.id)}
-      getItemType={(row) => (row === "controls" ? row : "course")}
+      data={[list, ...shown]}
+      keyExtractor={(row) => (isControls(row) ? "controls" : row.id)}
+      getItemType={(row) => (isControls(row) ? "controls" : "course")}
       renderItem={draw}
       drawDistance={lastScrolled === choices ? drawAhead.scrolling : drawAhead.resting}
       maxItemsInRecyclePool={SPARE_ROWS}

@@ -10,20 +10,19 @@ import { Tappable } from "@/components/common/Tappable";
 import { Text } from "@/components/common/Text";
 import { chipWords, sortWords } from "@/format/courses/choiceWords";
 import { countOf, formatNumber } from "@/format/quantities";
-import { useCourseChoices, type MyCourses } from "@/hooks/courses/useMyCourses";
+import type { MyCourses } from "@/hooks/courses/useMyCourses";
 import { FilterPills } from "./FilterPills";
 import { FilterSheet } from "./FilterSheet";
 import { SortSheet } from "./SortSheet";
 
 const otherLayout = {
   cards: { layout: "rows", icon: "list-outline", label: "Show as compact rows" },
-  rows: { layout: "cards", icon: "albums-outline", label: "Show as cards" },
+  rows: { layout: "cards", icon: "grid-outline", label: "Show as cards" },
 } as const;
 
 /** Search, filters, chips, sort and layout. They scroll with the list, which leaves it room at any text size. */
 export function CourseListControls({ list }: { list: MyCourses }): ReactElement {
-  const { shown, counts, overdue } = list;
-  const { choices, choose } = useCourseChoices();
+  const { shown, counts, overdue, choices, choose } = list;
   const { chip, query, filters, sort } = choices;
   const { layout, ...layoutButton } = otherLayout[choices.layout];
   const [sheet, setSheet] = useState<"filters" | "sort" | null>(null);

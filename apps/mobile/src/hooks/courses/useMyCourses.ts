@@ -6,26 +6,17 @@ import { useMemo } from "react";
 import { choicesChanged, type CourseChoices } from "@/store/courses/choices";
 import { selectOfflineCourseIds } from "@/store/downloads/selectors";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
-import { useAfterPaint } from "../useAfterPaint";
 import { useCalendar } from "./useCalendar";
 
-interface Choosing {
+export interface MyCourses extends Browsed, FilterContext {
   choices: CourseChoices;
   choose(changes: Partial<CourseChoices>): void;
 }
 
-export type MyCourses = Choosing & Browsed & FilterContext;
-
-export function useCourseChoices(): Choosing {
+export function useMyCourses(entries: readonly Entry[]): MyCourses {
   const dispatch = useAppDispatch();
   const choices = useAppSelector((state) => state.courseChoices);
-  return { choices, choose: (changes) => dispatch(choicesChanged(changes)) };
-}
-
-export function useMyCourses(entries: readonly Entry[]): MyCourses {
-  const { choices: latest, choose } = useCourseChoices();
-  // A control answers at once, and the cards follow in the next frame.
-  const choices = useAfterPaint(latest);
+  const choose: MyCourses["choose"] = (changes) => dispatch(choicesChanged(changes));
   const offlineCourseIds = useAppSelector(selectOfflineCourseIds);
   const calendar = useCalendar();
   const { chip, query, filters, sort } = choices;
