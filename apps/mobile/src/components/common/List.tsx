@@ -1,7 +1,8 @@
 import { FlashList, useFlashListContext, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
-import type { ReactElement, Ref } from "react";
+import { useEffect, type ReactElement, type Ref, type RefObject } from "react";
 import { View, type LayoutChangeEvent, type ViewProps } from "react-native";
 import { keyboardDismissMode } from "@/device/keyboard";
+import { restoreReadingOrder } from "@/device/readingOrder";
 import { usePullToRefresh } from "./usePullToRefresh";
 
 interface ListProps<Item> extends Omit<FlashListProps<Item>, "onRefresh" | "refreshing"> {
@@ -19,13 +20,22 @@ function Gap(): ReactElement {
   return <View className="h-3" />;
 }
 
-/** A row's size can arrive after the list has shrunk past it, and FlashList would throw. */
-function Cell({ index, onLayout, ...view }: ViewProps & { index: number }): ReactElement {
+interface CellProps extends ViewProps {
+  index: number;
+  ref: RefObject<View | null>;
+}
+
+function Cell({ index, ref, onLayout, ...view }: CellProps): ReactElement {
   const list = useFlashListContext();
+  useEffect(() => {
+    if (ref.current) restoreReadingOrder(ref.current);
+  }, [index, ref]);
+
+  // A row's size can arrive after the list has shrunk past it, and FlashList would throw.
   function report(event: LayoutChangeEvent): void {
     if (list?.getRef()?.getLayout(index)) onLayout?.(event);
   }
-  return <View {...view} onLayout={report} />;
+  return <View {...view} ref={ref} onLayout={report} />;
 }
 
 /** A FlashList with the gutter, the gap between cards and pull to refresh. Rows are recycled, with their state. */
