@@ -66,13 +66,13 @@ export function PracticeRound({ attemptId, questions, onReview, onDone }: Practi
           <QuestionPage question={question} value={value} onChange={round.answer} />
         )}
       </ScrollBody>
-      <RequestFailure
-        error={round.error}
-        offline="Answers are marked by the server. Check again once you are connected."
-      />
       <ActionBar>
+        <RequestFailure
+          error={round.error}
+          offline="Answers are marked by the server. Check again once you are connected."
+        />
         <Button
-          className="flex-1"
+          className="grow"
           variant={marked || !isBlank(value) ? "filled" : "outlined"}
           busy={round.isChecking}
           {...(marked ? forward : check)}

@@ -8,12 +8,10 @@ interface RequestFailureProps {
   offline: string;
 }
 
-/** Stands above an action bar, and says why its button did not work. */
+/** Goes first in an action bar, and says why its button did not work. */
 export function RequestFailure({ error, offline }: RequestFailureProps): ReactElement | null {
   if (!error) return null;
   const { status, message } = asRequestError(error);
-  if (status !== 0) return <Notice tone="danger" message={message} className="mx-4 my-3" />;
-  return (
-    <Notice tone="warning" icon="cloud-offline" title="Connection needed" message={offline} className="mx-4 my-3" />
-  );
+  if (status !== 0) return <Notice tone="danger" message={message} className="w-full" />;
+  return <Notice tone="warning" icon="cloud-offline" title="Connection needed" message={offline} className="w-full" />;
 }

@@ -1,5 +1,5 @@
 import type { AttemptResult } from "@companion/core/contracts/quizzes";
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { ActionBar } from "@/components/common/ActionBar";
 import { Button, type ButtonProps } from "@/components/common/Button";
 import { useOpenLesson } from "@/hooks/courses/useOpenLesson";
@@ -39,16 +39,22 @@ function AfterFail({ result, onCourse, onStarted }: ResultActionsProps): ReactEl
   const { start, isStarting, failure } = useStartQuiz(result.quizId, onStarted);
   const label = result.openAttemptId ? "Resume attempt" : `Try again (${result.attemptsLeft} left)`;
   return (
-    <>
+    <Bar onCourse={onCourse} main={{ label, busy: isStarting, onPress: start }}>
       <RequestFailure error={failure} offline="A quiz can only be started online." />
-      <Bar onCourse={onCourse} main={{ label, busy: isStarting, onPress: start }} />
-    </>
+    </Bar>
   );
 }
 
-function Bar({ onCourse, main }: { onCourse(): void; main?: ButtonProps }): ReactElement {
+interface BarProps {
+  onCourse(): void;
+  main?: ButtonProps;
+  children?: ReactNode;
+}
+
+function Bar({ onCourse, main, children }: BarProps): ReactElement {
   return (
     <ActionBar>
+      {children}
       {main && <Button variant="outlined" className="grow" label="Course" onPress={onCourse} />}
       <Button className="shrink grow-[2]" {...(main ?? { label: "Back to course", onPress: onCourse })} />
     </ActionBar>

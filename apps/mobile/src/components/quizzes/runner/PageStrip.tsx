@@ -13,13 +13,17 @@ export function PageStrip({ marks, page }: { marks: PageMark[]; page: number }):
   }
   function colourOf(mark: PageMark): string {
     if (mark.flagged) return "bg-warning";
-    if (mark.completeness !== "unanswered") return "bg-primary";
+    if (mark.completeness === "answered") return "bg-primary";
+    if (mark.completeness === "partly") return "bg-primary opacity-40";
     return mark.page === page ? "bg-input-border" : "bg-surface";
   }
   return (
-    <View aria-hidden className="mx-4 mb-1 flex-row gap-1">
+    <View aria-hidden className="mx-4 h-2.5 flex-row items-center gap-1">
       {marks.map((mark) => (
-        <View key={mark.page} className={`h-1.5 flex-1 rounded-full ${colourOf(mark)}`} />
+        <View
+          key={mark.page}
+          className={`flex-1 rounded-full ${mark.page === page ? "h-2.5" : "h-1.5"} ${colourOf(mark)}`}
+        />
       ))}
     </View>
   );

@@ -1,6 +1,7 @@
 import type { Question } from "@companion/core/contracts/quizzes";
 import type { ReactElement } from "react";
 import { View } from "react-native";
+import { ActionBar } from "@/components/common/ActionBar";
 import { DetailHeader } from "@/components/common/DetailHeader";
 import { EmptyState } from "@/components/common/EmptyState";
 import { ScrollBody } from "@/components/common/ScrollBody";
@@ -32,7 +33,9 @@ export function Runner({ attemptId, questions }: { attemptId: string; questions:
           <ScrollBody>
             <EmptyState icon="alarm" tone="warning" title="Time is up" message="Your answers are being handed in." />
           </ScrollBody>
-          <SaveMark attemptId={attemptId} />
+          <ActionBar>
+            <SaveMark attemptId={attemptId} />
+          </ActionBar>
         </>
       ) : (
         <>
@@ -46,12 +49,13 @@ export function Runner({ attemptId, questions }: { attemptId: string; questions:
               />
             </View>
           </ScrollBody>
-          <RequestFailure
-            error={failure}
-            offline="The quiz is not submitted yet. Submit again once you are connected."
-          />
-          <SaveMark attemptId={attemptId} />
-          <RunnerBar marks={marks} page={page} isSubmitting={isSubmitting} onTurn={turnTo} onSubmit={submit} />
+          <RunnerBar marks={marks} page={page} isSubmitting={isSubmitting} onTurn={turnTo} onSubmit={submit}>
+            <RequestFailure
+              error={failure}
+              offline="The quiz is not submitted yet. Submit again once you are connected."
+            />
+            <SaveMark attemptId={attemptId} />
+          </RunnerBar>
         </>
       )}
     </>

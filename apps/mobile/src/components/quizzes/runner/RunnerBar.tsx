@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from "react";
+import { useState, type ReactElement, type ReactNode } from "react";
 import { ActionBar } from "@/components/common/ActionBar";
 import { Button } from "@/components/common/Button";
 import { IconButton } from "@/components/common/IconButton";
@@ -12,10 +12,12 @@ interface RunnerBarProps {
   isSubmitting: boolean;
   onTurn(page: number): void;
   onSubmit(): void;
+  /** What stands over the buttons. */
+  children: ReactNode;
 }
 
 /** The ways through a quiz: page by page, by the overview, and out by Submit, which asks first if anything is left. */
-export function RunnerBar({ marks, page, isSubmitting, onTurn, onSubmit }: RunnerBarProps): ReactElement {
+export function RunnerBar({ marks, page, isSubmitting, onTurn, onSubmit, children }: RunnerBarProps): ReactElement {
   const [overlay, setOverlay] = useState<"overview" | "check" | null>(null);
   const close = (): void => setOverlay(null);
 
@@ -37,6 +39,7 @@ export function RunnerBar({ marks, page, isSubmitting, onTurn, onSubmit }: Runne
   return (
     <>
       <ActionBar>
+        {children}
         <Button
           variant="outlined"
           className="flex-1"

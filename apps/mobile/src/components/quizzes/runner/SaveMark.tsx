@@ -5,8 +5,8 @@ import { Text } from "@/components/common/Text";
 import { useSaveState, type SaveState } from "@/hooks/quizzes/useSaveState";
 import type { Tone } from "@/theme/tones";
 
-const marks: Record<SaveState, { icon?: IconName; tone: Tone; text: string }> = {
-  untouched: { tone: "muted", text: "" },
+const marks: Record<SaveState, { icon: IconName; tone: Tone; text: string }> = {
+  untouched: { icon: "cloud-outline", tone: "muted", text: "Answers save as you go" },
   saving: { icon: "cloud-upload-outline", tone: "muted", text: "Saving…" },
   saved: { icon: "cloud-done-outline", tone: "muted", text: "Saved" },
   disconnected: {
@@ -28,11 +28,8 @@ export function SaveMark({ attemptId }: { attemptId: string }): ReactElement {
   }, [isTrouble, message]);
 
   return (
-    <View
-      role={isTrouble ? "alert" : undefined}
-      className="min-h-8 flex-row items-center justify-center gap-1.5 px-4 py-1.5"
-    >
-      {icon && <Icon name={icon} size={16} tone={tone} />}
+    <View role={isTrouble ? "alert" : undefined} className="-my-1 w-full flex-row items-center justify-center gap-1.5">
+      <Icon name={icon} size={16} tone={tone} />
       <Text variant="caption" tone={tone} className="shrink">
         {message}
       </Text>

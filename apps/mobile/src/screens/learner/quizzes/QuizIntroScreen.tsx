@@ -32,6 +32,7 @@ export function QuizIntroScreen({ navigation, route }: ScreenProps<"QuizIntro">)
   // Resuming opens the attempt by its id: if it has just expired, that shows its result and uses no new attempt.
   const open = ({ id, status }: AttemptSummary): void =>
     status === "in_progress" ? run(id) : navigation.navigate("QuizResult", { attemptId: id });
+  const refusal = <RequestFailure error={failure} offline="A quiz can only be started online." />;
 
   return (
     <Screen>
@@ -51,16 +52,17 @@ export function QuizIntroScreen({ navigation, route }: ScreenProps<"QuizIntro">)
           </ScrollBody>
         )}
       </QueryView>
-      <RequestFailure error={failure} offline="A quiz can only be started online." />
       {resumableId && !isStarting ? (
         <ActionBar>
-          <Button className="flex-1" label="Resume attempt" onPress={() => run(resumableId)} />
+          {refusal}
+          <Button className="grow" label="Resume attempt" onPress={() => run(resumableId)} />
         </ActionBar>
       ) : (
         known && (
           <ActionBar>
+            {refusal}
             <Button
-              className="flex-1"
+              className="grow"
               variant={isOutOfAttempts(known) ? "outlined" : "filled"}
               label={startLabel(known)}
               busy={isStarting}
