@@ -66,7 +66,7 @@ test("a result explains itself, keeps the key until a pass, and leads to practic
   await pick(app, "Heat", "Fuel");
   await app.tap("Submit");
 
-  await expect(app.text("0.8 points short of 70%.")).toBeVisible();
+  await expect(app.text("0.8 points short of the 70% pass mark.")).toBeVisible();
   await expect(app.text("Reception would only have to call them for you.")).toBeVisible();
   await expect(app.text("Right answers show once you pass.")).toBeVisible();
   await expect(app.text("The fire service")).toHaveCount(0);
@@ -94,6 +94,33 @@ test("a result explains itself, keeps the key until a pass, and leads to practic
 
   await app.tap("Next lesson: The exit plan");
   await expect(heading(app, "The exit plan")).toBeVisible();
+});
+
+test("practice asks before it drops an answer that has not been checked", async ({ app, company, learner }) => {
+  const quiz = { passPercent: 50, questions: [questions.single, questions.shortAnswer] };
+  const { intro } = await assignQuiz(company, learner, quiz);
+  await app.signIn(learner, intro);
+  await app.tap("Start");
+  await pick(app, "The fire service");
+  await app.tap("Next");
+  await answerField(app).fill("car park");
+  await app.tap("Submit");
+  await app.tap("Practise what I missed");
+  await answerField(app).fill("muster point");
+
+  await app.tap("Close");
+  await expect(heading(app, "Discard your answer?")).toBeVisible();
+  await app.tap("Stay");
+  await expect(answerField(app)).toHaveValue("muster point");
+  await app.tap("Close");
+  await app.tap("Discard");
+
+  await app.tap("Practise what I missed");
+  await answerField(app).fill("muster point");
+  await app.tap("Check");
+  await expect(app.text("1 / 1")).toBeVisible();
+  await app.tap("Close");
+  await expect(heading(app, "Passed")).toBeVisible();
 });
 
 test("the overview of a long quiz opens at the current question", async ({ app, company, learner }) => {

@@ -1,8 +1,20 @@
 import type { AnswerValue, MarkedQuestion, Question } from "@companion/core/contracts/quizzes";
+import { isBlank } from "@companion/core/quizzes/isBlank";
+import { usePreventRemove } from "@react-navigation/native";
 import { useState } from "react";
 import { quizzesApi } from "@/services/quizzes";
+import { useAppNavigation } from "../useAppNavigation";
+import { useConfirm } from "../useConfirm";
 
 const { useMarkPracticeMutation } = quizzesApi;
+
+const discarding = {
+  title: "Discard your answer?",
+  message: "It has not been checked yet.",
+  confirmLabel: "Discard",
+  cancelLabel: "Stay",
+  destructive: true,
+};
 
 export interface PracticeRound {
   questions: Question[];
@@ -26,6 +38,12 @@ export function usePracticeRound(attemptId: string, all: Question[]): PracticeRo
   const [value, setValue] = useState<AnswerValue>();
   const [mark, { data: marked, isLoading, error, reset }] = useMarkPracticeMutation();
   const question = round.questions[round.page];
+  const navigation = useAppNavigation();
+  const confirm = useConfirm();
+
+  usePreventRemove(!marked && !isBlank(value), async ({ data }) => {
+    if (await confirm(discarding)) navigation.dispatch(data.action);
+  });
 
   return {
     ...round,

@@ -38,7 +38,7 @@ export function verdictOf(result: AttemptResult): Verdict {
     title: "Not passed",
     tone: "warning",
     points,
-    detail: `${countOf(pointsShort ?? 0, "point")} short of ${passPercent}%.`,
+    detail: `${countOf(pointsShort ?? 0, "point")} short of the ${passPercent}% pass mark.`,
   };
 }
 
