@@ -22,7 +22,8 @@ test("Offline sync: a downloaded PDF lesson completed in airplane mode syncs on 
   await expect(app.button("Downloaded. Open Downloads")).toBeVisible();
 
   const pdf = app.page.getByRole("document", { name: "The exit plan" });
-  await app.goOffline();
+  await app.page.waitForLoadState("networkidle");
+  await app.setAirplaneMode(true);
   await app.tap(/^The exit plan,/);
   await expect(pdf).toHaveText("Page 1 of 3");
   await app.tap("Next page");
@@ -37,7 +38,7 @@ test("Offline sync: a downloaded PDF lesson completed in airplane mode syncs on 
   await expect(app.text("Progress in “The exit plan”")).toBeVisible();
   expect(await percentOnServer()).toBe(0);
 
-  await app.goOnline();
+  await app.setAirplaneMode(false);
   await expect(app.text("Everything is synced")).toBeVisible();
   expect(await percentOnServer()).toBe(50);
 });

@@ -30,7 +30,7 @@ export async function signInWithPassword({ email, password }: LoginRequest, plat
   await countTry(email, "password", platform);
   const [person] = await platform.db.select().from(users).where(eq(users.email, email));
   if (!(await passwordMatches(password, person?.passwordHash)) || !person) {
-    throw new ApiError(401, "invalid_credentials", "That email and password don't match.");
+    throw new ApiError(401, "invalid_credentials", "That email and password don’t match.");
   }
   await forgetWrongPasswords(email, platform);
   return admit(platform.db, person, platform.now());

@@ -22,6 +22,12 @@ function contentSecurityPolicy({ publicUrl, contentUrl }: Settings): string {
   ].join("; ");
 }
 
+function cachingOf(file: string): string {
+  if (/[.-][0-9a-f]{32}\./.test(file)) return "max-age=31536000, immutable";
+  // Browsers ask for the icon again at every change of screen, with or without a network.
+  return file.includes("favicon.ico") ? "max-age=604800" : "no-cache";
+}
+
 /** The web build, under /app. Its screens have no files of their own, so they all get the one page. */
 export async function serveWebApp(app: App, settings: Settings): Promise<void> {
   const policy = contentSecurityPolicy(settings);
@@ -38,8 +44,7 @@ export async function serveWebApp(app: App, settings: Settings): Promise<void> {
     redirect: true,
     preCompressed: true,
     cacheControl: false,
-    setHeaders: (reply, file) =>
-      reply.setHeader("cache-control", /[.-][0-9a-f]{32}\./.test(file) ? "max-age=31536000, immutable" : "no-cache"),
+    setHeaders: (reply, file) => reply.setHeader("cache-control", cachingOf(file)),
   });
   app.setNotFoundHandler((request, reply) => {
     if (!request.headers.accept?.includes("text/html")) throw notFound("file");
