@@ -10,6 +10,11 @@ export const authoredNumber = z.preprocess(
   z.number("Expected a number"),
 );
 
+export function wholeNumber(least: number, most: number): z.ZodType<number> {
+  const expected = `Expected a whole number from ${least} to ${most}`;
+  return authoredNumber.pipe(z.int(expected).min(least, expected).max(most, expected));
+}
+
 export const authoredBoolean = z.union([z.boolean(), z.stringbool()], "Expected true or false");
 
 export const authoredText = z.string("Expected text").trim();

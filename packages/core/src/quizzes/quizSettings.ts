@@ -1,13 +1,8 @@
 import { z } from "zod";
 import { limits } from "../limits";
-import { authoredBoolean, authoredNumber } from "./authoredValues";
+import { authoredBoolean, wholeNumber } from "./authoredValues";
 
 const WEEK_SEC = 604_800;
-
-function wholeNumber(least: number, most: number): z.ZodType<number> {
-  const expected = `Expected a whole number from ${least} to ${most}`;
-  return authoredNumber.pipe(z.int(expected).min(least, expected).max(most, expected));
-}
 
 /** The fields of a quiz lesson, beside its questions. Spread `quizSettings.shape` into the lesson's schema. */
 export const quizSettings = z.object({

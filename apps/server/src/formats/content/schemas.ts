@@ -1,17 +1,18 @@
 // The fields of course.yaml, paths.yaml, sessions.yaml and certificates.yaml, as authors write them.
 import { httpsUrl } from "@companion/core/contracts/publishing";
 import { limits } from "@companion/core/limits";
-import { authoredBoolean, authoredNumber, authoredText, authoredTexts } from "@companion/core/quizzes/authoredValues";
+import {
+  authoredBoolean,
+  authoredNumber,
+  authoredText,
+  authoredTexts,
+  wholeNumber,
+} from "@companion/core/quizzes/authoredValues";
 import { quizSettings } from "@companion/core/quizzes/quizSettings";
 import { z } from "zod";
 
 function text(most: number): z.ZodString {
   return authoredText.min(1, "Expected some text").max(most, `Expected at most ${most} characters`);
-}
-
-function wholeNumber(most: number): z.ZodType<number> {
-  const expected = `Expected a whole number from 1 to ${most}`;
-  return authoredNumber.pipe(z.int(expected).min(1, expected).max(most, expected));
 }
 
 function optional<Value>(schema: z.ZodType<Value>): z.ZodType<Value | null> {
@@ -35,7 +36,7 @@ export const courseFields = z.strictObject({
   summary,
   cover: optional(file),
   selfEnroll: authoredBoolean.default(false),
-  estimatedMinutes: optional(wholeNumber(100_000)),
+  estimatedMinutes: optional(wholeNumber(1, 100_000)),
   certificate: optional(key),
   instructors,
   timezone,
@@ -44,11 +45,11 @@ export const courseFields = z.strictObject({
 
 export const moduleFields = z.strictObject({ title, lessons: entries.default([]) });
 
-const lesson = z.strictObject({ key, title, after: optional(key), durationSec: optional(wholeNumber(604_800)) });
+const lesson = z.strictObject({ key, title, after: optional(key), durationSec: optional(wholeNumber(1, 604_800)) });
 
 export const lessonFields = z.discriminatedUnion("type", [
   lesson.extend({ type: z.literal("video"), file }),
-  lesson.extend({ type: z.enum(["pdf", "document"]), file, pageCount: optional(wholeNumber(1_000_000)) }),
+  lesson.extend({ type: z.enum(["pdf", "document"]), file, pageCount: optional(wholeNumber(1, 1_000_000)) }),
   lesson.extend({ type: z.enum(["scorm12", "scorm2004"]), file }),
   lesson.extend({ type: z.literal("interactive"), file: optional(file), url: optional(webAddress) }),
   lesson.extend({
@@ -60,7 +61,7 @@ export const lessonFields = z.discriminatedUnion("type", [
     type: z.literal("assignment"),
     brief: text(limits.essayCharacters),
     dueAt: optional(date),
-    maxFiles: wholeNumber(1_000).default(limits.filesInSubmission),
+    maxFiles: wholeNumber(1, 1_000).default(limits.filesInSubmission),
     maxScore: authoredNumber.pipe(z.number().positive("Expected more than 0").max(1e6)).default(100),
     allowLate: authoredBoolean.default(false),
   }),
@@ -84,7 +85,7 @@ export const sessionFields = z.strictObject({
   venueName: optional(title),
   venueAddress: optional(text(1_000)),
   meetingUrl: optional(webAddress),
-  capacity: wholeNumber(1_000_000),
+  capacity: wholeNumber(1, 1_000_000),
   instructors,
 });
 
