@@ -41,8 +41,11 @@ export async function checkBeforeRefusing(
   request: FastifyRequest,
   platform: Platform,
 ): Promise<never> {
-  const isUnchecked = request.routeOptions.config.usesSignedInRead && request.caller && error.statusCode;
-  if (isUnchecked) await checkAndRemember(request.caller.tokenHash, platform);
+  // Only Fastify's own refusals, such as of a malformed body, have a `statusCode`.
+  const isBeforeRoute = error.statusCode !== undefined;
+  if (isBeforeRoute && request.routeOptions.config.usesSignedInRead && request.caller) {
+    await checkAndRemember(request.caller.tokenHash, platform);
+  }
   throw error;
 }
 

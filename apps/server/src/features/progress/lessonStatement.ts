@@ -20,18 +20,22 @@ interface Addition {
 
 const param = sql.placeholder;
 
+/** For a `provided` that must not wait: the write's enrollment, if nobody holds it. */
+export const freeEnrollment = sql`(
+  select from ${enrollments} where id = ${param("lesson.enrollmentId")} for no key update skip locked)`;
+
 function lessonSql({ provided = sql`true`, change = sql`select` }: Addition): SQL {
   return sql`with enrollment as (
     update ${enrollments}
     set ${storeFigures}, last_lesson_id = figures."lastLessonId", last_opened_at = figures."lastOpenedAt"
-    from json_to_record(${param("figures")}::json)
+    from json_to_record(${param("lesson.figures")}::json)
       as figures(${figureColumns}, "lastLessonId" uuid, "lastOpenedAt" timestamptz)
-    where id = ${param("enrollmentId")} and revision = ${param("revision")} and ${provided}
+    where id = ${param("lesson.enrollmentId")} and revision = ${param("lesson.revision")} and ${provided}
     returning id, user_id
   ), progress as (
     insert into ${lessonProgress} (enrollment_id, user_id, id, lesson_id, status, completed_at, furthest_position_sec,
       furthest_page, watched, resume_points, best_percent, standing, time_spent_sec, client_seq, updated_at)
-    select * from enrollment, json_to_record(${param("record")}::json) as record(id uuid, "lessonId" uuid,
+    select * from enrollment, json_to_record(${param("lesson.record")}::json) as record(id uuid, "lessonId" uuid,
       status text, "completedAt" timestamptz, "furthestPositionSec" int, "furthestPage" int, watched json,
       "resumePoints" json, "bestPercent" int, standing text, "timeSpentSec" int, "clientSeq" bigint,
       "updatedAt" timestamptz)
@@ -42,14 +46,14 @@ function lessonSql({ provided = sql`true`, change = sql`select` }: Addition): SQ
       updated_at = excluded.updated_at
   ), spent as (
     insert into ${lessonDays} (user_id, lesson_id, day, seconds, devices)
-    select user_id, ${param("lessonId")}::uuid, days.*
-    from enrollment, json_to_recordset(${param("days")}::json) as days(day date, seconds int, devices json)
+    select user_id, ${param("lesson.id")}::uuid, days.*
+    from enrollment, json_to_recordset(${param("lesson.days")}::json) as days(day date, seconds int, devices json)
     on conflict (user_id, day, lesson_id) do update set seconds = excluded.seconds, devices = excluded.devices
   ), added as (${change})
   select id from enrollment`;
 }
 
-/** `Values` are the addition's placeholders. */
+/** `Values` are the addition's placeholders. The lesson's own have a prefix, so that the two cannot clash. */
 export function lessonStatement<Values extends object>(
   name: string,
   addition: Addition,
@@ -58,12 +62,12 @@ export function lessonStatement<Values extends object>(
   return (values) =>
     async (db, { enrollment, record, figures, time }) => {
       const own = {
-        enrollmentId: enrollment.id,
-        revision: enrollment.revision,
-        lessonId: record.lessonId,
-        figures: JSON.stringify(figures),
-        record: JSON.stringify(record),
-        days: JSON.stringify(time ? [time] : []),
+        "lesson.enrollmentId": enrollment.id,
+        "lesson.revision": enrollment.revision,
+        "lesson.id": record.lessonId,
+        "lesson.figures": JSON.stringify(figures),
+        "lesson.record": JSON.stringify(record),
+        "lesson.days": JSON.stringify(time ? [time] : []),
       };
       return (await run(db, Object.assign(own, values))).length > 0;
     };

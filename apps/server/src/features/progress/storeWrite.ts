@@ -1,7 +1,9 @@
+import { and, eq, sql } from "drizzle-orm";
 import type { Tx } from "../../platform/database/database";
 import type { ServerEvent } from "../../platform/events";
 import type { Platform } from "../../platform/platform";
 import { issueCertificates } from "../certificates/issueCertificates";
+import { enrollments } from "../enrollments/tables";
 import { lessonAlone } from "./lessonStatement";
 import type { LessonWrite } from "./lessonWrite";
 
@@ -24,4 +26,12 @@ export async function commitWrite(write: LessonWrite, platform: Platform, statem
   const stored = await statement(platform.db, write);
   if (stored && write.changesResult) platform.events.publish(coursesChanged([write.enrollment.userId]));
   return stored;
+}
+
+/** Locks a course's enrollments, or one learner's, and has any write that was planned before now start over. */
+export async function restartWrites(tx: Tx, courseId: string, userId?: string): Promise<void> {
+  await tx
+    .update(enrollments)
+    .set({ revision: sql`${enrollments.revision} + 1` })
+    .where(and(eq(enrollments.courseId, courseId), userId ? eq(enrollments.userId, userId) : undefined));
 }

@@ -3,21 +3,25 @@ import type { Tx } from "../../platform/database/database";
 import { idParam, preparedSql } from "../../platform/database/preparedSql";
 import { quizAttempts } from "./tables";
 
-// A learner's standing follows from all their attempts at a quiz together, so whoever scores one locks them all.
-// Newest first, so that no writer can deadlock another.
-const lockedAttempts = sql`
-  select id, xmin from ${quizAttempts}
-  where (quiz_id, user_id) = (select quiz_id, user_id from ${quizAttempts} where id = ${idParam("id")})
-  order by number desc for update`;
+const lock = preparedSql<{ id: string }, unknown>(
+  "lock_attempts",
+  sql`select from ${quizAttempts}
+      where (quiz_id, user_id) = (select quiz_id, user_id from ${quizAttempts} where id = ${idParam("id")})
+      order by number for update`,
+);
 
-const lock = preparedSql<{ id: string }, unknown>("lock_attempts", lockedAttempts);
-
+/**
+ * Locks all of a learner's attempts at a quiz, since their standing follows from them together. Oldest first, so that
+ * writers queue at the same row even if a retake starts between them.
+ */
 export async function lockAttempts(tx: Tx, attemptId: string): Promise<void> {
   await lock(tx, { id: attemptId });
 }
 
-/** Whether the row of the attempt `id` is still as it was read, with `stamp`. */
-export const isAsRead = sql`id = ${idParam("id")} and xmin = ${sql.placeholder("stamp")}::xid`;
-
-/** Takes the same locks, and then says whether the attempt is as it was read. */
-export const lockedAsRead = sql`(select bool_or(${isAsRead}) from (${lockedAttempts}) attempt)`;
+/**
+ * The attempt `id`, if it still has the `stamp` that it was read with and nobody holds it. It never waits: a write that
+ * failed after waiting would lose its place in the queue, and the attempt could expire before its next try.
+ */
+export const untouchedAttempt = sql`(
+  select id from ${quizAttempts} where id = ${idParam("id")} and xmin = ${sql.placeholder("stamp")}::xid
+  for update skip locked)`;

@@ -2,7 +2,7 @@ import type { Answer } from "@companion/core/contracts/quizzes";
 import { finalSheet, wouldChange } from "@companion/core/quizzes/answerSheet";
 import { isExpired, isPastDeadline } from "@companion/core/quizzes/deadline";
 import { eq } from "drizzle-orm";
-import type { Db, Tx } from "../../platform/database/database";
+import type { Tx } from "../../platform/database/database";
 import { gradingItems } from "../grading/tables";
 import { amended, scoreOf, withScore, type ScoredSitting, type Sitting } from "./sitting";
 import { storeScore } from "./storeScore";
@@ -18,31 +18,32 @@ export function handedIn(open: Sitting, lastAnswers: Answer[], now: Date): Score
   return withScore(closed, scoreOf(closed));
 }
 
-/** Queues the written answers of an attempt that has just been handed in, and awaits grading. */
-export async function sendForGrading(tx: Tx, { attempt, record, score }: ScoredSitting): Promise<void> {
-  const { id: attemptId, userId, submittedAt, startedAt } = attempt;
-  const { tenantId, lessonId } = record.quiz;
+/** Scores an open attempt that this transaction has locked, and sends its written answers for grading. */
+export async function closeAttempt(tx: Tx, open: Sitting, lastAnswers: Answer[], now: Date): Promise<ScoredSitting> {
+  const scored = handedIn(open, lastAnswers, now);
+  const { id: attemptId, userId, submittedAt, startedAt } = scored.attempt;
+  const { tenantId, lessonId } = open.record.quiz;
   const origin = { tenantId, lessonId, userId, attemptId, submittedAt: submittedAt ?? startedAt };
-  const essays = score.marks.filter((mark) => mark.outcome === "awaiting_grading").map((mark) => mark.question);
-  await tx
-    .insert(gradingItems)
-    .values(essays.map(({ id, points }) => ({ ...origin, questionId: id, maxScore: points })));
+  const essays = scored.score.marks
+    .filter((mark) => mark.outcome === "awaiting_grading")
+    .map(({ question }) => ({ ...origin, questionId: question.id, maxScore: question.points }));
+  if (essays.length > 0) await tx.insert(gradingItems).values(essays);
+  await storeScore(tx, scored, now);
+  return scored;
 }
 
 /** Whoever first meets an expired attempt scores it, so no answer depends on how soon the sweep comes by. */
 export async function closeIfExpired(tx: Tx, sitting: Sitting, now: Date): Promise<Sitting> {
   if (!isExpired(sitting.attempt, now)) return sitting;
-  const scored = handedIn(sitting, [], now);
-  if (scored.score.status === "awaiting_grading") await sendForGrading(tx, scored);
-  await storeScore(tx, scored, now);
+  const scored = await closeAttempt(tx, sitting, [], now);
   await tellLearner(tx, scored, "Time ran out");
   return scored;
 }
 
 /** Remembers that answers came after the clock or another phone had closed the attempt, so that its result can say so. */
-export async function noteLateAnswers(db: Db, closed: Sitting, answers: Answer[]): Promise<Sitting> {
+export async function noteLateAnswers(tx: Tx, closed: Sitting, answers: Answer[]): Promise<Sitting> {
   const { id, sheet } = closed.attempt;
   if (!wouldChange(sheet, answers)) return closed;
-  await db.update(quizAttempts).set({ lateAnswers: true }).where(eq(quizAttempts.id, id));
+  await tx.update(quizAttempts).set({ lateAnswers: true }).where(eq(quizAttempts.id, id));
   return amended(closed, { lateAnswers: true });
 }

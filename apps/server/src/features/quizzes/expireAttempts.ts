@@ -16,15 +16,16 @@ export const expireAttempts: Sweep = {
       sql`${quizAttempts.status} = 'in_progress'`,
       lt(quizAttempts.deadlineAt, new Date(now.getTime() - GRACE_MS).toISOString()),
     );
-    const { id, userId } = quizAttempts;
-    for (const attempt of await platform.db.select({ id, userId }).from(quizAttempts).where(overdue)) {
+    const { id, userId, quizId, number } = quizAttempts;
+    for (const attempt of await platform.db.select({ id, userId, quizId }).from(quizAttempts).where(overdue)) {
       // One transaction each, so that an attempt that cannot be scored holds up no other.
       await platform
         .transaction(async (tx) => {
+          // The first attempt, which is where every writer's locks begin.
           const claimed = await tx
             .select({ id })
             .from(quizAttempts)
-            .where(and(eq(id, attempt.id), overdue))
+            .where(and(eq(quizId, attempt.quizId), eq(userId, attempt.userId), eq(number, 1)))
             .for("update", { skipLocked: true });
           if (claimed.length > 0) await closeIfExpired(tx, await lockSitting(tx, attempt.userId, attempt.id), now);
         })

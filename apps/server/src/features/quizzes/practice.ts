@@ -7,7 +7,7 @@ import { markAnswer } from "@companion/core/quizzes/scoring";
 import { ApiError, invalidField } from "../../platform/errors";
 import type { Caller } from "../../platform/feature";
 import type { Platform } from "../../platform/platform";
-import { openSitting } from "./openQuiz";
+import { openSitting } from "./openSitting";
 import { standingIn } from "./quizRecord";
 import { scoreOf } from "./sitting";
 
@@ -16,7 +16,7 @@ async function missedIn(
   attemptId: string,
   platform: Platform,
 ): Promise<{ title: string; missed: KeyedQuestion[] }> {
-  const sitting = await openSitting(caller, attemptId, platform.now(), platform);
+  const sitting = await openSitting(caller, attemptId, platform);
   if (standingIn(sitting.record).rightAnswers !== "shown") {
     throw new ApiError(403, "answers_hidden", "Practice opens once the right answers can be shown.");
   }

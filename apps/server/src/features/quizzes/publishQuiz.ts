@@ -7,7 +7,7 @@ import { and, eq, inArray, sql } from "drizzle-orm";
 import type { Tx } from "../../platform/database/database";
 import { ApiError } from "../../platform/errors";
 import { lessons } from "../courses/tables";
-import { enrollments } from "../enrollments/tables";
+import { restartWrites } from "../progress/storeWrite";
 import { lessonProgress } from "../progress/tables";
 import { addVersion, isSameContent, loadVersion } from "./quizVersions";
 import { quizAllowances, quizAttempts, quizzes } from "./tables";
@@ -78,11 +78,7 @@ export async function publishQuiz(
     .values({ lessonId, ...fields })
     .onConflictDoUpdate({ target: quizzes.lessonId, set: fields });
   if (published && before?.settings.maxAttempts !== settings.maxAttempts) {
-    // Progress is written under its enrollment's lock, and a write in flight starts over when the revision moves.
-    await tx
-      .update(enrollments)
-      .set({ revision: sql`${enrollments.revision} + 1` })
-      .where(eq(enrollments.courseId, courseId));
+    await restartWrites(tx, courseId);
     await markWhoIsOutOfAttempts(tx, published.id, lessonId, settings.maxAttempts);
   }
   return true;

@@ -10,8 +10,8 @@ export type AttemptRow = Omit<typeof quizAttempts.$inferSelect, "paper" | "sheet
 export interface Focus extends AttemptRow {
   paper: Paper;
   sheet: AnswerSheet;
-  /** Of the stored row when it was read. Any write to the row changes it. */
-  stamp?: string;
+  /** Of the row when it was read, and null before it is stored. Any write to the row changes it. */
+  stamp: string | null;
 }
 
 /** One learner's dealings with one quiz, at one instant. */

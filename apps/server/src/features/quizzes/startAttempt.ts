@@ -11,7 +11,7 @@ import { lessonStatement } from "../progress/lessonStatement";
 import { planOutcome } from "../progress/recordOutcome";
 import { commitWrite } from "../progress/storeWrite";
 import { openView } from "./attemptViews";
-import { openQuiz, openStudyIn } from "./openQuiz";
+import { openQuiz, requireOpenStudy } from "./openQuiz";
 import { standingIn, timeLimitIn, type Focus, type QuizRecord } from "./quizRecord";
 import { sittingOf } from "./sitting";
 import { quizAttempts } from "./tables";
@@ -51,6 +51,7 @@ function nextAttempt(caller: Caller, record: QuizRecord, now: Date): Focus {
     total: null,
     percent: null,
     passed: null,
+    stamp: null,
   };
 }
 
@@ -63,6 +64,6 @@ export async function startAttempt(caller: Caller, quizId: string, platform: Pla
   const attempt = nextAttempt(caller, record, now);
   const opened = { userId: caller.id, lessonId: record.quiz.lessonId, now, opened: true };
   const statement = addingAttempt({ ...attempt, paper: JSON.stringify(attempt.paper) });
-  const stored = await commitWrite(planOutcome(openStudyIn(record), opened), platform, statement);
+  const stored = await commitWrite(planOutcome(requireOpenStudy(record), opened), platform, statement);
   return stored ? openView(await sittingOf(platform.db, record, attempt), now) : startAttempt(caller, quizId, platform);
 }

@@ -2,8 +2,10 @@ import { holdUpOf } from "@companion/core/quizzes/standing";
 import { sql } from "drizzle-orm";
 import type { Tx } from "../../platform/database/database";
 import { idParam, preparedSql } from "../../platform/database/preparedSql";
-import { recordOutcome, type LessonOutcome } from "../progress/recordOutcome";
+import { planOutcome, type LessonOutcome } from "../progress/recordOutcome";
+import { storeWrite } from "../progress/storeWrite";
 import { standingIn, type Focus, type QuizRecord } from "./quizRecord";
+import { readRecord } from "./readRecord";
 import type { ScoredSitting } from "./sitting";
 import { quizAttempts } from "./tables";
 
@@ -32,8 +34,10 @@ export function outcomeIn(record: QuizRecord, userId: string, now: Date): Lesson
   };
 }
 
+/** If it must start over it reads the whole record again, as a republish may have changed the limit on attempts. */
 export async function reportStanding(tx: Tx, userId: string, record: QuizRecord, now: Date): Promise<void> {
-  await recordOutcome(tx, outcomeIn(record, userId, now), record.study);
+  if (!record.study || (await storeWrite(tx, planOutcome(record.study, outcomeIn(record, userId, now))))) return;
+  await reportStanding(tx, userId, await readRecord(tx, userId, { quizId: record.quiz.id }), now);
 }
 
 /** For a sitting that this transaction has locked. */

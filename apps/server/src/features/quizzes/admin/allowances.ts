@@ -14,6 +14,7 @@ import type { Admin } from "../../../platform/feature";
 import type { Platform } from "../../../platform/platform";
 import { adminChange } from "../../audit/adminChange";
 import { notify } from "../../notifications/notify";
+import { restartWrites } from "../../progress/storeWrite";
 import { closeIfExpired } from "../closeAttempt";
 import { standingIn, timeLimitIn, type QuizRecord } from "../quizRecord";
 import { readRecord } from "../readRecord";
@@ -57,7 +58,9 @@ export function giveExtraTime(admin: Admin, request: ExtraTimeRequest, platform:
     await allow(tx, userId, record, { extraTimeSec });
 
     const changed = extraTimeSec !== record.extraTimeSec;
-    const open = record.attempts.find((attempt) => attempt.status === "in_progress");
+    // A start that is under way has either been stored after this, or starts over and finds the extra time.
+    await restartWrites(tx, record.quiz.courseId, userId);
+    const open = (await readRecord(tx, userId, { quizId: record.quiz.id })).focus;
     if (!open?.deadlineAt) return { changed, timeLimitSec, deadlineAt: null };
     const extended = secondsAfter(open.startedAt, timeLimitSec);
     const deadlineAt = changed && extended > open.deadlineAt ? extended : open.deadlineAt;

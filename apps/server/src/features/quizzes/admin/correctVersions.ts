@@ -1,6 +1,6 @@
 import type { RegradeOutcome } from "@companion/core/contracts/quizAdmin";
 import { withCorrectedKeys } from "@companion/core/quizzes/quizContent";
-import { and, desc, eq } from "drizzle-orm";
+import { and, eq } from "drizzle-orm";
 import type { Tx } from "../../../platform/database/database";
 import { addVersion, isSameContent, loadVersion } from "../quizVersions";
 import { quizAttempts } from "../tables";
@@ -13,12 +13,12 @@ interface Correction extends Pick<RegradeOutcome, "attemptsChecked" | "notRegrad
 /** Moves the attempts of each older version to a copy of it that has today's keys. */
 export async function correctVersions(tx: Tx, quiz: FoundQuiz): Promise<Correction> {
   const ofQuiz = eq(quizAttempts.quizId, quiz.id);
-  // Newest first, as every writer locks them.
+  // Oldest first, as every writer locks them.
   const attempts = await tx
     .select({ versionId: quizAttempts.versionId })
     .from(quizAttempts)
     .where(ofQuiz)
-    .orderBy(desc(quizAttempts.number))
+    .orderBy(quizAttempts.number)
     .for("update");
   const current = await loadVersion(tx, quiz.versionId);
   const stillAsked = new Set(current.questions.map((question) => question.id));
