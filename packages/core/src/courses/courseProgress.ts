@@ -21,7 +21,7 @@ function stopWithin(stop: number | null, length: number | null): number | null {
   return stop !== null && length !== null && stop <= length ? stop : null;
 }
 
-function asNextLesson(lesson: StudiedLesson): NextLesson {
+export function asNextLesson(lesson: StudiedLesson): NextLesson {
   const { id, title, type, quizId, assignmentId } = lesson;
   const lastPositionSec = stopWithin(
     lesson.lastPositionSec,

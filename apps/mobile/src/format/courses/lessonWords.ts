@@ -1,4 +1,5 @@
 import type { Enrollment, Lesson, LessonType, NextLesson } from "@companion/core/contracts/courses";
+import { asNextLesson } from "@companion/core/courses/courseProgress";
 import { actionWords, standingWords } from "./cardWords";
 import { countOf, formatMinutes, formatClock } from "../quantities";
 
@@ -14,7 +15,7 @@ export const lessonTypeWords: Record<LessonType, string> = {
 };
 
 /** "2:30" or "page 4", unless the lesson would open at its start anyway. */
-function stoppingPoint({ lastPositionSec, lastPage }: Pick<Lesson, "lastPositionSec" | "lastPage">): string | null {
+function stoppingPoint({ lastPositionSec, lastPage }: NextLesson): string | null {
   if (lastPositionSec) return formatClock(lastPositionSec);
   return lastPage !== null && lastPage > 1 ? `page ${lastPage}` : null;
 }
@@ -26,7 +27,7 @@ function lengthWords({ pageCount, questionCount, minutes }: Lesson): string {
 
 /** What stands under a lesson's title: its type and length, then where the learner stands in it. */
 export function lessonFacts(lesson: Lesson): string[] {
-  const point = lesson.status === "in_progress" ? stoppingPoint(lesson) : null;
+  const point = lesson.status === "in_progress" ? stoppingPoint(asNextLesson(lesson)) : null;
   return [
     lessonTypeWords[lesson.type],
     lengthWords(lesson),

@@ -61,6 +61,7 @@ test.each<[Partial<Lesson>, string]>([
   [{ type: "video", status: "in_progress", lastPositionSec: 3725 }, "Video · 6 min · stopped at 1:02:05"],
   [{ type: "video", status: "completed", lastPositionSec: 350 }, "Video · 6 min"],
   [{ type: "pdf", status: "in_progress", pageCount: 8, lastPage: 3 }, "PDF · 8 pages · stopped at page 3"],
+  [{ type: "pdf", status: "in_progress", pageCount: 3, lastPage: 8 }, "PDF · 3 pages"],
   [
     { type: "quiz", questionCount: 1, bestPercent: 0, standing: "out_of_attempts" },
     "Quiz · 1 question · best score 0% · Out of attempts",

@@ -8,7 +8,7 @@ import type { RootState } from "../types";
 import { cardsWithChanges } from "./stored";
 
 /** Every course screen reads its figures from this one list, which is why they agree. */
-export const selectEnrollments: (state: RootState) => Enrollment[] | undefined = createSelector(
+const selectEnrollments: (state: RootState) => Enrollment[] | undefined = createSelector(
   (state: RootState) => state.courses.list?.data,
   (state: RootState) => state.courses.outlines,
   selectPendingProgress,
