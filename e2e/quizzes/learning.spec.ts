@@ -123,6 +123,27 @@ test("practice asks before it drops an answer that has not been checked", async 
   await expect(heading(app, "Passed")).toBeVisible();
 });
 
+test("a turned page starts at its top, with nothing of the last one", async ({ app, company, learner }) => {
+  const options = Array.from({ length: 20 }, (_, at) => `Exit ${at + 1}`);
+  const long = (prompt: string) => ({ type: "single", prompt, options, correct: "Exit 1" });
+  const typed = (prompt: string) => ({ ...questions.shortAnswer, prompt });
+  const quiz = { questions: [long("By day?"), long("By night?"), typed("Where?"), typed("And then?")] };
+  const { intro } = await assignQuiz(company, learner, quiz);
+  await app.signIn(learner, intro);
+  await app.tap("Start");
+  await pick(app, "Exit 20");
+  await app.tap("Next");
+  await expect(heading(app, "By night?")).toBeInViewport();
+  await expect(app.page.locator(":focus")).toHaveText("By night?");
+  await expect(app.page.getByRole("radio", { checked: true })).toHaveCount(0);
+
+  await app.tap("Next");
+  await answerField(app).pressSequentially("car park");
+  await app.tap("Next");
+  await answerField(app).press("ControlOrMeta+z");
+  await expect(answerField(app)).toHaveValue("");
+});
+
 test("the overview of a long quiz opens at the current question", async ({ app, company, learner }) => {
   const options = ["Heat", "Fuel", "Both A and B"];
   const many = Array.from({ length: 150 }, (_, at) => ({ type: "single", prompt: `Q${at}`, options, correct: "Heat" }));

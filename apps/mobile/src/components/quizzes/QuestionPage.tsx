@@ -19,13 +19,13 @@ interface QuestionPageProps {
   action?: ReactNode;
 }
 
-/** Give it the question's id as its key: it takes the focus when it appears. */
+/** The prompt takes the focus with each new question. */
 export function QuestionPage({ question, value, onChange, action }: QuestionPageProps): ReactElement {
   const { Input, instruction, rule } = viewOf(question.type);
   const prompt = useRef<View>(null);
   useEffect(() => {
     if (prompt.current) moveFocus(prompt.current);
-  }, []);
+  }, [question.id]);
 
   return (
     <View className="gap-3">

@@ -18,13 +18,15 @@ const NO_FLAGS: string[] = [];
 /** The learner's answers, flags and page in an open attempt. Each is selected alone, so that a save coming back redraws nothing. */
 export function useAnswerSheet(attemptId: string): AnswerSheet {
   const dispatch = useAppDispatch();
-  return {
-    page: useAppSelector((state) => selectDraft(state, attemptId)?.page ?? 0),
-    deadlineAt: useAppSelector((state) => selectDraft(state, attemptId)?.deadlineAt ?? null),
-    answers: useAppSelector((state) => selectDraft(state, attemptId)?.answers ?? NO_ANSWERS),
-    flagged: useAppSelector((state) => selectDraft(state, attemptId)?.flags.questionIds ?? NO_FLAGS),
-    answer: (questionId, value) => dispatch(answered({ attemptId, questionId, value })),
-    toggleFlag: (questionId) => dispatch(flagToggled({ attemptId, questionId })),
-    turnTo: (page) => dispatch(pageTurned({ attemptId, page })),
-  };
+  const page = useAppSelector((state) => selectDraft(state, attemptId)?.page ?? 0);
+  const deadlineAt = useAppSelector((state) => selectDraft(state, attemptId)?.deadlineAt ?? null);
+  const answers = useAppSelector((state) => selectDraft(state, attemptId)?.answers ?? NO_ANSWERS);
+  const flagged = useAppSelector((state) => selectDraft(state, attemptId)?.flags.questionIds ?? NO_FLAGS);
+
+  // Made apart from the values, so that the compiler keeps them and an answer redraws only its own option.
+  const answer: AnswerSheet["answer"] = (questionId, value) => dispatch(answered({ attemptId, questionId, value }));
+  const toggleFlag: AnswerSheet["toggleFlag"] = (questionId) => dispatch(flagToggled({ attemptId, questionId }));
+  const turnTo: AnswerSheet["turnTo"] = (to) => dispatch(pageTurned({ attemptId, page: to }));
+
+  return { page, deadlineAt, answers, flagged, answer, toggleFlag, turnTo };
 }

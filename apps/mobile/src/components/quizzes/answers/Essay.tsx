@@ -4,10 +4,11 @@ import { TextField } from "@/components/common/TextField";
 import { formatNumber } from "@/format/quantities";
 import { asText, type AnswerProps } from "./answerProps";
 
-export function Essay({ value, onChange }: AnswerProps<"essay">): ReactElement {
+export function Essay({ question, value, onChange }: AnswerProps<"essay">): ReactElement {
   const text = asText(value);
   return (
     <TextField
+      key={question.id}
       label="Your answer"
       multiline
       numberOfLines={8}

@@ -17,12 +17,12 @@ export function OptionList({ role, options, letters, pickedIds, onPress }: Optio
     <View role={role === "radio" ? "radiogroup" : "group"} aria-label="Options" className="gap-3">
       {options.map((option, place) => (
         <OptionRow
-          key={option.id}
+          key={place}
           role={role}
           option={option}
           letter={letters?.[place]}
           picked={pickedIds.includes(option.id)}
-          onPress={() => onPress(option.id)}
+          onPress={onPress}
         />
       ))}
     </View>

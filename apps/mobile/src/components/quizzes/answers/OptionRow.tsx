@@ -1,5 +1,5 @@
 import type { Choice } from "@companion/core/contracts/quizzes";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 import { Icon } from "@/components/common/Icon";
 import { Tappable } from "@/components/common/Tappable";
@@ -11,10 +11,16 @@ interface OptionRowProps {
   option: Choice;
   letter?: string;
   picked: boolean;
-  onPress(): void;
+  onPress(optionId: string): void;
 }
 
-export function OptionRow({ role, option, letter, picked, onPress }: OptionRowProps): ReactElement {
+export const OptionRow = memo(function OptionRow({
+  role,
+  option,
+  letter,
+  picked,
+  onPress,
+}: OptionRowProps): ReactElement {
   const label = letter ? `${letter}. ${option.text}` : option.text;
   const shape = role === "radio" ? "rounded-full" : "rounded-md";
   const tick =
@@ -28,7 +34,7 @@ export function OptionRow({ role, option, letter, picked, onPress }: OptionRowPr
       role={role}
       aria-checked={picked}
       aria-label={label}
-      onPress={onPress}
+      onPress={() => onPress(option.id)}
       className={`min-h-14 flex-row items-center gap-3 rounded-2xl border px-4 py-4 ${picked ? "border-primary bg-primary-tint" : "border-border bg-card"}`}
     >
       <View
@@ -42,4 +48,4 @@ export function OptionRow({ role, option, letter, picked, onPress }: OptionRowPr
       </View>
     </Tappable>
   );
-}
+});

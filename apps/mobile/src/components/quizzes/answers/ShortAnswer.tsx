@@ -3,11 +3,12 @@ import type { ReactElement } from "react";
 import { TextField } from "@/components/common/TextField";
 import { asText, type AnswerProps } from "./answerProps";
 
-export function ShortAnswer({ value, onChange }: AnswerProps<"short_answer">): ReactElement {
+export function ShortAnswer({ question, value, onChange }: AnswerProps<"short_answer">): ReactElement {
   const text = asText(value);
   const limit = limits.shortAnswerCharacters;
   return (
     <TextField
+      key={question.id}
       label="Your answer"
       value={text}
       onChangeText={onChange}

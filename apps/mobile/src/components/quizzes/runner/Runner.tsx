@@ -1,16 +1,14 @@
 import type { Question } from "@companion/core/contracts/quizzes";
 import type { ReactElement } from "react";
-import { View } from "react-native";
 import { ActionBar } from "@/components/common/ActionBar";
 import { DetailHeader } from "@/components/common/DetailHeader";
 import { EmptyState } from "@/components/common/EmptyState";
 import { ScrollBody } from "@/components/common/ScrollBody";
 import { useAnswerSheet } from "@/hooks/quizzes/useAnswerSheet";
 import { useHandIn } from "@/hooks/quizzes/useHandIn";
-import { QuestionPage } from "../QuestionPage";
 import { RequestFailure } from "../RequestFailure";
 import { Countdown } from "./Countdown";
-import { FlagToggle } from "./FlagToggle";
+import { OpenQuestion } from "./OpenQuestion";
 import { pageMarks } from "./pageMarks";
 import { PageStrip } from "./PageStrip";
 import { RunnerBar } from "./RunnerBar";
@@ -39,16 +37,14 @@ export function Runner({ attemptId, questions }: { attemptId: string; questions:
         </>
       ) : (
         <>
-          <ScrollBody key={question.id}>
-            <View pointerEvents={isSubmitting ? "none" : "auto"}>
-              <QuestionPage
-                question={question}
-                value={answers[question.id]?.value}
-                onChange={(value) => !isSubmitting && answer(question.id, value)}
-                action={<FlagToggle flagged={flagged.includes(question.id)} onPress={() => toggleFlag(question.id)} />}
-              />
-            </View>
-          </ScrollBody>
+          <OpenQuestion
+            question={question}
+            value={answers[question.id]?.value}
+            isFlagged={flagged.includes(question.id)}
+            isSubmitting={isSubmitting}
+            onAnswer={answer}
+            onToggleFlag={toggleFlag}
+          />
           <RunnerBar marks={marks} page={page} isSubmitting={isSubmitting} onTurn={turnTo} onSubmit={submit}>
             <RequestFailure
               error={failure}
