@@ -18,9 +18,7 @@ const drawAhead = { resting: 20, scrolling: 250 };
 const SPARE_ROWS = 2;
 
 /** The controls are the first row. Under a header, FlashList would draw that header's height of cards out of view. */
-type Row = MyCourses | Enrollment;
-
-const isControls = (row: Row): row is MyCourses => "choices" in row;
+type Row = "controls" | Enrollment;
 
 interface CourseListProps {
   entries: readonly Entry[];
@@ -39,7 +37,7 @@ export function CourseList({ entries, onRefresh }: CourseListProps): ReactElemen
   const Course = choices.layout === "rows" ? CourseRow : CourseCard;
 
   function draw({ item: row }: { item: Row }): ReactElement {
-    if (isControls(row)) return <CourseListControls list={row} />;
+    if (row === "controls") return <CourseListControls list={list} />;
     return (
       <Course enrollment={row} calendar={calendar} isOffline={offlineCourseIds.has(row.courseId)} actions={actions} />
     );
@@ -48,9 +46,9 @@ export function CourseList({ entries, onRefresh }: CourseListProps): ReactElemen
   return (
     <List<Row>
       ref={scroller}
-      data={[list, ...shown]}
-      keyExtractor={(row) => (isControls(row) ? "controls" : row.id)}
-      getItemType={(row) => (isControls(row) ? "controls" : "course")}
+      data={["controls", ...shown]}
+      keyExtractor={(row) => (row === "controls" ? row : row.id)}
+      getItemType={(row) => (row === "controls" ? row : "course")}
       renderItem={draw}
       drawDistance={lastScrolled === choices ? drawAhead.scrolling : drawAhead.resting}
       maxItemsInRecyclePool={SPARE_ROWS}

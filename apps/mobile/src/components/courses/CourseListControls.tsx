@@ -10,7 +10,7 @@ import { Tappable } from "@/components/common/Tappable";
 import { Text } from "@/components/common/Text";
 import { chipWords, sortWords } from "@/format/courses/choiceWords";
 import { countOf, formatNumber } from "@/format/quantities";
-import type { MyCourses } from "@/hooks/courses/useMyCourses";
+import { useCourseChoices, type MyCourses } from "@/hooks/courses/useMyCourses";
 import { FilterPills } from "./FilterPills";
 import { FilterSheet } from "./FilterSheet";
 import { SortSheet } from "./SortSheet";
@@ -22,7 +22,8 @@ const otherLayout = {
 
 /** Search, filters, chips, sort and layout. They scroll with the list, which leaves it room at any text size. */
 export function CourseListControls({ list }: { list: MyCourses }): ReactElement {
-  const { shown, counts, overdue, choices, choose } = list;
+  const { shown, counts, overdue } = list;
+  const { choices, choose } = useCourseChoices();
   const { chip, query, filters, sort } = choices;
   const { layout, ...layoutButton } = otherLayout[choices.layout];
   const [sheet, setSheet] = useState<"filters" | "sort" | null>(null);

@@ -6,17 +6,26 @@ import { useMemo } from "react";
 import { choicesChanged, type CourseChoices } from "@/store/courses/choices";
 import { selectOfflineCourseIds } from "@/store/downloads/selectors";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
+import { useAfterPaint } from "../useAfterPaint";
 import { useCalendar } from "./useCalendar";
 
-export interface MyCourses extends Browsed, FilterContext {
+interface Choosing {
   choices: CourseChoices;
   choose(changes: Partial<CourseChoices>): void;
 }
 
-export function useMyCourses(entries: readonly Entry[]): MyCourses {
+export type MyCourses = Choosing & Browsed & FilterContext;
+
+export function useCourseChoices(): Choosing {
   const dispatch = useAppDispatch();
   const choices = useAppSelector((state) => state.courseChoices);
-  const choose: MyCourses["choose"] = (changes) => dispatch(choicesChanged(changes));
+  return { choices, choose: (changes) => dispatch(choicesChanged(changes)) };
+}
+
+export function useMyCourses(entries: readonly Entry[]): MyCourses {
+  const { choices: latest, choose } = useCourseChoices();
+  // A control answers at once, and the cards follow in the next frame.
+  const choices = useAfterPaint(latest);
   const offlineCourseIds = useAppSelector(selectOfflineCourseIds);
   const calendar = useCalendar();
   const { chip, query, filters, sort } = choices;

@@ -5,7 +5,7 @@ import { Button } from "@/components/common/Button";
 import { ChipRow } from "@/components/common/ChipRow";
 import { List } from "@/components/common/List";
 import { Text } from "@/components/common/Text";
-import { useHasPainted } from "@/hooks/useHasPainted";
+import { useHasPainted } from "@/hooks/useAfterPaint";
 import { MarkedCard } from "./MarkedCard";
 import { ResultNotices } from "./ResultNotices";
 import { ScoreCard } from "./ScoreCard";

@@ -2,7 +2,7 @@ import type { AttemptResult } from "@companion/core/contracts/quizzes";
 import { useEffect, useEffectEvent, type ReactElement } from "react";
 import { View } from "react-native";
 import { DetailHeader } from "@/components/common/DetailHeader";
-import { useHasPainted } from "@/hooks/useHasPainted";
+import { useHasPainted } from "@/hooks/useAfterPaint";
 import { ScoreCard } from "./ScoreCard";
 
 /** The top of the result, drawn in the runner's place, so that the score does not wait for a change of screen. */
