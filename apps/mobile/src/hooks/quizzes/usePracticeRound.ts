@@ -1,10 +1,8 @@
 import type { AnswerValue, MarkedQuestion, Question } from "@companion/core/contracts/quizzes";
 import { isBlank } from "@companion/core/quizzes/isBlank";
-import { usePreventRemove } from "@react-navigation/native";
 import { useState } from "react";
 import { quizzesApi } from "@/services/quizzes";
-import { useAppNavigation } from "../useAppNavigation";
-import { useConfirm } from "../useConfirm";
+import { useConfirmLeaving } from "../useConfirmLeaving";
 
 const { useMarkPracticeMutation } = quizzesApi;
 
@@ -38,12 +36,7 @@ export function usePracticeRound(attemptId: string, all: Question[]): PracticeRo
   const [value, setValue] = useState<AnswerValue>();
   const [mark, { data: marked, isLoading, error, reset }] = useMarkPracticeMutation();
   const question = round.questions[round.page];
-  const navigation = useAppNavigation();
-  const confirm = useConfirm();
-
-  usePreventRemove(!marked && !isBlank(value), async ({ data }) => {
-    if (await confirm(discarding)) navigation.dispatch(data.action);
-  });
+  useConfirmLeaving(!marked && !isBlank(value), discarding);
 
   return {
     ...round,

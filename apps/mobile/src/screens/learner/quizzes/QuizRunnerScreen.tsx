@@ -1,4 +1,3 @@
-import { usePreventRemove } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { DetailHeader } from "@/components/common/DetailHeader";
 import { QueryView } from "@/components/common/QueryView";
@@ -7,7 +6,7 @@ import { TimeInLesson } from "@/components/lessons/TimeInLesson";
 import { ScoreFirst } from "@/components/quizzes/result/ScoreFirst";
 import { Runner } from "@/components/quizzes/runner/Runner";
 import { useOpenPaper } from "@/hooks/quizzes/useOpenPaper";
-import { useConfirm } from "@/hooks/useConfirm";
+import { useConfirmLeaving } from "@/hooks/useConfirmLeaving";
 import type { ScreenProps } from "@/navigation/routes";
 
 export function QuizRunnerScreen({ navigation, route }: ScreenProps<"QuizRunner">): ReactElement {
@@ -15,12 +14,12 @@ export function QuizRunnerScreen({ navigation, route }: ScreenProps<"QuizRunner"
   const paper = useOpenPaper(attemptId);
   const { result, isTimed } = paper;
   const lesson = result ?? paper.data;
-  const confirm = useConfirm();
 
-  usePreventRemove(paper.data !== undefined && !result, async ({ data }) => {
-    const message = `Your answers are kept, and you can resume this attempt.${isTimed ? " The clock keeps running." : ""}`;
-    const leaves = await confirm({ title: "Leave the quiz?", message, confirmLabel: "Leave", cancelLabel: "Stay" });
-    if (leaves) navigation.dispatch(data.action);
+  useConfirmLeaving(paper.data !== undefined && !result, {
+    title: "Leave the quiz?",
+    message: `Your answers are kept, and you can resume this attempt.${isTimed ? " The clock keeps running." : ""}`,
+    confirmLabel: "Leave",
+    cancelLabel: "Stay",
   });
 
   return (
