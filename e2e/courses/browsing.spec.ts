@@ -1,5 +1,4 @@
-import { makeBusy, numberedPages } from "../../apps/server/src/testing/busyLearner";
-import { publishContent } from "../../apps/server/src/testing/publishContent";
+import { makeBusy, publishModules } from "../../apps/server/src/testing/busyLearner";
 import { expect, test } from "../support/test";
 import { MyCourses } from "./MyCourses";
 
@@ -108,10 +107,8 @@ test("Back keeps the chip, query and scroll; a restart keeps the chip, sort and 
   company,
   learner,
 }) => {
-  const keys = Array.from({ length: 30 }, (_, n) => `Module ${n + 1}`);
-  const courses = Object.fromEntries(keys.map((title, n) => [`m${n}`, { title, lessons: numberedPages(1) }]));
-  await publishContent(company, { courses });
-  await company.admin.post("/assign", { courses: Object.keys(courses), emails: [learner.email] });
+  const { keys } = await publishModules(company, 30);
+  await company.admin.post("/assign", { courses: keys, emails: [learner.email] });
   const list = new MyCourses(app);
   await app.signIn(learner, "/courses");
 

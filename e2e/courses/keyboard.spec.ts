@@ -1,5 +1,4 @@
-import { makeBusy, numberedPages } from "../../apps/server/src/testing/busyLearner";
-import { publishContent } from "../../apps/server/src/testing/publishContent";
+import { makeBusy, publishModules } from "../../apps/server/src/testing/busyLearner";
 import type { App } from "../support/App";
 import { expect, test } from "../support/test";
 import { MyCourses } from "./MyCourses";
@@ -20,11 +19,9 @@ test("Tab goes through the cards as they are drawn, after a sort and through a s
   company,
   learner,
 }) => {
-  const titles = Array.from({ length: 14 }, (_, n) => `Module ${n + 1}`);
-  const courses = Object.fromEntries(titles.map((title, n) => [`m${n}`, { title, lessons: numberedPages(1) }]));
-  await publishContent(company, { courses });
+  const { keys, titles } = await publishModules(company, 14);
   await company.admin.post("/assign", { courses: ["m2"], emails: [learner.email], due: { day: "2099-01-01" } });
-  await company.admin.post("/assign", { courses: Object.keys(courses).toSpliced(2, 1), emails: [learner.email] });
+  await company.admin.post("/assign", { courses: keys.toSpliced(2, 1), emails: [learner.email] });
   const list = new MyCourses(app);
   await app.signIn(learner, "/courses");
   await expect(list.card("Module").first()).toHaveAccessibleName(/^Module 3,/);

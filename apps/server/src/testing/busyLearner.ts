@@ -96,3 +96,11 @@ export async function makeBusy(company: Company, learner: Person): Promise<Publi
   await learner.put(`/enrollments/${enrollment.id}/star`, { starred: true });
   return courses;
 }
+
+/** Publishes courses of one page, "Module 1" as `m0` and so on, for a list that must be long. */
+export async function publishModules(company: Company, count: number): Promise<{ keys: string[]; titles: string[] }> {
+  const titles = Array.from({ length: count }, (_, n) => `Module ${n + 1}`);
+  const courses = Object.fromEntries(titles.map((title, n) => [`m${n}`, { title, lessons: numberedPages(1) }]));
+  await publishContent(company, { courses });
+  return { keys: Object.keys(courses), titles };
+}
