@@ -58,7 +58,7 @@ export function giveExtraTime(admin: Admin, request: ExtraTimeRequest, platform:
     await allow(tx, userId, record, { extraTimeSec });
 
     const changed = extraTimeSec !== record.extraTimeSec;
-    // A start that is under way has either been stored after this, or starts over and finds the extra time.
+    // A start that is under way either shows in the next read, or starts over and finds the extra time.
     await restartWrites(tx, record.quiz.courseId, userId);
     const open = (await readRecord(tx, userId, { quizId: record.quiz.id })).focus;
     if (!open?.deadlineAt) return { changed, timeLimitSec, deadlineAt: null };
