@@ -24,9 +24,11 @@ test("Tab goes through the cards as they are drawn, after a sort and through a s
   await company.admin.post("/assign", { courses: keys.toSpliced(2, 1), emails: [learner.email] });
   const list = new MyCourses(app);
   await app.signIn(learner, "/courses");
-  await expect(list.card("Module").first()).toHaveAccessibleName(/^Module 3,/);
+  const firstCard = list.card("Module").first();
+  await expect(firstCard).toHaveAccessibleName(/^Module 3,/);
 
   await list.sortBy("Title");
+  await expect(firstCard).toHaveAccessibleName(/^Module 1,/);
   await app.button("Show as compact rows").focus();
   const stops = 3 * titles.length;
   expect(await cardsReached(app, "Tab", stops)).toEqual(titles);
