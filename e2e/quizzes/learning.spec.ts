@@ -44,6 +44,7 @@ test("all six types can be answered by keyboard alone", async ({ app, company, l
   await choose("Wet chemical");
   await press("All questions");
   await press("Submit quiz");
+  await expect(app.page.getByRole("dialog", { name: "Submit now?" }).locator(":focus")).toBeVisible();
   await press("Submit anyway");
 
   await expect(app.text("8 of 12 points so far")).toBeVisible();

@@ -1,7 +1,8 @@
 import { useState, type ReactElement, type ReactNode } from "react";
 import { ConfirmContext, type Confirm, type Question } from "@/hooks/useConfirm";
 import { Button } from "./Button";
-import { Dialog } from "./Dialog";
+import { DialogPanel } from "./DialogPanel";
+import { Overlay } from "./Overlay";
 import { Text } from "./Text";
 
 interface Asked extends Question {
@@ -26,31 +27,31 @@ export function ConfirmHost({ children }: { children: ReactNode }): ReactElement
     <ConfirmContext value={confirm}>
       {children}
       {asked && (
-        <Dialog
-          open
-          title={asked.title}
-          onClose={() => answer(false)}
-          actions={
-            <>
-              <Button
-                size="medium"
-                variant="outlined"
-                className="grow"
-                label={asked.cancelLabel ?? "Cancel"}
-                onPress={() => answer(false)}
-              />
-              <Button
-                size="medium"
-                variant={asked.destructive ? "danger" : "filled"}
-                className="grow"
-                label={asked.confirmLabel}
-                onPress={() => answer(true)}
-              />
-            </>
-          }
-        >
-          {asked.message ? <Text tone="muted">{asked.message}</Text> : null}
-        </Dialog>
+        <Overlay label={asked.title} onClose={() => answer(false)}>
+          <DialogPanel
+            title={asked.title}
+            actions={
+              <>
+                <Button
+                  size="medium"
+                  variant="outlined"
+                  className="grow"
+                  label={asked.cancelLabel ?? "Cancel"}
+                  onPress={() => answer(false)}
+                />
+                <Button
+                  size="medium"
+                  variant={asked.destructive ? "danger" : "filled"}
+                  className="grow"
+                  label={asked.confirmLabel}
+                  onPress={() => answer(true)}
+                />
+              </>
+            }
+          >
+            {asked.message ? <Text tone="muted">{asked.message}</Text> : null}
+          </DialogPanel>
+        </Overlay>
       )}
     </ConfirmContext>
   );

@@ -1,21 +1,30 @@
-import { useEffect, type ReactElement, type ReactNode } from "react";
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from "react";
 import { Keyboard, KeyboardAvoidingView, Modal, Pressable, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { moveFocus } from "@/device/moveFocus";
 import { ThemeScope } from "@/theme/ThemeScope";
 
 interface OverlayProps {
   label: string;
   onClose(): void;
-  /** Where the content sits. */
-  className: string;
+  /** A `DialogPanel` or a `SheetPanel`. */
   children: ReactNode;
 }
 
-/** What a dialog and a sheet share: a darkened page that closes on a tap, on Escape and on Android's Back. */
-export function Overlay({ label, onClose, className, children }: OverlayProps): ReactElement {
+/**
+ * A darkened page that closes on a tap, on Escape and on Android's Back.
+ * iOS cannot present a modal while it dismisses another, so a panel that follows one takes its place in the same overlay.
+ */
+export function Overlay({ label, onClose, children }: OverlayProps): ReactElement {
   const { top, left, right } = useSafeAreaInsets();
   // KeyboardAvoidingView knows nothing of a keyboard that opened before it did.
   useEffect(() => Keyboard.dismiss(), []);
+
+  const panel = useRef<View>(null);
+  const [firstLabel] = useState(label);
+  useEffect(() => {
+    if (label !== firstLabel && panel.current) moveFocus(panel.current);
+  }, [label, firstLabel]);
 
   return (
     <Modal
@@ -28,11 +37,14 @@ export function Overlay({ label, onClose, className, children }: OverlayProps): 
     >
       <ThemeScope className="flex-1">
         <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" className="z-10 flex-1">
+          {/* A phone would flatten this view away, and with it VoiceOver's escape gesture. */}
           <View
+            collapsable={false}
+            ref={panel}
             onAccessibilityEscape={onClose}
             style={{ marginTop: top + 24, marginLeft: left, marginRight: right }}
             pointerEvents="box-none"
-            className={`flex-1 items-center ${className}`}
+            className="flex-1 items-center"
           >
             {children}
           </View>

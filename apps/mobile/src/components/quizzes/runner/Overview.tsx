@@ -1,12 +1,13 @@
 import type { ReactElement } from "react";
 import { Button } from "@/components/common/Button";
-import { Sheet } from "@/components/common/Sheet";
+import { SheetPanel } from "@/components/common/Sheet";
 import { Text } from "@/components/common/Text";
 import { factLine } from "@/format/factLine";
 import { tallyWords, type PageMark } from "./pageMarks";
 import { PageTiles } from "./PageTiles";
 
 interface OverviewProps {
+  title: string;
   marks: PageMark[];
   page: number;
   onPick(page: number): void;
@@ -14,11 +15,10 @@ interface OverviewProps {
   onClose(): void;
 }
 
-export function Overview({ marks, page, onPick, onSubmit, onClose }: OverviewProps): ReactElement {
+export function Overview({ title, marks, page, onPick, onSubmit, onClose }: OverviewProps): ReactElement {
   return (
-    <Sheet
-      open
-      title="All questions"
+    <SheetPanel
+      title={title}
       onClose={onClose}
       actions={<Button className="flex-1" label="Submit quiz" onPress={onSubmit} />}
     >
@@ -26,6 +26,6 @@ export function Overview({ marks, page, onPick, onSubmit, onClose }: OverviewPro
         {factLine(tallyWords(marks, ["answered", "partly", "unanswered"]))}
       </Text>
       <PageTiles marks={marks} current={page} onPick={onPick} />
-    </Sheet>
+    </SheetPanel>
   );
 }

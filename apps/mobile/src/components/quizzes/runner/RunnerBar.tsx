@@ -2,9 +2,12 @@ import { useState, type ReactElement, type ReactNode } from "react";
 import { ActionBar } from "@/components/common/ActionBar";
 import { Button } from "@/components/common/Button";
 import { IconButton } from "@/components/common/IconButton";
+import { Overlay } from "@/components/common/Overlay";
 import { Overview } from "./Overview";
 import { needsALook, type PageMark } from "./pageMarks";
 import { SubmitCheck } from "./SubmitCheck";
+
+const titles = { overview: "All questions", check: "Submit now?" };
 
 interface RunnerBarProps {
   marks: PageMark[];
@@ -18,7 +21,7 @@ interface RunnerBarProps {
 
 /** The ways through a quiz: page by page, by the overview, and out by Submit, which asks first if anything is left. */
 export function RunnerBar({ marks, page, isSubmitting, onTurn, onSubmit, children }: RunnerBarProps): ReactElement {
-  const [overlay, setOverlay] = useState<"overview" | "check" | null>(null);
+  const [overlay, setOverlay] = useState<keyof typeof titles | null>(null);
   const close = (): void => setOverlay(null);
 
   function jumpTo(picked: number): void {
@@ -50,17 +53,29 @@ export function RunnerBar({ marks, page, isSubmitting, onTurn, onSubmit, childre
         <IconButton
           variant="outlined"
           icon="grid-outline"
-          label="All questions"
+          label={titles.overview}
           disabled={isSubmitting}
           onPress={() => setOverlay("overview")}
           className="self-center"
         />
         <Button className="flex-1" busy={isSubmitting} {...forward} />
       </ActionBar>
-      {overlay === "overview" && (
-        <Overview marks={marks} page={page} onPick={jumpTo} onSubmit={askToSubmit} onClose={close} />
+      {overlay && (
+        <Overlay label={titles[overlay]} onClose={close}>
+          {overlay === "overview" ? (
+            <Overview
+              title={titles.overview}
+              marks={marks}
+              page={page}
+              onPick={jumpTo}
+              onSubmit={askToSubmit}
+              onClose={close}
+            />
+          ) : (
+            <SubmitCheck title={titles.check} marks={marks} onPick={jumpTo} onSubmit={submitNow} onClose={close} />
+          )}
+        </Overlay>
       )}
-      {overlay === "check" && <SubmitCheck marks={marks} onPick={jumpTo} onSubmit={submitNow} onClose={close} />}
     </>
   );
 }

@@ -1,24 +1,23 @@
 import type { ReactElement } from "react";
 import { Button } from "@/components/common/Button";
-import { Dialog } from "@/components/common/Dialog";
+import { DialogPanel } from "@/components/common/DialogPanel";
 import { Text } from "@/components/common/Text";
 import { factLine } from "@/format/factLine";
 import { needsALook, tallyWords, type PageMark } from "./pageMarks";
 import { PageTiles } from "./PageTiles";
 
 interface SubmitCheckProps {
+  title: string;
   marks: PageMark[];
   onPick(page: number): void;
   onSubmit(): void;
   onClose(): void;
 }
 
-export function SubmitCheck({ marks, onPick, onSubmit, onClose }: SubmitCheckProps): ReactElement {
+export function SubmitCheck({ title, marks, onPick, onSubmit, onClose }: SubmitCheckProps): ReactElement {
   return (
-    <Dialog
-      open
-      title="Submit now?"
-      onClose={onClose}
+    <DialogPanel
+      title={title}
       actions={
         <>
           <Button size="medium" variant="outlined" className="grow" label="Keep going" onPress={onClose} />
@@ -31,6 +30,6 @@ export function SubmitCheck({ marks, onPick, onSubmit, onClose }: SubmitCheckPro
         {factLine(tallyWords(marks, ["unanswered", "partly"]))}
       </Text>
       <PageTiles marks={marks.filter(needsALook)} onPick={onPick} />
-    </Dialog>
+    </DialogPanel>
   );
 }

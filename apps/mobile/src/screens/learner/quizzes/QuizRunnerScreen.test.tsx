@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { Image } from "expo-image";
-import { AccessibilityInfo, BackHandler } from "react-native";
+import { AccessibilityInfo, BackHandler, Modal } from "react-native";
 import { restartApp, setAppState, setOnline, startAppAs, tap, typeInto } from "@/testing/app";
 import { cutWire, network, soundWire } from "@/testing/network";
 import { assignQuiz, questions } from "@/testing/quizzes";
@@ -157,6 +157,15 @@ test("the phone's own Back asks before leaving", async () => {
   await screen.findByText(/The clock keeps running\.$/);
   await tap("Leave");
   expect(await screen.findByRole("button", { name: "Resume attempt" })).toBeOnTheScreen();
+});
+
+test("the check before submitting takes over the overview's modal, as iOS cannot swap one for another", async () => {
+  await startQuiz({ questions: [single] });
+  await tap("All questions");
+  const modal = screen.UNSAFE_getByType(Modal);
+  await tap("Submit quiz");
+  await screen.findByText("Submit now?");
+  expect(screen.UNSAFE_getByType(Modal) === modal).toBe(true);
 });
 
 test("with no attempt left Start refuses, until another is granted", async () => {

@@ -1,22 +1,18 @@
 import type { ReactElement, ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 import { shadows } from "@/theme/shadows";
-import { Overlay } from "./Overlay";
 import { Text } from "./Text";
 
-interface DialogProps {
-  open: boolean;
+interface DialogPanelProps {
   title: string;
-  onClose(): void;
   children?: ReactNode;
   /** Medium buttons, the main one last. */
   actions: ReactNode;
 }
 
-export function Dialog({ open, title, onClose, children, actions }: DialogProps): ReactElement | null {
-  if (!open) return null;
+export function DialogPanel({ title, children, actions }: DialogPanelProps): ReactElement {
   return (
-    <Overlay label={title} onClose={onClose} className="justify-center px-5 pb-12">
+    <View pointerEvents="box-none" className="w-full flex-1 items-center justify-center px-5 pb-12">
       <View
         style={shadows.overlay}
         className="w-full max-w-[340px] shrink gap-5 rounded-2xl border border-border bg-page p-6"
@@ -29,6 +25,6 @@ export function Dialog({ open, title, onClose, children, actions }: DialogProps)
         </ScrollView>
         <View className="flex-row flex-wrap justify-end gap-3">{actions}</View>
       </View>
-    </Overlay>
+    </View>
   );
 }
