@@ -21,7 +21,7 @@ const groups = {
   people: "Staff and their accounts",
   questions: "Question banks",
   quiz: "Extra time, extra attempts and regrading",
-  report: "Records, as CSV for a spreadsheet",
+  report: "Records, as CSV in which no cell runs as a formula",
   certificate: "Issued certificates",
 } as const;
 
@@ -30,18 +30,21 @@ export function commandGroup(program: Command, name: keyof typeof groups): Comma
   return program.commands.find((command) => command.name() === name) ?? program.command(name).description(groups[name]);
 }
 
-interface Help {
+export interface Help {
   /** The name and arguments, such as "import <file>". */
   usage: string;
   summary: string;
+  /** Paragraphs for the command's own `--help`, which the manual does not repeat. */
+  rules?: string[];
   /** What follows "companion" on a real command line. */
   example: string;
 }
 
-export function localCommand(parent: Command, { usage, summary, example }: Help): Command {
+export function localCommand(parent: Command, { usage, summary, rules = [], example }: Help): Command {
   return parent
     .command(usage)
-    .description(summary)
+    .summary(summary)
+    .description([summary, ...rules].join("\n\n"))
     .option("--json", "print the result as JSON")
     .addHelpText("after", `\nExample:\n  companion ${example}`);
 }

@@ -33,6 +33,10 @@ export const assignCommand: AddCommand = (program) => {
   const command = tenantCommand(program, {
     usage: "assign",
     summary: "Assign courses or learning paths to people or groups",
+    rules: [
+      "A due day ends at 23:59:59 in the time zone that each learner has now. A path enrolls in all its courses, each with the path's due date.",
+      "Someone already enrolled keeps their progress and, if unfinished, takes the new due date. The same command again changes nothing, even --due-in 30d a week later: to extend a date, give a different one.",
+    ],
     example: "assign --tenant acme --course fire-safety --group Warehouse --due 2027-03-31",
     changesData: true,
   });

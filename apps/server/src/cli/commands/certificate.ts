@@ -7,6 +7,7 @@ export const certificateCommand: AddCommand = (program) => {
   tenantCommand(commandGroup(program, "certificate"), {
     usage: "revoke <code>",
     summary: "Revoke a certificate for good, by the code that it and the progress report show",
+    rules: ["The course stays completed."],
     example: 'certificate revoke 7KQ2M9XWPA4D --tenant acme --reason "Issued in error"',
     changesData: true,
   })

@@ -33,6 +33,7 @@ export const moderateCommand: AddCommand = (program) => {
   tenantCommand(program, {
     usage: "moderate",
     summary: "List reported posts and comments, or decide on one",
+    rules: ["What is reported stays visible until you remove it."],
     example: "moderate --tenant acme --remove 0b9c1f6e-5d53-4a57-9a3e-6f1d2c7b8a40",
     changesData: true,
   })

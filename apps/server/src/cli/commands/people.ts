@@ -1,27 +1,39 @@
 import type { AccountStanding, ImportReport, StandingReport } from "@companion/core/contracts/people";
 import { describeFinding } from "../../formats/findings";
-import { type AddCommand, collect, commandGroup, tenantCommand, type TenantOptions } from "../command";
+import { type AddCommand, type Help, collect, commandGroup, tenantCommand, type TenantOptions } from "../command";
 import { connect } from "../connect";
 import { encodingOption, type EncodingOptions } from "../encodingOption";
 import { counted, printProgress, printResult } from "../output";
 
-const standingCommands: { name: string; standing: AccountStanding; summary: string; done: string }[] = [
+interface StandingCommand extends Pick<Help, "summary" | "rules"> {
+  name: string;
+  standing: AccountStanding;
+  done: string;
+}
+
+const leaving =
+  "Takes up to 1,000 people. They are signed out at once, their seats in coming sessions go to the waitlist, and they never count as overdue. Only `people reactivate` lets them back in.";
+
+const standingCommands: StandingCommand[] = [
   {
     name: "deactivate",
     standing: "deactivated",
     summary: "Sign people out and keep them out; their records stay",
+    rules: [leaving],
     done: "Deactivated",
   },
   {
     name: "remove",
     standing: "removed",
     summary: "Take people out of the company; their records stay",
+    rules: [leaving, "At sign-in they are told that their account belongs to no company."],
     done: "Removed",
   },
   {
     name: "reactivate",
     standing: "active",
     summary: "Let deactivated or removed people sign in again",
+    rules: ["They get what their groups were assigned meanwhile."],
     done: "Reactivated",
   },
 ];
@@ -32,6 +44,11 @@ export const peopleCommand: AddCommand = (program) => {
   tenantCommand(people, {
     usage: "import <file>",
     summary: "Add and update people and their groups from a CSV or XLSX staff list",
+    rules: [
+      "Import the list again whenever it changes. A column or person that is left out stays as it was, and a new email is a new person.",
+      "Someone who joins a group gets its assignments, with as many days as its first members had. Someone who leaves one keeps their courses.",
+      "A password is set, and its owner signed out, only when it differs from the one last imported. Each distinct one takes about 20 ms to hash on this machine, in a dry run too.",
+    ],
     example: "people import staff.csv --tenant acme",
     changesData: true,
   })
@@ -43,10 +60,10 @@ export const peopleCommand: AddCommand = (program) => {
       printResult(options, report, [...notes, ...describeImport(report)].join("\n"));
     });
 
-  for (const { name, standing, summary, done } of standingCommands) {
+  for (const { name, standing, done, ...help } of standingCommands) {
     tenantCommand(people, {
       usage: `${name} [emails...]`,
-      summary,
+      ...help,
       example: `people ${name} ana@example.com --tenant acme`,
       changesData: true,
     })

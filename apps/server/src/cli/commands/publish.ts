@@ -10,6 +10,15 @@ export const publishCommand: AddCommand = (program) => {
   tenantCommand(program, {
     usage: "publish <folder>",
     summary: "Add and update the courses, paths, sessions and certificates of a content folder",
+    rules: [
+      "Checks the whole folder, sends the files that the server lacks, then publishes in one transaction. If it is cut off, run it again within a day and it carries on.",
+      "Whatever is not in the folder stays, so each team may keep its own. To retire a course, set selfEnroll: false and unassign it. No command calls a session off.",
+      "Lessons: learners keep their progress through a new title, file or order, but a new key or folder name makes a new lesson or course. Everyone on the course is told of an added lesson, and completed courses stay completed. A removed lesson is archived with its progress until you put it back. That may complete the course for some, so try --dry-run first.",
+      "Questions: new attempts get them. Earlier results stand until `quiz regrade`.",
+      "Paths: everyone on the path gets an added course, with the path's due date unless that has passed. A course taken out is withdrawn from those who had it only by the path and have not begun it.",
+      "Sessions: new seats go to the waitlist, and with fewer nobody loses theirs. Everyone enrolled or waiting is told of a new time, venue or link.",
+      "Certificates: each keeps the wording of the day that it was issued. A template added later issues nothing to those who had finished.",
+    ],
     example: "publish ./content --tenant acme",
     changesData: true,
   })

@@ -6,7 +6,7 @@ import type {
   Verdict,
 } from "@companion/core/contracts/quizAdmin";
 import { InvalidArgumentError, type Command } from "commander";
-import { commandGroup, tenantCommand, type AddCommand, type TenantOptions } from "../command";
+import { commandGroup, tenantCommand, type AddCommand, type Help, type TenantOptions } from "../command";
 import { connect } from "../connect";
 import { printResult } from "../output";
 
@@ -18,9 +18,9 @@ function wholeNumber(text: string): number {
   return Number(text);
 }
 
-function addQuizCommand(program: Command, usage: string, summary: string, moreOptions: string): Command {
-  const example = `quiz ${usage} --tenant acme --course fire-safety --quiz check ${moreOptions}`;
-  return tenantCommand(commandGroup(program, "quiz"), { usage, summary, example, changesData: true })
+function addQuizCommand(program: Command, help: Omit<Help, "example">, moreOptions: string): Command {
+  const example = `quiz ${help.usage} --tenant acme --course fire-safety --quiz check ${moreOptions}`;
+  return tenantCommand(commandGroup(program, "quiz"), { ...help, example, changesData: true })
     .requiredOption("--course <key>", "the course")
     .requiredOption("--quiz <key>", "the quiz lesson's key in course.yaml");
 }
@@ -80,16 +80,33 @@ async function regrade(options: QuizOptions): Promise<void> {
   printResult(options, outcome, lines.join("\n"));
 }
 
+const helpFor = {
+  extraTime: {
+    usage: "extra-time",
+    summary: "Give one learner more time on a quiz",
+    rules: ["This also moves the deadline of their open attempt."],
+  },
+  extraAttempt: { usage: "extra-attempt", summary: "Let one learner take a quiz again" },
+  regrade: {
+    usage: "regrade",
+    summary: "Mark past attempts by the keys as published now",
+    rules: [
+      "To correct a wrong key, change it and publish first. Leave the prompt and options alone, since a question that reads differently keeps its old marks.",
+      "Learners whose score changed are told, and a new pass completes the lesson. Essays and pass marks are left alone, and no completion or certificate is withdrawn.",
+    ],
+  },
+};
+
 export const quizCommand: AddCommand = (program) => {
-  addQuizCommand(program, "extra-time", "Give one learner more time on a quiz", "--email ana@example.com --minutes 10")
+  addQuizCommand(program, helpFor.extraTime, "--email ana@example.com --minutes 10")
     .requiredOption("--email <address>", "the learner")
     .requiredOption("--minutes <number>", "all of their extra time; 0 takes it away", wholeNumber)
     .action(giveExtraTime);
 
-  addQuizCommand(program, "extra-attempt", "Let one learner take a quiz again", "--email ana@example.com")
+  addQuizCommand(program, helpFor.extraAttempt, "--email ana@example.com")
     .requiredOption("--email <address>", "the learner")
     .option("--attempts <number>", "how many attempts they should have left", wholeNumber, 1)
     .action(giveExtraAttempt);
 
-  addQuizCommand(program, "regrade", "Mark past attempts by the keys as published now", "--dry-run").action(regrade);
+  addQuizCommand(program, helpFor.regrade, "--dry-run").action(regrade);
 };

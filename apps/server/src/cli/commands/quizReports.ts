@@ -36,7 +36,7 @@ const results: QuizReport<ResultRow> = {
 
 const questions: QuizReport<QuestionRow> = {
   name: "questions",
-  summary: "How often each question is answered rightly",
+  summary: "How often each question is answered rightly, in the attempts that count",
   columns: {
     Quiz: (row) => row.quiz,
     Number: (row) => row.number,

@@ -36,10 +36,16 @@ const columns: ReportColumns<ProgressReportRow> = {
   Certificate: (row) => row.certificateCode,
 };
 
+const rules = [
+  "A row for each enrollment, withdrawn ones included. Days are in the learner's time zone, and --json gives exact moments.",
+  "With several quizzes in a course, Best score is the mean of those that have one, and Attempts is their sum.",
+];
+
 export const reportProgressCommand: AddCommand = (program) => {
   tenantCommand(commandGroup(program, "report"), {
     usage: "progress",
     summary: "Each person's status, dates, best score and attempts in each course",
+    rules,
     example: "report progress --tenant acme --course fire-safety > progress.csv",
     changesData: false,
   })
@@ -56,6 +62,7 @@ export const reportProgressCommand: AddCommand = (program) => {
   tenantCommand(commandGroup(program, "people"), {
     usage: "transcript [email]",
     summary: "One person's record in every course, also after they have left",
+    rules,
     example: "people transcript ana@example.com --tenant acme > ana.csv",
     changesData: false,
   })

@@ -8,6 +8,9 @@ export const unassignCommand: AddCommand = (program) => {
   const command = tenantCommand(program, {
     usage: "unassign",
     summary: "Withdraw unfinished enrollments, and keep their records",
+    rules: [
+      "A group's later members no longer get the course. It stays if one of the learner's paths needs it or, with --group, if another of their groups is assigned it.",
+    ],
     example: "unassign --tenant acme --course fire-safety --group Warehouse",
     changesData: true,
   });
