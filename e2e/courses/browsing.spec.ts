@@ -50,7 +50,7 @@ test("with the server down, a cold start shows the stored list, and every contro
   await test.step("each sort", async () => {
     for (const [sort, ...expected] of [
       ["Title", "Budgets", "Data", "Fire", "Forklift", "Giving", "Leading", "Sécurité"],
-      ["Due date", "Data", "Fire", "Budgets", "Forklift", "Leading", "Sécurité", "Giving"],
+      ["Due date", "Data", "Fire", "Forklift", "Leading", "Sécurité", "Budgets", "Giving"],
       ["Last opened", "Fire", "Forklift", "Data", "Giving", "Budgets", "Leading", "Sécurité"],
       ["Time left", "Forklift", "Leading", "Fire", "Data", "Budgets", "Sécurité", "Giving"],
     ] as const) {

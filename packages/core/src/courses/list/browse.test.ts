@@ -37,12 +37,21 @@ const mixed = [
 
 test.each<[Sort, string[]]>([
   ["up_next", ["Late", "Soon", "Opened today", "Opened before", "Untouched", "A locked step", "Done"]],
-  ["due_date", ["Late", "Soon", "Opened before", "A locked step", "Opened today", "Untouched", "Done"]],
+  ["due_date", ["Late", "Soon", "Opened before", "Opened today", "Untouched", "A locked step", "Done"]],
   ["last_opened", ["Opened today", "Done", "Opened before", "Late", "A locked step", "Soon", "Untouched"]],
   ["title", ["A locked step", "Done", "Late", "Opened before", "Opened today", "Soon", "Untouched"]],
   ["progress", ["Done", "Opened before", "Late", "Opened today", "A locked step", "Soon", "Untouched"]],
   ["time_left", ["Opened before", "Late", "Opened today", "A locked step", "Soon", "Untouched", "Done"]],
 ])("the %s order", (sort, expected) => expect(titles(view(mixed, { sort }).shown)).toEqual(expected));
+
+test.each<Sort>(["up_next", "due_date"])("of a path that is due on one day, %s leads with the open step", (sort) => {
+  const dueAt = inDays(3);
+  const path = [
+    enrollmentIn("Fire", { dueAt, lockedReason: "Finish “Welcome” first" }),
+    enrollmentIn("Welcome", { dueAt }),
+  ];
+  expect(titles(view(path, { sort }).shown)).toEqual(["Welcome", "Fire"]);
+});
 
 test("titles sort as people count and spell", () => {
   const list = ["Module 10", "zebra", "Module 2", "Éthique", "apple"].map((title) => enrollmentIn(title));
