@@ -1,4 +1,5 @@
 import type { AttemptResult, Outcome, RightAnswerState } from "@companion/core/contracts/quizzes";
+import { pointsShown } from "@companion/core/quizzes/pointsShown";
 import type { PillProps } from "@/components/common/Pill";
 import { countOf, formatNumber } from "@/format/quantities";
 import type { Tone } from "@/theme/tones";
@@ -28,7 +29,7 @@ interface Verdict {
 
 export function verdictOf(result: AttemptResult): Verdict {
   const { highestPossible, passPercent, percent, pointsShort } = result;
-  const points = `${formatNumber(result.scoreSoFar)} of ${countOf(result.total, "point")}`;
+  const points = `${formatNumber(pointsShown(result))} of ${countOf(result.total, "point")}`;
   if (highestPossible) {
     const detail = `You will end between ${percent}% and ${highestPossible.percent}%. The pass mark is ${passPercent}%.`;
     return { title: "Awaiting grading", tone: "primary", points: `${points} so far`, detail };
