@@ -22,9 +22,10 @@ export function linkingFrom(startingLink: string | null): LinkingOptions<StackRo
     filter: (link) => !link.includes("://expo-development-client"),
     getStateFromPath(path, config) {
       if (magicTokenIn(path)) return undefined;
-      const state = getStateFromPath(path.startsWith(base) ? path.slice(base.length) : path, config);
-      // The navigator puts a route's remembered path back in the address bar, so it must keep the base.
-      if (state) Object.assign(findFocusedRoute(state) ?? {}, { path });
+      const inApp = path.startsWith(base) ? path.slice(base.length) : path;
+      const state = getStateFromPath(inApp, config);
+      // The navigator puts a route's remembered path back in the address bar, so it must have the base.
+      if (state) Object.assign(findFocusedRoute(state) ?? {}, { path: base + inApp });
       return state;
     },
     getPathFromState: (state, config) => base + getPathFromState(state, config),
