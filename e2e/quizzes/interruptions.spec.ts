@@ -67,6 +67,8 @@ test("a dropped connection loses nothing, and leaving asks first", async ({ app,
   await app.tap("Stay");
   await app.goOnline();
   await expectSaved(app);
+  await expect(app.text("The quiz is not submitted yet")).toBeVisible();
+  await expect(app.text("Connection needed")).toBeHidden();
   const { openAttemptId } = await learner.get(intro);
   expect((await learner.get(`/attempts/${openAttemptId}`)).answers).toMatchObject([{ value: "Assembly point" }]);
 

@@ -1,17 +1,26 @@
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { Notice } from "@/components/common/Notice";
 import { asRequestError } from "@/hooks/requestErrors";
+import { useIsOnline } from "@/hooks/useIsOnline";
 
 interface RequestFailureProps {
   error: unknown;
   /** What to say when the server is out of reach. */
   offline: string;
+  /** What is left to say once the device is back online. */
+  reconnected?: string;
 }
 
 /** Goes first in an action bar, and says why its button did not work. */
-export function RequestFailure({ error, offline }: RequestFailureProps): ReactElement | null {
+export function RequestFailure({ error, ...words }: RequestFailureProps): ReactElement | null {
   if (!error) return null;
   const { status, message } = asRequestError(error);
-  if (status !== 0) return <Notice tone="danger" message={message} className="w-full" />;
+  return status === 0 ? <NoAnswer {...words} /> : <Notice tone="danger" message={message} className="w-full" />;
+}
+
+function NoAnswer({ offline, reconnected }: Omit<RequestFailureProps, "error">): ReactElement | null {
+  const isOnline = useIsOnline();
+  const [wasOnline] = useState(isOnline);
+  if (isOnline && !wasOnline) return reconnected ? <Notice message={reconnected} className="w-full" /> : null;
   return <Notice tone="warning" icon="cloud-offline" title="Connection needed" message={offline} className="w-full" />;
 }

@@ -49,6 +49,7 @@ export function Runner({ attemptId, questions }: { attemptId: string; questions:
             <RequestFailure
               error={failure}
               offline="The quiz is not submitted yet. Submit again once you are connected."
+              reconnected="The quiz is not submitted yet."
             />
             <SaveMark attemptId={attemptId} />
           </RunnerBar>
