@@ -36,3 +36,8 @@ export function asRequestError(error: unknown): RequestError {
 export function isPassing({ status }: RequestError): boolean {
   return status === 0 || status === 408 || status === 429 || status >= 500;
 }
+
+/** The server no longer gives this user what was asked for, so a stored copy must not stand in for it. */
+export function isGone(error: unknown): boolean {
+  return [403, 404].includes(asRequestError(error).status);
+}

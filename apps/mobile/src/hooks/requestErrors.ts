@@ -1,2 +1,2 @@
 // Screens and components may not import the HTTP layer, but they do show its errors.
-export { asRequestError, isPassing, type RequestError } from "@/services/api";
+export { asRequestError, isGone, isPassing, type RequestError } from "@/services/api";

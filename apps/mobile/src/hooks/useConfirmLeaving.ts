@@ -1,4 +1,5 @@
 import { usePreventRemove } from "@react-navigation/native";
+import { useEffect, useRef } from "react";
 import { useAppNavigation } from "./useAppNavigation";
 import { useConfirm, type Question } from "./useConfirm";
 
@@ -6,7 +7,12 @@ import { useConfirm, type Question } from "./useConfirm";
 export function useConfirmLeaving(shouldAsk: boolean, question: Question): void {
   const navigation = useAppNavigation();
   const confirm = useConfirm();
+  const asking = useRef<AbortController>(undefined);
+  // The reason to ask can pass while the question is open, as when a quiz's time runs out.
+  useEffect(() => () => asking.current?.abort(), [shouldAsk]);
+
   usePreventRemove(shouldAsk, async ({ data }) => {
-    if (await confirm(question)) navigation.dispatch(data.action);
+    asking.current = new AbortController();
+    if (await confirm(question, asking.current.signal)) navigation.dispatch(data.action);
   });
 }

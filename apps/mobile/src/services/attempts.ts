@@ -5,6 +5,7 @@ import type {
   OpenAttempt,
   SaveAnswersRequest,
 } from "@companion/core/contracts/quizzes";
+import { addListener, removeListener } from "@reduxjs/toolkit";
 import { selectDeviceId } from "@/store/installation";
 import {
   attemptClosed,
@@ -59,10 +60,32 @@ export const submitAttempt =
     }
   };
 
+/** Null if a submit began meanwhile. That carries the same answers, and would leave this save to be refused. */
+const sendSave =
+  (attemptId: string, save: SaveAnswersRequest): AppThunk<Promise<AnswersSaved | null>> =>
+  async (dispatch, _getState, { client }) => {
+    const saving = new AbortController();
+    const onSubmit = {
+      actionCreator: submittingChanged,
+      effect: ({ payload: submittedId }: { payload: string | null }): void => {
+        if (submittedId === attemptId) saving.abort();
+      },
+    };
+    dispatch(addListener(onSubmit));
+    try {
+      return (await client.put<AnswersSaved>(`/attempts/${attemptId}/answers`, save, { signal: saving.signal })).data;
+    } catch (error) {
+      if (saving.signal.aborted) return null;
+      throw error;
+    } finally {
+      dispatch(removeListener(onSubmit));
+    }
+  };
+
 /** Sends the unsent edits, and learns the deadline and the server's time. Resolves to whether that worked. */
 export const saveDraft =
   (attemptId: string): AppThunk<Promise<boolean>> =>
-  async (dispatch, getState, { client }) => {
+  async (dispatch, getState) => {
     const draft = selectDraft(getState(), attemptId);
     if (!draft) return true;
     const { revision, flags, savedRevision } = draft;
@@ -73,22 +96,23 @@ export const saveDraft =
       flagged: flags.revision > savedRevision ? flags.questionIds : undefined,
     };
     try {
-      const reply = await client.put<AnswersSaved>(`/attempts/${attemptId}/answers`, save).catch((error: unknown) => {
+      const reply = await dispatch(sendSave(attemptId, save)).catch((error: unknown) => {
         if (asRequestError(error).code !== "attempt_closed") throw error;
         return dispatch(submitAttempt(attemptId));
       });
       if (reply) {
-        dispatch(clockRead(Date.parse(reply.data.serverTime)));
-        dispatch(draftSaved({ attemptId, revision, deadlineAt: reply.data.deadlineAt }));
+        dispatch(clockRead(Date.parse(reply.serverTime)));
+        dispatch(draftSaved({ attemptId, revision, deadlineAt: reply.deadlineAt }));
       }
       return true;
     } catch (error) {
       const failure = asRequestError(error);
-      dispatch(
-        failure.status === 404 && failure.code !== "unexpected"
-          ? attemptClosed(attemptId)
-          : saveFailed({ attemptId, failure }),
-      );
+      if (failure.status === 404 && failure.code !== "unexpected") {
+        dispatch(attemptClosed(attemptId));
+        dispatch(api.util.invalidateTags(["Attempts"]));
+      } else {
+        dispatch(saveFailed({ attemptId, failure }));
+      }
       return false;
     }
   };

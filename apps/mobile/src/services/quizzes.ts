@@ -38,7 +38,7 @@ export const quizzesApi = api.injectEndpoints({
 
     attempt: build.query<Attempt, string>({
       query: (attemptId) => `/attempts/${attemptId}`,
-      providesTags: (attempt) => (attempt?.status === "awaiting_grading" ? ["Progress"] : []),
+      providesTags: ["Attempts"],
       async onQueryStarted(attemptId, { dispatch, getState, queryFulfilled }): Promise<void> {
         const state = (): RootState => getState() as RootState;
         const savedWhenAsked = selectDraft(state(), attemptId)?.savedRevision ?? 0;
@@ -48,7 +48,10 @@ export const quizzesApi = api.injectEndpoints({
       },
     }),
 
-    practice: build.query<Practice, string>({ query: (attemptId) => `/attempts/${attemptId}/practice` }),
+    practice: build.query<Practice, string>({
+      query: (attemptId) => `/attempts/${attemptId}/practice`,
+      providesTags: ["Attempts"],
+    }),
 
     markPractice: build.mutation<MarkedQuestion, { attemptId: string } & Answer>({
       query: ({ attemptId, ...body }) => ({ url: `/attempts/${attemptId}/practice`, method: "POST", body }),

@@ -6,28 +6,30 @@ import { Overlay } from "./Overlay";
 import { Text } from "./Text";
 
 interface Asked extends Question {
-  resolve(agreed: boolean): void;
+  answer(agreed: boolean): void;
 }
 
 /** Draws the questions that `useConfirm` asks, one at a time. */
 export function ConfirmHost({ children }: { children: ReactNode }): ReactElement {
   const [waiting, setWaiting] = useState<Asked[]>([]);
-  const [confirm] = useState<Confirm>(
-    () => (question: Question) =>
-      new Promise<boolean>((resolve) => setWaiting((earlier) => [...earlier, { ...question, resolve }])),
+  const [confirm] = useState(
+    (): Confirm => (question, withdrawn) =>
+      new Promise((resolve) => {
+        function answer(agreed: boolean): void {
+          setWaiting((all) => all.filter((each) => each.answer !== answer));
+          resolve(agreed);
+        }
+        withdrawn?.addEventListener("abort", () => answer(false));
+        setWaiting((earlier) => [...earlier, { ...question, answer }]);
+      }),
   );
   const [asked] = waiting;
-
-  function answer(agreed: boolean): void {
-    setWaiting((all) => all.filter((each) => each !== asked));
-    asked?.resolve(agreed);
-  }
 
   return (
     <ConfirmContext value={confirm}>
       {children}
       {asked && (
-        <Overlay label={asked.title} onClose={() => answer(false)}>
+        <Overlay label={asked.title} onClose={() => asked.answer(false)}>
           <DialogPanel
             title={asked.title}
             actions={
@@ -37,14 +39,14 @@ export function ConfirmHost({ children }: { children: ReactNode }): ReactElement
                   variant="outlined"
                   className="grow"
                   label={asked.cancelLabel ?? "Cancel"}
-                  onPress={() => answer(false)}
+                  onPress={() => asked.answer(false)}
                 />
                 <Button
                   size="medium"
                   variant={asked.destructive ? "danger" : "filled"}
                   className="grow"
                   label={asked.confirmLabel}
-                  onPress={() => answer(true)}
+                  onPress={() => asked.answer(true)}
                 />
               </>
             }

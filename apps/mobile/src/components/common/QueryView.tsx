@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
-import { asRequestError } from "@/hooks/requestErrors";
+import { isGone } from "@/hooks/requestErrors";
 import { LoadFailure } from "./LoadFailure";
 import { RetryBanner } from "./RetryBanner";
 import { Spinner } from "./Spinner";
@@ -23,9 +23,7 @@ interface QueryViewProps<Data> {
  */
 export function QueryView<Data>({ query, children }: QueryViewProps<Data>): ReactElement {
   const { data, error, isFetching, refetch } = query;
-  const isGone = Boolean(error) && [403, 404].includes(asRequestError(error).status);
-
-  if (data === undefined || isGone) {
+  if (data === undefined || isGone(error)) {
     return error && !isFetching ? <LoadFailure error={error} onRetry={refetch} /> : <Spinner />;
   }
   return (

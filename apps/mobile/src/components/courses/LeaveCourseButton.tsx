@@ -8,7 +8,7 @@ export function LeaveCourseButton({ enrollment }: { enrollment: Enrollment }): R
   const { leave, isLeaving } = useEnrolling();
   const navigation = useAppNavigation();
   const onPress = async (): Promise<void> => {
-    if (await leave(enrollment)) navigation.goBack();
+    if ((await leave(enrollment)) && navigation.isFocused()) navigation.goBack();
   };
   return (
     <Button

@@ -8,13 +8,13 @@ import { backoffMs } from "../outbox/OutboxSender";
 import type { AppThunk } from "../types";
 import { caughtUp, unreadCounted } from "./inbox";
 
-const liveTags = ["Inbox", "Progress", "Sessions", "Community"] as const;
+const liveTags = ["Inbox", "Progress", "Attempts", "Sessions", "Community"] as const;
 type LiveTag = (typeof liveTags)[number];
 
 const outdatedBy: Record<NotificationKind, LiveTag[]> = {
   new_content: ["Progress"],
   deadline: ["Progress"],
-  quiz_result: ["Progress"],
+  quiz_result: ["Progress", "Attempts"],
   reply: ["Community"],
   announcement: ["Sessions"],
 };

@@ -37,9 +37,13 @@ function AfterPass({ result: { courseId, lessonId }, onCourse }: ResultActionsPr
 
 function AfterFail({ result, onCourse, onStarted }: ResultActionsProps): ReactElement {
   const { start, isStarting, failure } = useStartQuiz(result.quizId, onStarted);
-  const label = result.openAttemptId ? "Resume attempt" : `Try again (${result.attemptsLeft} left)`;
+  const { openAttemptId, attemptsLeft } = result;
+  // By its id, so that one which has ended meanwhile shows its result and no new attempt is used.
+  const main = openAttemptId
+    ? { label: "Resume attempt", onPress: () => onStarted(openAttemptId) }
+    : { label: `Try again (${attemptsLeft} left)`, busy: isStarting, onPress: start };
   return (
-    <Bar onCourse={onCourse} main={{ label, busy: isStarting, onPress: start }}>
+    <Bar onCourse={onCourse} main={main}>
       <RequestFailure error={failure} offline="A quiz can only be started online." />
     </Bar>
   );

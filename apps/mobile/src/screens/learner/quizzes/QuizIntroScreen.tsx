@@ -16,6 +16,7 @@ import { countOf } from "@/format/quantities";
 import { isOutOfAttempts } from "@/hooks/quizzes/isOutOfAttempts";
 import { useQuizIntro } from "@/hooks/quizzes/useQuizIntro";
 import { useStartQuiz } from "@/hooks/quizzes/useStartQuiz";
+import { isGone } from "@/hooks/requestErrors";
 import type { ScreenProps } from "@/navigation/routes";
 
 function startLabel(quiz: QuizIntro): string {
@@ -26,7 +27,7 @@ export function QuizIntroScreen({ navigation, route }: ScreenProps<"QuizIntro">)
   const intro = useQuizIntro(route.params.quizId);
   const run = (attemptId: string): void => navigation.navigate("QuizRunner", { attemptId });
   const { start, isStarting, failure } = useStartQuiz(route.params.quizId, run);
-  const { data: known, keptAttemptId } = intro;
+  const { data: known, keptAttemptId } = isGone(intro.error) ? {} : intro;
   const resumableId = known ? known.openAttemptId : intro.error ? keptAttemptId : null;
 
   // Resuming opens the attempt by its id: if it has just expired, that shows its result and uses no new attempt.

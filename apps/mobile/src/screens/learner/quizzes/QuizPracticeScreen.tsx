@@ -14,6 +14,8 @@ export function QuizPracticeScreen({ navigation, route }: ScreenProps<"QuizPract
       <QueryView query={usePractice(attemptId)}>
         {({ questions }) => (
           <PracticeRound
+            // A regrade changes what was missed, and the round then starts again.
+            key={questions.map(({ id }) => id).join()}
             attemptId={attemptId}
             questions={questions}
             onReview={(lessonId) => navigation.navigate("Lesson", { lessonId })}

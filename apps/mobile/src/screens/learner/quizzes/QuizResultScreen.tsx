@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { useEffect, type ReactElement } from "react";
 import { DetailHeader } from "@/components/common/DetailHeader";
 import { QueryView } from "@/components/common/QueryView";
@@ -11,9 +12,10 @@ export function QuizResultScreen({ navigation, route }: ScreenProps<"QuizResult"
   const { attemptId } = route.params;
   const attempt = useAttempt(attemptId);
   const isStillOpen = attempt.data?.status === "in_progress" && !attempt.isFetching;
+  const isFocused = useIsFocused();
   useEffect(() => {
-    if (isStillOpen) navigation.replace("QuizRunner", { attemptId });
-  }, [isStillOpen, navigation, attemptId]);
+    if (isStillOpen && isFocused) navigation.replace("QuizRunner", { attemptId });
+  }, [isStillOpen, isFocused, navigation, attemptId]);
 
   return (
     <Screen>
