@@ -1,13 +1,4 @@
-import type { App } from "../support/App";
 import { expect, test } from "../support/test";
-
-/** Keeps the next such request waiting. The function that it gives lets it through. */
-async function holdNext(app: App, url: string) {
-  let release!: () => void;
-  const released = new Promise<void>((resolve) => (release = resolve));
-  await app.page.route(url, (route) => released.then(() => route.continue()), { times: 1 });
-  return release;
-}
 
 test("Return moves on through a form, and sending goes to the field at fault", async ({ app, learner }) => {
   await app.signIn(learner, "/posts/new");
@@ -32,7 +23,7 @@ test("a half-written post outlives a reload", async ({ app, learner }) => {
 test("a save that ends after its screen was left closes no other screen", async ({ app, learner }) => {
   await app.signIn(learner, "/profile");
   await app.tap(/^Time zone/);
-  let release = await holdNext(app, "**/me");
+  let release = await app.holdNext("**/me");
   await app.tap("Accra, Africa");
   await app.tap("Back");
   release();
@@ -40,7 +31,7 @@ test("a save that ends after its screen was left closes no other screen", async 
 
   await app.tap(/^Name/);
   await app.field("Name").fill("Ana Costa");
-  release = await holdNext(app, "**/me");
+  release = await app.holdNext("**/me");
   await app.tap("Save");
   await app.tap("Back");
   await app.tap("Discard");
@@ -53,7 +44,7 @@ test("an alert switch stays as it was set while another is being saved", async (
   const alerts = (name: string) => app.page.getByRole("switch", { name });
   await app.signIn(learner, "/profile");
   await expect(alerts("Replies")).toBeEnabled();
-  const release = await holdNext(app, "**/notifications/preferences");
+  const release = await app.holdNext("**/notifications/preferences");
   await alerts("Replies").click();
   await Promise.all([app.page.waitForResponse("**/notifications/preferences"), alerts("Deadlines").click()]);
   await expect(alerts("Replies")).not.toBeChecked();

@@ -93,6 +93,14 @@ export class App {
     await this.setAirplaneMode(false);
   }
 
+  /** Keeps the next such request waiting. The function that it gives lets it through. */
+  async holdNext(url: string) {
+    let release!: () => void;
+    const released = new Promise<void>((resolve) => (release = resolve));
+    await this.page.route(url, (route) => released.then(() => route.continue()), { times: 1 });
+    return release;
+  }
+
   async restartServer() {
     this.expectErrors(NO_ANSWER);
     await this.server.stop();

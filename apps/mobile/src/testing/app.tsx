@@ -1,5 +1,5 @@
 import { APP_SCHEME } from "@companion/core/contracts/accounts";
-import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
 import { AppState, type AppStateStatus } from "react-native";
 import { App } from "@/App";
 import { rememberSignIn } from "./device";
@@ -46,9 +46,11 @@ export function setAppState(state: AppStateStatus) {
   act(() => phone.appState.emit(state));
 }
 
-/** Waits for a control, then presses it. */
+/** Waits until a control takes presses, then presses it. */
 export async function tap(name: string | RegExp, role = "button") {
-  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+  const control = () => screen.getByRole(role, { name, disabled: false });
+  await waitFor(() => expect(control()).not.toHaveProp("pointerEvents", "none"));
+  fireEvent.press(control());
 }
 
 export async function typeInto(label: string | RegExp, text: string) {

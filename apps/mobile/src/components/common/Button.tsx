@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { ActivityIndicator, View } from "react-native";
+import { useSecondTapGuard } from "@/hooks/useSecondTapGuard";
 import { shadows } from "@/theme/shadows";
 import type { TextTone } from "@/theme/tones";
 import { useColors } from "@/theme/useColors";
@@ -44,13 +45,21 @@ export function Button(props: ButtonProps): ReactElement {
   const { box, tone } = variants[props.variant ?? "filled"];
   const size = sizes[props.size ?? "large"];
   const colors = useColors();
+  // Small ones are in the rows of lists, which appear with every scroll.
+  const { isGuarded, notePress } = useSecondTapGuard(label, size !== sizes.small);
+
+  function press(): void {
+    notePress();
+    onPress();
+  }
 
   return (
     <Tappable
       aria-label={spokenLabel ?? label}
       aria-busy={busy}
       disabled={disabled || busy}
-      onPress={onPress}
+      pointerEvents={isGuarded ? "none" : "auto"}
+      onPress={press}
       style={tone === "on-fill" ? shadows.button : undefined}
       className={`items-center justify-center py-1.5 ${box} ${size.box} ${disabled ? "opacity-50" : ""} ${className}`}
     >

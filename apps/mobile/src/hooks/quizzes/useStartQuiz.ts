@@ -7,6 +7,8 @@ import { quizzesApi } from "@/services/quizzes";
 import { useAppDispatch } from "@/store/hooks";
 import { flushOutbox } from "@/store/outbox/queue";
 import { asRequestError, type RequestError } from "../requestErrors";
+import { toast } from "../toast";
+import { useAppNavigation } from "../useAppNavigation";
 import { isOutOfAttempts } from "./isOutOfAttempts";
 
 const PICTURES_WAIT_MS = 15_000;
@@ -34,6 +36,7 @@ export interface QuizStart {
 /** Pending progress goes first, since it may be what unlocks the quiz; then the pictures, before the clock runs. */
 export function useStartQuiz(quizId: string, onStarted: (attemptId: string) => void): QuizStart {
   const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
   const [isStarting, setStarting] = useState(false);
   const [failure, setFailure] = useState<RequestError | null>(null);
 
@@ -50,7 +53,11 @@ export function useStartQuiz(quizId: string, onStarted: (attemptId: string) => v
     const quiz = await currentQuiz();
     if (quiz && isOutOfAttempts(quiz)) return setFailure(noAttemptsLeft);
     await loadPictures(quiz?.imageUrls ?? []);
-    onStarted(await dispatch(startAttempt(quizId)));
+    // Someone who has left meanwhile is not brought back, and uses no attempt if that can still be helped.
+    if (!navigation.isFocused()) return;
+    const attemptId = await dispatch(startAttempt(quizId));
+    if (navigation.isFocused()) onStarted(attemptId);
+    else toast.info("Your attempt has started. Open the quiz to resume it.");
   }
 
   async function start(): Promise<void> {
