@@ -58,7 +58,7 @@ export function Button(props: ButtonProps): ReactElement {
       aria-label={spokenLabel ?? label}
       aria-busy={busy}
       disabled={disabled || busy}
-      pointerEvents={isGuarded ? "none" : "auto"}
+      pointerEvents={isGuarded ? "none" : undefined}
       onPress={press}
       style={tone === "on-fill" ? shadows.button : undefined}
       className={`items-center justify-center py-1.5 ${box} ${size.box} ${disabled ? "opacity-50" : ""} ${className}`}
