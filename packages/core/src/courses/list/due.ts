@@ -1,6 +1,7 @@
 import { addDays, dayIn, daysBetween, endOfDay, type Day } from "../../time/zones";
 
 const DUE_SOON_DAYS = 7;
+const MINUTE_MS = 60_000;
 
 /** Dates as the learner's device writes them: "10:30", "Friday", "8 Jan" and "8 Jan 2028". */
 export type DateWriter = Record<"time" | "weekday" | "dayAndMonth" | "date", (moment: number) => string>;
@@ -35,12 +36,19 @@ export function dateWords(moment: number, calendar: Calendar): string {
   return isThisYear ? calendar.write.dayAndMonth(moment) : calendar.write.date(moment);
 }
 
+function dayWords(due: number, days: number, calendar: Calendar): string {
+  if (days === 0) return "today";
+  if (days === 1) return "tomorrow";
+  // A week from now has today's name, which would read as today.
+  return days < 7 ? calendar.write.weekday(due) : dateWords(due, calendar);
+}
+
 export function dueWords(due: number, calendar: Calendar): string {
-  const days = daysBetween(calendar.today, dayIn(due, calendar.timeZone));
+  const day = dayIn(due, calendar.timeZone);
+  const days = daysBetween(calendar.today, day);
   if (days < 0) return `Overdue by ${-days} ${days === -1 ? "day" : "days"}`;
   if (due < calendar.now) return `Overdue since ${calendar.write.time(due)}`;
-  if (days === 0) return "Due today";
-  if (days === 1) return "Due tomorrow";
-  // A week from now has today's name, which would read as today.
-  return `Due ${days < 7 ? calendar.write.weekday(due) : dateWords(due, calendar)}`;
+  // A day alone promises all of it, but one that was set in another time zone can end at 0:59.
+  const needsTime = due <= calendar.soonUntil && dayIn(due + MINUTE_MS, calendar.timeZone) === day;
+  return `Due ${dayWords(due, days, calendar)}${needsTime ? `, ${calendar.write.time(due)}` : ""}`;
 }
