@@ -1,10 +1,11 @@
+import { spawn } from "node:child_process";
 import { once } from "node:events";
 import { readdirSync, readFileSync, writeFileSync } from "node:fs";
 import { createServer, type ServerResponse } from "node:http";
 import type { AddressInfo } from "node:net";
 import path from "node:path";
 import { expect, onTestFinished, test } from "vitest";
-import { runCli } from "../testing/cli";
+import { companionBin, runCli } from "../testing/cli";
 import { scratchFolder } from "../testing/scratch";
 
 test.each([
@@ -20,6 +21,12 @@ test.each([
 
 test("asking for help is no failure", async () => {
   expect(await runCli(["backup", "--help"])).toMatchObject({ exitCode: 0, stderr: "" });
+});
+
+test("nor is a reader that stops early", async () => {
+  const command = spawn(process.execPath, [companionBin, "publish", "--help"]);
+  command.stdout.destroy();
+  expect(await once(command, "exit")).toEqual([0, null]);
 });
 
 async function runAgainst(answer: (reply: ServerResponse) => void, ...args: string[]) {

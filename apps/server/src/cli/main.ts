@@ -11,6 +11,12 @@ const program = new Command("companion")
   .showHelpAfterError("Add --help for the options and an example.");
 for (const addCommand of commands) addCommand(program);
 
+// A reader such as `head` may stop early, which is no fault.
+process.stdout.on("error", (error: NodeJS.ErrnoException) => {
+  if (error.code !== "EPIPE") throw error;
+  process.exit();
+});
+
 function fail(code: string, message: string): void {
   if (process.argv.includes("--json")) console.log(JSON.stringify({ code, message }, null, 2));
   process.exitCode = 1;

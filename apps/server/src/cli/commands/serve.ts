@@ -6,6 +6,9 @@ export const serveCommand: AddCommand = (program) => {
   localCommand(program, {
     usage: "serve",
     summary: "Run the server, with settings from the environment",
+    rules: [
+      "It needs none to start. PORT, DATA_DIR, DATABASE_URL, SMTP_URL and the rest are in the manual's page on hosting.",
+    ],
     example: "serve",
   }).action(async ({ json }: OutputOptions) => {
     const settings = readSettings(process.env);
