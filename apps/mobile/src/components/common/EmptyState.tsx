@@ -22,7 +22,7 @@ export function EmptyState({ icon, title, message, tone, action }: EmptyStatePro
       <Text variant="title" heading={2} className="mt-3 text-center">
         {title}
       </Text>
-      <Text tone="muted" className="max-w-sm text-center">
+      <Text tone="muted" className="w-full max-w-sm text-center">
         {message}
       </Text>
       {action && <Button size="medium" className="mt-4 min-w-40" {...action} />}

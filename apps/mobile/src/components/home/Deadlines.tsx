@@ -9,11 +9,13 @@ import { SectionHead } from "@/components/common/SectionHead";
 import { Tappable } from "@/components/common/Tappable";
 import { Text } from "@/components/common/Text";
 import { markLooks } from "@/components/courses/Marks";
+import { countOf } from "@/format/quantities";
 import type { Home } from "@/hooks/courses/useHome";
 
-export function Deadlines({ home: { deadlines, deadlineCount, showDueCourses } }: { home: Home }): ReactElement {
+export function Deadlines({ home }: { home: Home }): ReactElement {
+  const { deadlines, deadlineCount, dueCourseCount, showDueCourses } = home;
   const seeAll = deadlineCount > deadlines.length && (
-    <Button variant="plain" size="small" label="See all" spokenLabel="See all that are due" onPress={showDueCourses} />
+    <Button variant="plain" size="small" label={`All ${countOf(dueCourseCount, "course")}`} onPress={showDueCourses} />
   );
 
   return (

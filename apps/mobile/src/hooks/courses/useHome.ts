@@ -32,6 +32,7 @@ export interface Home {
   /** The earliest first. Past a handful of courses, the rest are one tap away in My Courses. */
   deadlines: (Deadline & { mark: Mark })[];
   deadlineCount: number;
+  dueCourseCount: number;
   isOnPath: boolean;
   showDueCourses(): void;
   /** Asks again for all that Home shows. */
@@ -64,6 +65,7 @@ export function useHome(entries: readonly Entry[]): Home {
       .sort((one, other) => one.due - other.due)
       .map((deadline) => ({ ...deadline, mark: dueMark(deadline.due, calendar) })),
     deadlineCount: due.length + assignments.length,
+    dueCourseCount: due.length,
     isOnPath: entries.some(({ enrollment }) => enrollment.inPath),
     showDueCourses() {
       dispatch(choicesChanged({ ...everything, filters: ["overdue", "due_soon"] }));

@@ -31,13 +31,13 @@ beforeAll(async () => {
   await company.admin.post("/assign", { courses: ["later"], emails: [ana.email], due: { inDays: 30 } });
 }, 60_000);
 
-test("past five due courses, See all shows them in My Courses, whatever was chosen there", async () => {
+test("past five due courses, a link shows them in My Courses, whatever was chosen there", async () => {
   await startAppAs(ana, "/courses");
   await tap("Completed, 0", "radio");
   await tap("Home", "tab");
   expect(await screen.findAllByRole("button", { name: /^Course \w+, Due .*0% complete$/ })).toHaveLength(5);
 
-  await tap("See all that are due");
+  await tap("All 6 courses");
   expect(await screen.findByRole("radio", { name: "All, 6" })).toBeChecked();
   await tap("Remove filter: Due within 7 days");
   await tap("Remove filter: Overdue");
