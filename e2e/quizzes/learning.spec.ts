@@ -87,7 +87,7 @@ test("a result explains itself, keeps the key until a pass, and leads to practic
   await app.tap("Practise what I missed");
   await pick(app, "Heat", "Fuel", "Oxygen");
   await app.tap("Check");
-  await expect(app.text("3 / 3")).toBeVisible();
+  await expect(app.page.locator("div:focus")).toContainText("3 / 3");
   await app.tap("Finish");
   await expect(heading(app, "1 of 1 right")).toBeVisible();
   await app.tap("Done");

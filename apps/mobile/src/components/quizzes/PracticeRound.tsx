@@ -1,6 +1,6 @@
 import type { Question } from "@companion/core/contracts/quizzes";
 import { isBlank } from "@companion/core/quizzes/isBlank";
-import { useEffect, type ReactElement } from "react";
+import { useEffect, useRef, type ReactElement } from "react";
 import { AccessibilityInfo, View } from "react-native";
 import { ActionBar } from "@/components/common/ActionBar";
 import { Button } from "@/components/common/Button";
@@ -8,6 +8,7 @@ import { EmptyState } from "@/components/common/EmptyState";
 import { ProgressBar } from "@/components/common/ProgressBar";
 import { ScrollBody } from "@/components/common/ScrollBody";
 import { Text } from "@/components/common/Text";
+import { moveFocus } from "@/device/moveFocus";
 import { usePracticeRound } from "@/hooks/quizzes/usePracticeRound";
 import { QuestionPage } from "./QuestionPage";
 import { RequestFailure } from "./RequestFailure";
@@ -25,7 +26,9 @@ export function PracticeRound({ attemptId, questions, onReview, onDone }: Practi
   const round = usePracticeRound(attemptId, questions);
   const { question, page, marked, missed, value } = round;
   const count = round.questions.length;
+  const markedCard = useRef<View>(null);
   useEffect(() => {
+    if (markedCard.current) moveFocus(markedCard.current);
     if (marked) AccessibilityInfo.announceForAccessibility(outcomePills[marked.outcome].label);
   }, [marked]);
 
@@ -61,7 +64,9 @@ export function PracticeRound({ attemptId, questions, onReview, onDone }: Practi
       </View>
       <ScrollBody key={`${question.id} ${Boolean(marked)}`}>
         {marked ? (
-          <MarkedCard question={marked} onReview={onReview} />
+          <View ref={markedCard} collapsable={false}>
+            <MarkedCard question={marked} onReview={onReview} />
+          </View>
         ) : (
           <QuestionPage question={question} value={value} onChange={round.answer} />
         )}
