@@ -1,29 +1,7 @@
-import type { App } from "../support/App";
 import { expect, test } from "../support/test";
 import { assignQuiz, heading, pick, questions } from "./takingQuizzes";
 
 const { single, trueFalse } = questions;
-
-/** Two taps on one spot. The page makes the second as `next` is drawn there, so no delay of the test's can save it. */
-async function doubleTap(app: App, name: string, next: string) {
-  await app.button(name).click({ trial: true });
-  await app.button(name).evaluate(async (first, label) => {
-    const { right, top } = first.getBoundingClientRect();
-    const tap = () =>
-      document.elementFromPoint(right - 20, top + 20)!.dispatchEvent(new MouseEvent("click", { bubbles: true }));
-    await new Promise<void>((resolve) => {
-      new MutationObserver((_, watcher) => {
-        if (!document.querySelector(`[aria-label="${label}"]`)) return;
-        watcher.disconnect();
-        tap();
-        resolve();
-      }).observe(document.body, { subtree: true, childList: true, attributes: true });
-      tap();
-    });
-  }, next);
-  // It comes to take presses only if it has not been pressed away.
-  await app.button(next).click({ trial: true });
-}
 
 test("a double tap neither submits, nor uses an attempt, nor skips feedback", async ({ app, company, learner }) => {
   const { intro } = await assignQuiz(company, learner, { showAnswers: "always", questions: [single, trueFalse] });
@@ -34,15 +12,36 @@ test("a double tap neither submits, nor uses an attempt, nor skips feedback", as
   await pick(app, "True");
   await app.tap("Back");
 
-  await doubleTap(app, "Next", "Submit");
-  await expect(heading(app, "2 of 2")).toBeVisible();
-  await doubleTap(app, "Submit", "Try again (2 left)");
+  await app.doubleTap(app.button("Next"), app.button("Submit"));
+  await app.doubleTap(app.button("Submit"), app.button("Try again (2 left)"));
+  await app.tap("Practise what I missed");
   expect(await learner.get(intro)).toMatchObject({ attemptsUsed: 1 });
 
-  await app.tap("Practise what I missed");
   await pick(app, "The fire service");
-  await doubleTap(app, "Check", "Next");
+  await app.doubleTap(app.button("Check"), app.button("Next"));
   await expect(app.text("1 / 1")).toBeVisible();
+});
+
+test("a double tap neither closes the dialog that it opened, nor picks what lay under it", async ({
+  app,
+  company,
+  learner,
+}) => {
+  const options = [..."ABCDEFGH"].map((letter) => `Exit ${letter}`);
+  const { intro } = await assignQuiz(company, learner, {
+    questions: [{ ...trueFalse, type: "single", options, correct: ["Exit A"] }],
+  });
+  await app.signIn(learner, intro);
+  await app.tap("Start");
+
+  await app.doubleTap(app.button("Submit"), heading(app, "Submit now?"));
+  await app.doubleTap(app.button("Keep going"), app.page.locator("body:not(:has([role=dialog]))"));
+  await expect(app.page.getByRole("radio", { checked: true })).toHaveCount(0);
+
+  await app.tap("Submit");
+  await expect(heading(app, "Submit now?")).toBeVisible();
+  await app.page.mouse.click(195, 100);
+  await expect(heading(app, "Submit now?")).toBeHidden();
 });
 
 test("a submit calls off the save that it overtakes", async ({ app, company, learner }) => {

@@ -1,4 +1,4 @@
-import { expect, type Page } from "@playwright/test";
+import { expect, type Locator, type Page } from "@playwright/test";
 import type { Person } from "../../apps/server/src/testing/company";
 import type { SpawnedServer } from "../../apps/server/src/testing/spawnServer";
 import { accessibilityFaults } from "./axe";
@@ -58,6 +58,21 @@ export class App {
 
   async tap(name: string | RegExp) {
     await this.button(name).click();
+  }
+
+  /** Two taps on one spot, the second once `shown` is. It is counted as the second however long that takes. */
+  async doubleTap(control: Locator, shown: Locator) {
+    const { width, height } = (await control.boundingBox())!;
+    await control.click({ position: { x: width - 20, y: height / 2 } });
+    await shown.waitFor();
+    await this.page.mouse.down({ clickCount: 2 });
+    await this.page.mouse.up({ clickCount: 2 });
+  }
+
+  /** The server acts on the next such request, and the app never hears of it. */
+  async loseNextReply(url: string) {
+    this.expectErrors(NO_ANSWER);
+    await this.page.route(url, (route) => route.fetch().then(() => route.abort()), { times: 1 });
   }
 
   async openTab(name: "Home" | "My Courses" | "Sessions" | "Community") {

@@ -1,6 +1,6 @@
 import { APP_SCHEME } from "@companion/core/contracts/accounts";
-import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
-import { AppState, type AppStateStatus } from "react-native";
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { AppState, type AppStateStatus, type NativeTouchEvent } from "react-native";
 import { App } from "@/App";
 import { rememberSignIn } from "./device";
 import { cutWire, network, soundWire } from "./network";
@@ -46,11 +46,10 @@ export function setAppState(state: AppStateStatus) {
   act(() => phone.appState.emit(state));
 }
 
-/** Waits until a control takes presses, then presses it. */
-export async function tap(name: string | RegExp, role = "button") {
-  const control = () => screen.getByRole(role, { name, disabled: false });
-  await waitFor(() => expect(control()).not.toHaveProp("pointerEvents", "none"));
-  fireEvent.press(control());
+/** Waits for a control, then presses it: as a screen reader does, unless it is told where and when a finger lifts. */
+export async function tap(name: string | RegExp, role = "button", touch: Partial<NativeTouchEvent> = {}) {
+  const control = await screen.findByRole(role, { name, disabled: false });
+  fireEvent.press(control, { currentTarget: control, nativeEvent: touch });
 }
 
 export async function typeInto(label: string | RegExp, text: string) {

@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
 import { ActivityIndicator, View } from "react-native";
-import { useSecondTapGuard } from "@/hooks/useSecondTapGuard";
 import { shadows } from "@/theme/shadows";
 import type { TextTone } from "@/theme/tones";
 import { useColors } from "@/theme/useColors";
@@ -45,21 +44,13 @@ export function Button(props: ButtonProps): ReactElement {
   const { box, tone } = variants[props.variant ?? "filled"];
   const size = sizes[props.size ?? "large"];
   const colors = useColors();
-  // Small ones are in the rows of lists, which appear with every scroll.
-  const { isGuarded, notePress } = useSecondTapGuard(label, size !== sizes.small);
-
-  function press(): void {
-    notePress();
-    onPress();
-  }
 
   return (
     <Tappable
       aria-label={spokenLabel ?? label}
       aria-busy={busy}
       disabled={disabled || busy}
-      pointerEvents={isGuarded ? "none" : undefined}
-      onPress={press}
+      onPress={onPress}
       style={tone === "on-fill" ? shadows.button : undefined}
       className={`items-center justify-center py-1.5 ${box} ${size.box} ${disabled ? "opacity-50" : ""} ${className}`}
     >

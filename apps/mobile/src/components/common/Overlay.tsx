@@ -3,6 +3,7 @@ import { Keyboard, KeyboardAvoidingView, Modal, Pressable, View } from "react-na
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { moveFocus } from "@/device/moveFocus";
 import { ThemeScope } from "@/theme/ThemeScope";
+import { isStrayTap } from "./isStrayTap";
 
 interface OverlayProps {
   label: string;
@@ -54,7 +55,7 @@ export function Overlay({ label, onClose, children }: OverlayProps): ReactElemen
           aria-hidden
           accessible={false}
           tabIndex={-1}
-          onPress={onClose}
+          onPress={(press) => isStrayTap(press) || onClose()}
           className="absolute inset-0 bg-scrim"
         />
       </ThemeScope>

@@ -1,5 +1,6 @@
-import type { KeyboardEvent, ReactElement, SyntheticEvent } from "react";
-import { View } from "react-native";
+import type { KeyboardEvent, ReactElement } from "react";
+import { View, type GestureResponderEvent } from "react-native";
+import { isStrayTap } from "./isStrayTap";
 import type { TappableProps } from "./tappableProps";
 
 /** The keys that press each role. A button is a real one, and the browser presses it. */
@@ -14,14 +15,15 @@ const keys: Record<NonNullable<TappableProps["role"]>, string[]> = {
 
 /** Not a Pressable, which draws itself again at each hover, focus and touch: here the stylesheet shows those. */
 export function Tappable({ role = "button", onPress, disabled, className = "", ...rest }: TappableProps): ReactElement {
-  function onClick(event: SyntheticEvent): void {
+  function onClick(event: GestureResponderEvent): void {
     event.stopPropagation();
-    onPress();
+    if (!isStrayTap(event, rest["aria-label"])) onPress();
   }
   function onKeyDown(event: KeyboardEvent): void {
     if (!keys[role].includes(event.key)) return;
     event.preventDefault();
-    if (!event.repeat) onClick(event);
+    event.stopPropagation();
+    if (!event.repeat) onPress();
   }
 
   const whenEnabled: object | undefined = disabled ? undefined : { onClick, onKeyDown };

@@ -168,6 +168,20 @@ test("the check before submitting takes over the overview's modal, as iOS cannot
   expect(screen.UNSAFE_getByType(Modal) === modal).toBe(true);
 });
 
+test("a finger's second tap turns another page, but submits only after a pause or from another spot", async () => {
+  const { onServer } = await startQuiz({ questions: [single, shortAnswer, questions.essay] });
+  const finger = (timestamp: number, pageX = 300) => ({ timestamp, pageX, pageY: 800 });
+  await tap("Next", "button", finger(1000));
+  await tap("Next", "button", finger(1200));
+  await screen.findByText("3 of 3");
+  await tap("Submit", "button", finger(1400));
+  expect(screen.queryByText("Submit now?")).toBeNull();
+
+  await tap("Submit", "button", finger(1900));
+  await tap("Submit anyway", "button", finger(2000, 200));
+  await waitFor(async () => expect((await onServer()).status).toBe("graded"));
+});
+
 test("with no attempt left Start refuses, until another is granted", async () => {
   const { company, ana, intro } = await assignQuiz({ maxAttempts: 1, questions: [single] });
   await ana.post(`/attempts/${(await ana.post(`${intro}/attempts`)).id}/submit`, {});
