@@ -34,7 +34,7 @@ test("a save that ends after its screen was left closes no other screen", async 
   release = await app.holdNext("**/me");
   await app.tap("Save");
   await app.tap("Back");
-  await app.tap("Discard");
+  await expect(app.page).toHaveTitle(/^Profile/);
   release();
   await expect(app.button(/^Name.*Ana Costa/)).toBeVisible();
   await expect(app.page).toHaveTitle(/^Profile/);

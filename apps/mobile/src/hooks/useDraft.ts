@@ -3,6 +3,7 @@ import { useRef, useState } from "react";
 import { Keyboard, type TextInput, type TextInputProps } from "react-native";
 import { z } from "zod";
 import { asRequestError } from "./requestErrors";
+import { toastFailure } from "./toastFailure";
 import { useAppNavigation } from "./useAppNavigation";
 import { useConfirm } from "./useConfirm";
 import { useTypedText } from "./useTypedText";
@@ -59,7 +60,8 @@ export function useDraft<Fields extends Record<string, string>>(
   const checked = schema.safeParse(values);
   const faults = wasTried && checked.error ? z.flattenError(checked.error).fieldErrors : undefined;
 
-  usePreventRemove(isChanged, async ({ data }) => {
+  // What is on its way cannot be discarded, so leaving then asks nothing.
+  usePreventRemove(isChanged && !isSending, async ({ data }) => {
     if (!isDelivered.current && !(await confirm(discarding))) return;
     forget();
     navigation.dispatch(data.action);
@@ -76,13 +78,14 @@ export function useDraft<Fields extends Record<string, string>>(
     setFailure(null);
     deliver(checked.data).then(
       (leave) => {
-        isDelivered.current = true;
+        isDelivered.current = navigation.isFocused();
         forget();
         // Going back closes whichever screen is on top, which after a slow reply may be another.
-        if (navigation.isFocused()) leave();
+        if (isDelivered.current) leave();
         else setSending(false);
       },
       (error) => {
+        if (!navigation.isFocused()) toastFailure(error);
         setFailure(asRequestError(error).message);
         setSending(false);
       },

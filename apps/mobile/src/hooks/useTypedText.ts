@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useState } from "react";
 import { useAppStore } from "@/store/hooks";
 import { textKept, type TypedFields } from "@/store/unsentText";
@@ -16,7 +17,9 @@ export function useTypedText<Fields extends Record<string, string>>(
   initial: Fields,
 ): TypedText<Fields> {
   const store = useAppStore();
-  const [typed, setTyped] = useState(() => (keptAs ? store.getState().unsentText.forms[keptAs] : undefined) ?? {});
+  const navigation = useNavigation();
+  const kept = (): TypedFields | undefined => (keptAs ? (store.getState().unsentText.forms[keptAs] ?? {}) : undefined);
+  const [typed, setTyped] = useState(() => kept() ?? {});
   const changes = Object.entries(typed).filter(([name, text]) => text !== initial[name]);
 
   function keep(fields: TypedFields): void {
@@ -24,6 +27,10 @@ export function useTypedText<Fields extends Record<string, string>>(
   }
   const keepChanges = useEffectEvent(() => keep(Object.fromEntries(changes)));
   useEffect(() => keepChanges(), [typed]);
+
+  // The same form can be opened again over this one, and its text changed or sent from there.
+  const catchUp = useEffectEvent(() => setTyped((earlier) => kept() ?? earlier));
+  useEffect(() => navigation.addListener("focus", () => catchUp()), [navigation]);
 
   return {
     values: { ...initial, ...typed },

@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from "react";
-import { ConfirmContext, type Confirm, type Question } from "@/hooks/useConfirm";
+import { ConfirmContext, type Ask, type Question } from "@/hooks/useConfirm";
 import { Button } from "./Button";
 import { DialogPanel } from "./DialogPanel";
 import { Overlay } from "./Overlay";
@@ -12,21 +12,21 @@ interface Asked extends Question {
 /** Draws the questions that `useConfirm` asks, one at a time. */
 export function ConfirmHost({ children }: { children: ReactNode }): ReactElement {
   const [waiting, setWaiting] = useState<Asked[]>([]);
-  const [confirm] = useState(
-    (): Confirm => (question, withdrawn) =>
+  const [ask] = useState(
+    (): Ask => (question, withdrawn) =>
       new Promise((resolve) => {
         function answer(agreed: boolean): void {
           setWaiting((all) => all.filter((each) => each.answer !== answer));
           resolve(agreed);
         }
-        withdrawn?.addEventListener("abort", () => answer(false));
+        withdrawn.addEventListener("abort", () => answer(false));
         setWaiting((earlier) => [...earlier, { ...question, answer }]);
       }),
   );
   const [asked] = waiting;
 
   return (
-    <ConfirmContext value={confirm}>
+    <ConfirmContext value={ask}>
       {children}
       {asked && (
         <Overlay label={asked.title} onClose={() => asked.answer(false)}>

@@ -6,6 +6,7 @@ import { useAppDispatch } from "@/store/hooks";
 import { asRequestError, type RequestError } from "../requestErrors";
 import { toast } from "../toast";
 import { useConfirm } from "../useConfirm";
+import { useIsOnline } from "../useIsOnline";
 
 type Action = "submit" | "withdraw" | "remove";
 
@@ -21,9 +22,17 @@ export interface SubmissionActions {
 export function useSubmission(assignment: Assignment, refresh: () => unknown): SubmissionActions {
   const { id, submission, serverTime } = assignment;
   const dispatch = useAppDispatch();
-  const confirm = useConfirm();
+  const confirm = useConfirm(submission?.status);
   const [busyWith, setBusyWith] = useState<Action | null>(null);
   const [failure, setFailure] = useState<RequestError | null>(null);
+
+  // A failure is shown for as long as what could have caused it stays the same.
+  const causes = [useIsOnline(), submission?.status, assignment.dueAt].join();
+  const [lastCauses, setLastCauses] = useState(causes);
+  if (causes !== lastCauses) {
+    setLastCauses(causes);
+    setFailure(null);
+  }
 
   async function run(action: Action, request: Promise<unknown>, success?: string): Promise<void> {
     setBusyWith(action);

@@ -22,10 +22,14 @@ export function useTaughtCourses(): Loadable<List<TaughtCourse>> {
 
 export function useAnnouncementDraft(courseId = ""): Draft<z.infer<typeof announcementForm>> {
   const navigation = useAppNavigation();
-  const [id] = useState(newId);
+  // The server takes a known id for a repeat, so a text that was edited after a lost reply needs another.
+  const [idsByText] = useState(() => new Map<string, string>());
   const [announce] = notificationsApi.useAnnounceMutation();
   const initial = { courseId, title: "", body: "" };
   return useDraft({ schema: announcementForm, initial, keptAs: `announcement/${courseId}` }, async (text) => {
+    const written = JSON.stringify(text);
+    const id = idsByText.get(written) ?? newId();
+    idsByText.set(written, id);
     const sent = await announce({ ...text, id }).unwrap();
     toast.success(`Sent to everyone on ${sent.courseTitle}`);
     return () => navigation.replace("Announcement", { announcementId: id });

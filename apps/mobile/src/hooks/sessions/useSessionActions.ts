@@ -7,6 +7,8 @@ import { toast } from "../toast";
 import { toastFailure } from "../toastFailure";
 import { useConfirm } from "../useConfirm";
 
+const { useQueryState: useSessionState } = sessionsApi.endpoints.session;
+
 export interface SessionActions {
   isBooking: boolean;
   enroll(): void;
@@ -22,8 +24,11 @@ const confirmations: Partial<Record<SeatStatus, string>> = {
 };
 
 export function useSessionActions(session: Session): SessionActions {
-  const confirm = useConfirm();
-  const [changeBooking, { isLoading }] = sessionsApi.useChangeBookingMutation();
+  const confirm = useConfirm(session.myStatus);
+  const [changeBooking, { data: booking, isLoading }] = sessionsApi.useChangeBookingMutation();
+  const { isFetching } = useSessionState(session.id);
+  // The seats and the meeting link come with the session, which is read again after a booking.
+  const isCatchingUp = isFetching && booking !== undefined && booking.status !== session.myStatus;
 
   function book(wanted: boolean): void {
     changeBooking({ sessionId: session.id, wanted })
@@ -50,7 +55,7 @@ export function useSessionActions(session: Session): SessionActions {
   }
 
   return {
-    isBooking: isLoading,
+    isBooking: isLoading || isCatchingUp,
     enroll: () => book(true),
     cancel: () => void cancel(),
     join: () =>
