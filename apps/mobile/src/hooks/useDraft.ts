@@ -3,7 +3,7 @@ import { useRef, useState } from "react";
 import { Keyboard, type TextInput, type TextInputProps } from "react-native";
 import { z } from "zod";
 import { asRequestError } from "./requestErrors";
-import { toastFailure } from "./toastFailure";
+import { toast } from "./toast";
 import { useAppNavigation } from "./useAppNavigation";
 import { useConfirm } from "./useConfirm";
 import { useTypedText } from "./useTypedText";
@@ -60,8 +60,9 @@ export function useDraft<Fields extends Record<string, string>>(
   const checked = schema.safeParse(values);
   const faults = wasTried && checked.error ? z.flattenError(checked.error).fieldErrors : undefined;
 
-  // What is on its way cannot be discarded, so leaving then asks nothing.
-  usePreventRemove(isChanged && !isSending, async ({ data }) => {
+  usePreventRemove(isChanged, async ({ data }) => {
+    // What is on its way cannot be discarded, and a form opened anew would send it a second time.
+    if (isSending && !isDelivered.current) return toast.info("Still sending. This closes once it is done.");
     if (!isDelivered.current && !(await confirm(discarding))) return;
     forget();
     navigation.dispatch(data.action);
@@ -85,7 +86,6 @@ export function useDraft<Fields extends Record<string, string>>(
         else setSending(false);
       },
       (error) => {
-        if (!navigation.isFocused()) toastFailure(error);
         setFailure(asRequestError(error).message);
         setSending(false);
       },
