@@ -7,7 +7,7 @@ const SAME_SPOT = 24;
 
 let last: NativeTouchEvent | undefined;
 
-/** Whether a press continues a double tap. A screen reader's has no place, and so never does. */
+/** Whether a press continues a double tap. TalkBack's has no place, and so never does. */
 export function continuesDoubleTap({ nativeEvent: tap }: GestureResponderEvent): boolean {
   const before = last;
   last = tap;

@@ -46,7 +46,7 @@ export function setAppState(state: AppStateStatus) {
   act(() => phone.appState.emit(state));
 }
 
-/** Waits for a control, then presses it: as a screen reader does, unless it is told where and when a finger lifts. */
+/** Waits for a control, then presses it: as TalkBack does, unless it is told where and when a finger lifts. */
 export async function tap(name: string | RegExp, role = "button", touch: Partial<NativeTouchEvent> = {}) {
   const control = await screen.findByRole(role, { name, disabled: false });
   fireEvent.press(control, { currentTarget: control, nativeEvent: touch });

@@ -1,7 +1,10 @@
 import type { GestureResponderEvent } from "react-native";
 import { continuesDoubleTap } from "@/device/doubleTap";
 
-let meant: { control: unknown; label: string | undefined } | undefined;
+/** Someone who taps on after this many were ignored means it. */
+const MOST_STRAYS = 2;
+
+let meant = { control: null as unknown, label: undefined as string | undefined, strays: 0 };
 
 /**
  * A double tap's second half lands on whatever its first put under the finger: Submit where Next was, or an answer
@@ -9,7 +12,8 @@ let meant: { control: unknown; label: string | undefined } | undefined;
  */
 export function isStrayTap(press: GestureResponderEvent, label?: string): boolean {
   const control: unknown = press.currentTarget;
-  if (continuesDoubleTap(press)) return meant?.control !== control || meant?.label !== label;
-  meant = { control, label };
+  const isElsewhere = meant.control !== control || meant.label !== label;
+  if (continuesDoubleTap(press) && isElsewhere && meant.strays++ < MOST_STRAYS) return true;
+  meant = { control, label, strays: 0 };
   return false;
 }

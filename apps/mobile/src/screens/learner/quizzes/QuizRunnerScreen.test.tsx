@@ -168,7 +168,7 @@ test("the check before submitting takes over the overview's modal, as iOS cannot
   expect(screen.UNSAFE_getByType(Modal) === modal).toBe(true);
 });
 
-test("a finger's second tap turns another page, but submits only after a pause or from another spot", async () => {
+test("a finger's second tap turns another page, but submits only after a pause, from another spot or by insisting", async () => {
   const { onServer } = await startQuiz({ questions: [single, shortAnswer, questions.essay] });
   const finger = (timestamp: number, pageX = 300) => ({ timestamp, pageX, pageY: 800 });
   await tap("Next", "button", finger(1000));
@@ -178,7 +178,12 @@ test("a finger's second tap turns another page, but submits only after a pause o
   expect(screen.queryByText("Submit now?")).toBeNull();
 
   await tap("Submit", "button", finger(1900));
-  await tap("Submit anyway", "button", finger(2000, 200));
+  await tap("Keep going", "button", finger(2000, 200));
+  for (const timestamp of [2100, 2200, 2300]) {
+    expect(screen.queryByText("Submit now?")).toBeNull();
+    await tap("Submit", "button", finger(timestamp, 200));
+  }
+  await tap("Submit anyway");
   await waitFor(async () => expect((await onServer()).status).toBe("graded"));
 });
 
