@@ -79,6 +79,24 @@ test("a dropped connection loses nothing, and leaving asks first", async ({ app,
   await expect(heading(app, "Passed")).toBeVisible();
 });
 
+test("a save that gets through ends a failed submit's call for a connection", async ({ app, company, learner }) => {
+  const { intro } = await assignQuiz(company, learner, { questions: [questions.shortAnswer] });
+  await app.signIn(learner, intro);
+  await app.tap("Start");
+  await expect(answerField(app)).toBeVisible();
+  await app.cutOffServer();
+  await answerField(app).fill("Assembly point");
+  await app.tap("Submit");
+  await expect(app.text(/^Connection needed$/)).toBeVisible();
+
+  app.reachServer();
+  await expectSaved(app);
+  await expect(app.text("The quiz is not submitted yet")).toBeVisible();
+  await expect(app.text("Connection needed")).toBeHidden();
+  await app.tap("Submit");
+  await expect(heading(app, "Passed")).toBeVisible();
+});
+
 test("answers left unsent when another phone submits are reported", async ({ app, company, learner }) => {
   const { intro } = await assignQuiz(company, learner, { questions: [questions.single] });
   await app.signIn(learner, intro);

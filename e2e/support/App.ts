@@ -101,10 +101,15 @@ export class App {
     );
   }
 
-  /** Undoes both, and the app sees the network come back. */
+  /** The server answers again, with no sign of it from the network. */
+  reachServer() {
+    this.isCutOff = false;
+  }
+
+  /** Undoes both ways of being cut off, and the app sees the network come back. */
   async goOnline() {
     await this.goOffline();
-    this.isCutOff = false;
+    this.reachServer();
     await this.setAirplaneMode(false);
   }
 

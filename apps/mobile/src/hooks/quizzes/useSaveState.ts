@@ -13,3 +13,7 @@ export function useSaveState(attemptId: string): { state: SaveState; refusal?: s
   if (draft && hasUnsent(draft)) return { state: "saving" };
   return { state: Object.keys(draft?.answers ?? {}).length > 0 ? "saved" : "untouched" };
 }
+
+export function useSavedRevision(attemptId: string): number {
+  return useAppSelector((state) => selectDraft(state, attemptId)?.savedRevision ?? 0);
+}

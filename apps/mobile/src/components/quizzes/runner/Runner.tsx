@@ -6,13 +6,13 @@ import { EmptyState } from "@/components/common/EmptyState";
 import { ScrollBody } from "@/components/common/ScrollBody";
 import { useAnswerSheet } from "@/hooks/quizzes/useAnswerSheet";
 import { useHandIn } from "@/hooks/quizzes/useHandIn";
-import { RequestFailure } from "../RequestFailure";
 import { Countdown } from "./Countdown";
 import { OpenQuestion } from "./OpenQuestion";
 import { pageMarks } from "./pageMarks";
 import { PageStrip } from "./PageStrip";
 import { RunnerBar } from "./RunnerBar";
 import { SaveMark } from "./SaveMark";
+import { SubmitFailure } from "./SubmitFailure";
 
 export function Runner({ attemptId, questions }: { attemptId: string; questions: Question[] }): ReactElement {
   const { page, deadlineAt, answers, flagged, answer, toggleFlag, turnTo } = useAnswerSheet(attemptId);
@@ -46,11 +46,7 @@ export function Runner({ attemptId, questions }: { attemptId: string; questions:
             onToggleFlag={toggleFlag}
           />
           <RunnerBar marks={marks} page={page} isSubmitting={isSubmitting} onTurn={turnTo} onSubmit={submit}>
-            <RequestFailure
-              error={failure}
-              offline="The quiz is not submitted yet. Submit again once you are connected."
-              reconnected="The quiz is not submitted yet."
-            />
+            {failure && <SubmitFailure attemptId={attemptId} error={failure} />}
             <SaveMark attemptId={attemptId} />
           </RunnerBar>
         </>
