@@ -1,3 +1,5 @@
+const { availableParallelism } = require("node:os");
+
 // Packages that reach the app only as ES modules or untranspiled source.
 const untranspiled = [
   "react-native",
@@ -41,4 +43,6 @@ function projectFor(platform, testFiles) {
 module.exports = {
   projects: [projectFor("ios", "*.test.tsx"), projectFor("android", "*.test.ts?(x)")],
   testTimeout: 60_000,
+  // Jest would use one worker on two cores, though much of a test's time is spent waiting.
+  maxWorkers: Math.max(2, availableParallelism() - 1),
 };
