@@ -1,4 +1,4 @@
-import { PASSWORD } from "@companion/server/testing/company";
+import { PASSWORD, type Company, type Person } from "@companion/server/testing/company";
 import { samplePdf } from "@companion/server/testing/samples";
 import type { App } from "../support/App";
 import { expect, test } from "../support/test";
@@ -7,6 +7,20 @@ import { answerField, assignQuiz, expectSaved, flag, heading, option, pick, ques
 const timer = (app: App) => app.page.getByRole("timer");
 const optionOrder = (app: App) =>
   app.page.getByRole("checkbox").evaluateAll((options) => options.map((each) => each.ariaLabel));
+
+async function startShortAnswer(app: App, company: Company, learner: Person) {
+  const { intro } = await assignQuiz(company, learner, { questions: [questions.shortAnswer] });
+  await app.signIn(learner, intro);
+  await app.tap("Start");
+  await expect(answerField(app)).toBeVisible();
+  return intro;
+}
+
+async function expectSavedButNotSubmitted(app: App) {
+  await expectSaved(app);
+  await expect(app.text("The quiz is not submitted yet")).toBeVisible();
+  await expect(app.text("Connection needed")).toBeHidden();
+}
 
 test("an attempt resumes after a kill, on another phone and after a 401", async ({ app, newApp, company, learner }) => {
   const quiz = { shuffle: true, maxAttempts: 1, timeLimitSec: 1200, questions: [questions.multiple] };
@@ -53,10 +67,7 @@ test("an attempt resumes after a kill, on another phone and after a 401", async 
 });
 
 test("a dropped connection loses nothing, and leaving asks first", async ({ app, company, learner }) => {
-  const { intro } = await assignQuiz(company, learner, { questions: [questions.shortAnswer] });
-  await app.signIn(learner, intro);
-  await app.tap("Start");
-  await expect(answerField(app)).toBeVisible();
+  const intro = await startShortAnswer(app, company, learner);
   await app.goOffline();
   await answerField(app).fill("Assembly point");
   await expect(app.text("Connection needed")).toBeVisible();
@@ -66,9 +77,7 @@ test("a dropped connection loses nothing, and leaving asks first", async ({ app,
   await app.tap("Close");
   await app.tap("Stay");
   await app.goOnline();
-  await expectSaved(app);
-  await expect(app.text("The quiz is not submitted yet")).toBeVisible();
-  await expect(app.text("Connection needed")).toBeHidden();
+  await expectSavedButNotSubmitted(app);
   const { openAttemptId } = await learner.get(intro);
   expect((await learner.get(`/attempts/${openAttemptId}`)).answers).toMatchObject([{ value: "Assembly point" }]);
 
@@ -80,19 +89,14 @@ test("a dropped connection loses nothing, and leaving asks first", async ({ app,
 });
 
 test("a save that gets through ends a failed submit's call for a connection", async ({ app, company, learner }) => {
-  const { intro } = await assignQuiz(company, learner, { questions: [questions.shortAnswer] });
-  await app.signIn(learner, intro);
-  await app.tap("Start");
-  await expect(answerField(app)).toBeVisible();
+  await startShortAnswer(app, company, learner);
   await app.cutOffServer();
   await answerField(app).fill("Assembly point");
   await app.tap("Submit");
   await expect(app.text(/^Connection needed$/)).toBeVisible();
 
   app.reachServer();
-  await expectSaved(app);
-  await expect(app.text("The quiz is not submitted yet")).toBeVisible();
-  await expect(app.text("Connection needed")).toBeHidden();
+  await expectSavedButNotSubmitted(app);
   await app.tap("Submit");
   await expect(heading(app, "Passed")).toBeVisible();
 });
